@@ -1,0 +1,79 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const forbidImports = (files, patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+/** Each layer may import from its own folders and the layers after it, never from one before. */
+const layered = (root, layers, everywhere) =>
+  layers.map((folders, index) => {
+    const above = layers.slice(0, index).flat();
+    const upward = {
+      regex: `^(@/|(\\.\\./)+)(${above.join('|')})(/|$)`,
+      message: `Imports run one way: ${layers.map((layer) => layer.join(', ')).join(' → ')}.`,
+    };
+    return forbidImports(
+      folders.map((folder) => `${root}/${folder}/**`),
+      above.length > 0 ? [upward, ...everywhere] : everywhere,
+    );
+  });
+
+const appsStayApart = {
+  regex: '^@crew-meetup/(server|mobile)|^(\\.\\./)+(apps/)?(server|mobile)/',
+  message: 'The apps share code through @crew-meetup/shared only.',
+};
+const heavyBarrels = {
+  regex: '^(date-fns|@expo-google-fonts/[^/]+)$',
+  message: 'Import by subpath: Metro bundles the whole package otherwise.',
+};
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.*', 'test-results/', 'playwright-report/']),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      eqeqeq: ['error', 'smart'],
+    },
+  },
+  {
+    files: ['packages/shared/src/**', 'apps/server/src/**', 'apps/mobile/**/*.{ts,tsx}'],
+    ignores: ['**/test/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/*.js', 'apps/mobile/test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  forbidImports(
+    ['packages/shared/src/**'],
+    [appsStayApart, { regex: '^node:', message: 'The shared package does no I/O.' }],
+  ),
+  layered(
+    'apps/server/src',
+    [['commands', 'demo'], ['http', 'realtime', 'jobs'], ['features'], ['db', 'adapters']],
+    [appsStayApart],
+  ),
+  layered(
+    'apps/mobile',
+    [
+      ['app'],
+      ['components'],
+      ['hooks'],
+      ['contexts', 'stores'],
+      ['services'],
+      ['lib', 'theme', 'locales', 'constants', 'types'],
+    ],
+    [appsStayApart, heavyBarrels],
+  ),
+);
