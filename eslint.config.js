@@ -33,7 +33,13 @@ const heavyBarrels = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.*', 'test-results/', 'playwright-report/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/*.generated.*',
+    'test-results/',
+    'playwright-report/',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -1,0 +1,251 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import {
+  done,
+  id,
+  idParams,
+  instant,
+  line,
+  pageOf,
+  pageQuery,
+  paragraphs,
+  position,
+  problem,
+} from './fields';
+import { authorSchema, personSchema } from './profile';
+import type { Route } from './route';
+
+export const hangCategories = [
+  'coffee',
+  'food',
+  'workout',
+  'explore',
+  'nightlife',
+  'other',
+] as const;
+export type HangCategory = (typeof hangCategories)[number];
+
+export const hangStateSchema = z.enum(['open', 'full', 'started', 'cancelled', 'ended']);
+export type HangState = z.output<typeof hangStateSchema>;
+
+/** Why someone can't join, in the order in which they apply. Each is also an error code. */
+export const refusals = [
+  'cancelled',
+  'ended',
+  'started',
+  'women_only',
+  'same_airline',
+  'age_range',
+  'unavailable',
+  'full',
+  'not_at_airport',
+  'membership_required',
+] as const;
+export type Refusal = (typeof refusals)[number];
+
+/** A hang as a list shows it to one viewer. */
+export const hangCardSchema = z.object({
+  id: z.string(),
+  airportIata: z.string(),
+  category: z.enum(hangCategories),
+  title: z.string(),
+  startAt: instant,
+  /** The airport's offset from UTC at the start. */
+  utcOffsetMinutes: z.number(),
+  /** Includes the host. */
+  maxSize: z.number(),
+  spotsLeft: z.number(),
+  state: hangStateSchema,
+  sameAirline: z.boolean(),
+  womenOnly: z.boolean(),
+  ageMin: z.number().nullable(),
+  ageMax: z.number().nullable(),
+  /** Null when the viewer may not see the hang's place and people. */
+  areaText: z.string().nullable(),
+  /** Null likewise, and when the host has gone or is blocked. */
+  host: authorSchema,
+  relation: z.enum(['host', 'guest']).nullable(),
+  /** Null for someone who may join or is already in. */
+  refusal: z.enum(refusals).nullable(),
+  /** The viewer asked to be told when a spot opens. */
+  waiting: z.boolean(),
+});
+export type HangCard = z.output<typeof hangCardSchema>;
+
+const seatSchema = z.union([
+  personSchema.extend({ isHost: z.boolean() }),
+  z.object({ id: z.null(), firstName: z.null(), isHost: z.boolean() }).describe('“Crew member”'),
+]);
+export type Seat = z.output<typeof seatSchema>;
+
+const hangSchema = hangCardSchema.extend({
+  hostId: z.string().nullable(),
+  note: z.string().nullable(),
+  createdAt: instant,
+  /** The host first. Empty when `areaText` is withheld. */
+  members: z.array(seatSchema),
+  /** The viewer would pass every check if the hang weren't full. */
+  canWait: z.boolean(),
+  /** For the host only. */
+  waitingCount: z.number().nullable(),
+  /** The viewer is a guest and has blocked another guest, so the app offers Leave. */
+  blockedGuest: z.boolean(),
+});
+export type Hang = z.output<typeof hangSchema>;
+
+const within = (range: { min: number; max: number }, error: ReturnType<typeof problem>) =>
+  z.int(error).min(range.min, error).max(range.max, error);
+const ageBound = within(limits.age, problem('age_out_of_range')).nullish();
+
+export const hangFields = z.object({
+  category: z.enum(hangCategories),
+  title: line('hangTitle'),
+  note: paragraphs('hangNote').optional(),
+  areaText: line('hangArea'),
+  startAt: z.iso.datetime({ offset: true, ...problem('start_invalid') }),
+  maxSize: within(limits.hang.size, problem('size_out_of_range')),
+  sameAirline: z.boolean().optional(),
+  womenOnly: z.boolean().optional(),
+  ageMin: ageBound,
+  ageMax: ageBound,
+});
+
+/** Whether the start is in range depends on the time: see `startProblem`. */
+export const hangInput = hangFields.refine(
+  ({ ageMin, ageMax }) => ageMin == null || ageMax == null || ageMin <= ageMax,
+  { path: ['ageMax'], ...problem('age_order') },
+);
+export type HangInput = z.output<typeof hangInput>;
+
+// Strict, so that an attempt to change the time or a filter is refused and not silently ignored.
+export const hangChangeInput = hangFields
+  .pick({ maxSize: true, areaText: true, note: true })
+  .partial()
+  .strict();
+
+export const messageKinds = [
+  'text',
+  'resized',
+  'area_changed',
+  'note_changed',
+  'cancelled',
+] as const;
+export type MessageKind = (typeof messageKinds)[number];
+
+export const messageSchema = z.object({
+  id: z.string(),
+  hangId: z.string(),
+  /** Rises within a hang. Hidden and blocked messages leave gaps. */
+  seq: z.number(),
+  kind: z.enum(messageKinds),
+  /** For `resized`, the new size; empty for the other lines that aren't `text`. */
+  body: z.string(),
+  userId: z.string().nullable(),
+  author: authorSchema,
+  sentAt: instant,
+});
+export type Message = z.output<typeof messageSchema>;
+
+const oneHang = { access: 'member', params: idParams } as const;
+
+export const hangRoutes = {
+  createHang: {
+    method: 'POST',
+    path: '/hangs',
+    summary: 'Host a hang at your airport. You must pass its filters yourself.',
+    access: 'paying',
+    body: hangInput,
+    airport: true,
+    creates: true,
+    rate: 'hangs',
+    output: hangSchema,
+    errors: ['not_at_airport', 'hosting_limit', 'women_only', 'age_range'],
+  },
+  getHang: {
+    ...oneHang,
+    method: 'GET',
+    path: '/hangs/:id',
+    summary: 'One hang, as this viewer may see it.',
+    airport: true,
+    output: hangSchema,
+  },
+  changeHang: {
+    ...oneHang,
+    method: 'PATCH',
+    path: '/hangs/:id',
+    summary: 'The host changes the size (before the start), the area or the note.',
+    body: hangChangeInput,
+    rate: 'hangEdits',
+    output: hangSchema,
+    errors: ['not_host', 'below_headcount', 'started', 'ended', 'cancelled'],
+  },
+  joinHang: {
+    ...oneHang,
+    method: 'POST',
+    path: '/hangs/:id/join',
+    summary: 'Take a seat. Succeeds too when you already have one.',
+    airport: true,
+    output: hangSchema,
+    errors: refusals,
+  },
+  leaveHang: {
+    ...oneHang,
+    method: 'POST',
+    path: '/hangs/:id/leave',
+    summary: 'Give up your seat. Succeeds too when you have none.',
+    output: done,
+    errors: ['host_cannot_leave', 'ended', 'cancelled'],
+  },
+  cancelHang: {
+    ...oneHang,
+    method: 'POST',
+    path: '/hangs/:id/cancel',
+    summary: 'The host cancels, and every guest gets a notice.',
+    output: hangSchema,
+    errors: ['not_host', 'ended'],
+  },
+  removeGuest: {
+    method: 'DELETE',
+    path: '/hangs/:id/members/:userId',
+    summary: 'The host removes a guest, who can’t rejoin.',
+    access: 'member',
+    params: idParams.extend({ userId: id }),
+    output: hangSchema,
+    errors: ['not_host', 'host_cannot_leave', 'ended', 'cancelled'],
+  },
+  waitForSpot: {
+    ...oneHang,
+    method: 'PUT',
+    path: '/hangs/:id/waiting',
+    summary: 'Ask for a notice when a spot opens. Nobody is joined automatically.',
+    airport: true,
+    rate: 'hangEdits',
+    output: hangSchema,
+    errors: [...refusals.filter((refusal) => refusal !== 'full'), 'not_full'],
+  },
+  stopWaiting: {
+    ...oneHang,
+    method: 'DELETE',
+    path: '/hangs/:id/waiting',
+    summary: 'Stop waiting for a spot.',
+    output: done,
+  },
+  listMessages: {
+    ...oneHang,
+    method: 'GET',
+    path: '/hangs/:id/messages',
+    summary:
+      'For participants: the latest page in reading order, with `nextCursor` leading to older ones. With `after`, the messages that follow that `seq`, and `nextCursor` is the next `after`.',
+    query: pageQuery.extend({ after: position.optional() }),
+    output: pageOf(messageSchema),
+  },
+  listMyHangs: {
+    method: 'GET',
+    path: '/me/hangs',
+    summary:
+      'Hangs that you host or joined: `upcoming` (soonest first, started ones included), `past` (latest first), or all of them, latest first.',
+    access: 'member',
+    query: pageQuery.extend({ when: z.enum(['upcoming', 'past']).optional() }),
+    output: pageOf(hangCardSchema),
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,22 @@
+import { accountRoutes } from './account';
+import { communityRoutes } from './community';
+import { hangRoutes } from './hangs';
+import { membershipRoutes } from './membership';
+import { noticeRoutes } from './notices';
+import { presenceRoutes } from './presence';
+import { safetyRoutes } from './safety';
+import { verificationRoutes } from './verification';
+
+export const routes = {
+  ...accountRoutes,
+  ...noticeRoutes,
+  ...verificationRoutes,
+  ...presenceRoutes,
+  ...hangRoutes,
+  ...communityRoutes,
+  ...safetyRoutes,
+  ...membershipRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;

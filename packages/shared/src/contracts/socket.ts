@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { errorSchema } from './errors';
+import { airportCode, id, paragraphs, requestKey } from './fields';
+import { hangStateSchema, messageSchema } from './hangs';
+import { noticeSchema } from './notices';
+
+export const SOCKET_PATH = '/socket';
+
+/** Browsers can't set a header on the handshake, so they offer this subprotocol, then the token. */
+export const BEARER_PROTOCOL = 'bearer';
+
+/** A refused handshake gets the HTTP error instead. */
+export const closeCodes = { no_session: 4401, suspended: 4403, too_often: 4429 } as const;
+
+export const messageBodyInput = paragraphs('message');
+
+export const clientFrameSchema = z.discriminatedUnion('type', [
+  /** Subscribes a participant to the thread. It takes no seat. */
+  z.object({ type: z.literal('join_hang'), hangId: id }),
+  z.object({ type: z.literal('leave_hang'), hangId: id }),
+  /** Sent again with the same `clientId`, it is stored once. */
+  z.object({
+    type: z.literal('message'),
+    hangId: id,
+    body: messageBodyInput,
+    clientId: requestKey.optional(),
+  }),
+  /** The socket's `Airport-Code`: where an invisible member wants to hear of changes. */
+  z.object({ type: z.literal('watch_airport'), airportIata: airportCode.nullable() }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientFrame = z.output<typeof clientFrameSchema>;
+
+export const serverFrameSchema = z.discriminatedUnion('type', [
+  /** Every message after `lastSeq` will arrive, in order. Fetch the earlier ones now. */
+  z.object({ type: z.literal('subscribed'), hangId: z.string(), lastSeq: z.number() }),
+  messageSchema.extend({ type: z.literal('message') }),
+  /** To the sender of a message with a `clientId`, once it is stored. */
+  z.object({ type: z.literal('sent'), clientId: z.string(), message: messageSchema }),
+  /** To a hang's participants, and once to someone who stops being one. */
+  z.object({
+    type: z.literal('hang_state'),
+    hangId: z.string(),
+    state: hangStateSchema,
+    maxSize: z.number(),
+    spotsLeft: z.number(),
+  }),
+  z.object({ type: z.literal('notice'), notice: noticeSchema }),
+  // The next five name nothing: they only say what to fetch again.
+  z.object({ type: z.literal('presence_changed') }),
+  /** Some hang at the viewer's airport. */
+  z.object({ type: z.literal('hangs_changed') }),
+  /** The viewer's own account or notices. */
+  z.object({ type: z.literal('account_changed') }),
+  /** To staff: the verification or report queue. */
+  z.object({ type: z.literal('queue_changed') }),
+  /** Events may have been missed: everything. */
+  z.object({ type: z.literal('resync') }),
+  z.object({ type: z.literal('pong') }),
+  z.object({
+    type: z.literal('error'),
+    error: errorSchema,
+    hangId: z.string().optional(),
+    clientId: z.string().optional(),
+  }),
+]);
+export type ServerFrame = z.output<typeof serverFrameSchema>;

@@ -1,0 +1,40 @@
+import type { AirportClock } from '../contracts/presence';
+import { limits, MINUTE_MS } from '../limits';
+
+const SLOT_MS = 15 * MINUTE_MS;
+
+export const utcOffsetAt = (clock: AirportClock, at: Date): number =>
+  clock.change && at.getTime() >= Date.parse(clock.change.at)
+    ? clock.change.utcOffsetMinutes
+    : clock.utcOffsetMinutes;
+
+export interface WallTime {
+  /** `2027-03-10` */
+  date: string;
+  /** `19:00` */
+  time: string;
+}
+
+/** What the airport's clocks read at an instant, whatever zone the phone is in. */
+export function wallTime(at: Date, utcOffsetMinutes: number): WallTime {
+  const shifted = new Date(at.getTime() + utcOffsetMinutes * MINUTE_MS).toISOString();
+  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+}
+
+export interface StartSlot extends WallTime {
+  at: Date;
+  utcOffsetMinutes: number;
+}
+
+/**
+ * Every quarter hour at which a hang could start. They are counted in elapsed time, so an hour
+ * that a clock change skips is absent, and one that it repeats is there twice.
+ */
+export function startSlots(clock: AirportClock, now: Date): StartSlot[] {
+  const first = (Math.floor(now.getTime() / SLOT_MS) + 1) * SLOT_MS;
+  return Array.from({ length: limits.hang.latestStartMs / SLOT_MS }, (_, index) => {
+    const at = new Date(first + index * SLOT_MS);
+    const utcOffsetMinutes = utcOffsetAt(clock, at);
+    return { at, utcOffsetMinutes, ...wallTime(at, utcOffsetMinutes) };
+  });
+}

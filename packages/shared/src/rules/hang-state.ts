@@ -1,0 +1,37 @@
+import type { HangState } from '../contracts/hangs';
+import type { Problem } from '../contracts/problems';
+import { limits } from '../limits';
+
+export interface HangTimeline {
+  startAt: Date;
+  cancelled: boolean;
+  maxSize: number;
+  headcount: number;
+}
+
+/** The state is never stored, so it is right whether or not any job has run. */
+export function hangStateAt(hang: HangTimeline, now: Date): HangState {
+  if (hang.cancelled) return 'cancelled';
+  const sinceStart = now.getTime() - hang.startAt.getTime();
+  if (sinceStart >= limits.hang.durationMs) return 'ended';
+  if (sinceStart >= 0) return 'started';
+  return hang.headcount >= hang.maxSize ? 'full' : 'open';
+}
+
+export const isLive = (state: HangState): state is 'open' | 'full' =>
+  state === 'open' || state === 'full';
+
+export const isOver = (state: HangState): state is 'cancelled' | 'ended' =>
+  state === 'cancelled' || state === 'ended';
+
+export const smallestSize = (headcount: number): number =>
+  Math.max(headcount, limits.hang.size.min);
+
+export function startProblem(
+  startAt: Date,
+  now: Date,
+): Extract<Problem, 'start_in_past' | 'start_too_far'> | null {
+  const lead = startAt.getTime() - now.getTime();
+  if (lead < -limits.hang.startGraceMs) return 'start_in_past';
+  return lead > limits.hang.latestStartMs ? 'start_too_far' : null;
+}
