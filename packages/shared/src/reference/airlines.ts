@@ -1,0 +1,38 @@
+import { table } from './airlines.generated';
+import { searchOver } from './search';
+import { lazily, readTable } from './table';
+
+export interface Airline {
+  /** The ICAO code. IATA codes can't be the key: some are shared and some carriers have none. */
+  code: string;
+  iata: string | null;
+  name: string;
+  /** ISO 3166-1 alpha-2. */
+  country: string;
+}
+
+const airlines = lazily(() =>
+  readTable<Airline>(table, (cell) => ({
+    code: cell(0),
+    iata: cell(1) || null,
+    name: cell(2),
+    country: cell(3),
+  })),
+);
+
+const search = lazily(() =>
+  searchOver([...airlines().values()], ({ code, iata, name }) => ({
+    codes: iata ? [code, iata] : [code],
+    names: [name],
+  })),
+);
+
+/** Takes the ICAO code, in capitals. */
+export function airlineByCode(code: string): Airline | undefined {
+  return airlines().get(code);
+}
+
+/** By name, ICAO code or IATA code. An empty query lists them all, by name. */
+export function findAirlines(query: string, limit = Infinity): Airline[] {
+  return search()(query, limit);
+}

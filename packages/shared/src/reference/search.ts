@@ -1,0 +1,75 @@
+/** Letters that Unicode doesn't split into a base and an accent. */
+const plainLetters: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ħ: 'h',
+};
+
+/** "São Paulo–Guarulhos" becomes "sao paulo guarulhos", and "O'Hare" becomes "ohare". */
+function fold(text: string): string {
+  // Hermes leaves the engine to normalise, and most names have no need.
+  const decomposed = /[^ -~]/.test(text) ? text.normalize('NFKD') : text;
+  return decomposed
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘ʻ]/g, '')
+    .replace(/[ßæœøłđðþıħ]/g, (letter) => plainLetters[letter] ?? letter)
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}
+
+export interface Searchable {
+  codes: string[];
+  names: string[];
+  /** Lower comes first among equally good matches. */
+  tier?: number;
+}
+
+/**
+ * Makes a search over `items`. Every typed word must begin a word of a name or code. An exact code
+ * comes first, then the lower tier, a whole name, a name that starts so, and the given order.
+ * An empty query lists the items as given.
+ */
+export function searchOver<T>(
+  items: T[],
+  describe: (item: T) => Searchable,
+): (query: string, limit: number) => T[] {
+  const entries = items.map((item) => {
+    const { codes, names, tier = 0 } = describe(item);
+    const ownCodes = codes.map((code) => code.toLowerCase());
+    const folded = names.map(fold);
+    // The names come once more without spaces, for "easy jet" as for "hongkong".
+    const joined = folded.map((name) => name.replace(/ /g, ''));
+    const text = ` ${[...folded, ...joined, ...ownCodes].join(' ')}`;
+    return { item, tier, codes: ownCodes, joined, text };
+  });
+
+  return (query, limit) => {
+    if (query.trim() === '') return items.slice(0, limit);
+    const words = fold(query).split(' ');
+    const whole = words.join('');
+    if (whole === '') return [];
+    const wordStarts = words.map((word) => ` ${word}`);
+    const wholeStart = ` ${whole}`;
+
+    const byRank: T[][] = [];
+    for (const { item, tier, codes, joined, text } of entries) {
+      if (!text.includes(wholeStart) && !wordStarts.every((start) => text.includes(start)))
+        continue;
+      const fit = joined.includes(whole)
+        ? 0
+        : joined.some((name) => name.startsWith(whole))
+          ? 1
+          : 2;
+      const rank = codes.includes(whole) ? 0 : 1 + tier * 3 + fit;
+      (byRank[rank] ??= []).push(item);
+    }
+    return byRank.flatMap((matches) => matches).slice(0, limit);
+  };
+}
