@@ -1,0 +1,37 @@
+import { common } from './common';
+import { community } from './community';
+import { demo } from './demo';
+import { errors } from './errors';
+import { hangs } from './hangs';
+import { home } from './home';
+import { membership } from './membership';
+import { moderation } from './moderation';
+import { notices } from './notices';
+import { people } from './people';
+import { profile } from './profile';
+import { review } from './review';
+import { safety } from './safety';
+import { settings } from './settings';
+import { signIn } from './signIn';
+import { thread } from './thread';
+import { verification } from './verification';
+
+export const en = {
+  common,
+  errors,
+  signIn,
+  profile,
+  verification,
+  review,
+  moderation,
+  home,
+  hangs,
+  thread,
+  community,
+  people,
+  safety,
+  membership,
+  settings,
+  notices,
+  demo,
+} as const;

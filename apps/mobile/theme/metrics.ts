@@ -1,0 +1,15 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+
+export const radius = { button: 8, input: 10, card: 16, sheet: 24, round: 999 } as const;
+
+export const size = {
+  touch: 44,
+  control: 52,
+  row: 64,
+  tabBar: 68,
+  /** The widest that a column of content gets. */
+  column: 640,
+  wideColumn: 1120,
+  /** From this window width on, sheets are dialogs and screens may use two panes. */
+  wideWindow: 768,
+} as const;
