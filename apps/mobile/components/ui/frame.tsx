@@ -1,0 +1,141 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { followScroll } from '@/stores/tab-bar';
+import { makeStyles, size, space } from '@/theme';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+export interface FrameProps {
+  /** Without one there is no header. */
+  title?: string;
+  subtitle?: string;
+  /** At the header's end. */
+  action?: ReactNode;
+  /** `false` hides the back button; a function replaces what it does. */
+  back?: boolean | (() => void);
+  /** A tab's own screen: a large title, no back button, and room for the tab bar. */
+  tab?: boolean;
+  /** Lets the content use a desktop's width. */
+  wide?: boolean;
+  /** Stays under the header: an offline note, say. */
+  banner?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A link may have opened this screen with nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** The padding that centres a column and keeps it clear of notches, the home bar and the tab bar. */
+function useMargins({ tab, wide }: FrameProps): { side: number; bottom: number } {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return {
+    side: Math.max(
+      space.lg + Math.max(insets.left, insets.right),
+      (width - (wide ? size.wideColumn : size.column)) / 2,
+    ),
+    bottom: insets.bottom + (tab ? size.tabBar + space.md : 0),
+  };
+}
+
+/** What a scroll view or list inside a `Frame` needs. */
+export function useFrameScroll(
+  frame: FrameProps,
+): Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'onScroll' | 'scrollEventThrottle'
+> {
+  const { side, bottom } = useMargins(frame);
+  return {
+    contentContainerStyle: {
+      paddingHorizontal: side,
+      paddingTop: frame.tab ? space.sm : space.lg,
+      paddingBottom: space.xl + (frame.footer ? 0 : bottom),
+    },
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 32,
+    onScroll: frame.tab
+      ? ({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)
+      : undefined,
+  };
+}
+
+/** The header and footer of every screen. `Screen` and `ListScreen` fill it. */
+export function Frame({ children, ...frame }: FrameProps & { children: ReactNode }): ReactNode {
+  const { title, subtitle, action, tab, back = !tab, banner, footer } = frame;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { side, bottom } = useMargins(frame);
+  const column = { paddingHorizontal: side };
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -bottom : 0}
+      style={[styles.page, { paddingTop: top }]}
+    >
+      {title !== undefined && (
+        <View style={[styles.header, column, tab ? styles.tabHeader : styles.ruled]}>
+          {back && (
+            <IconButton
+              icon="back"
+              label={t('common.back')}
+              style={styles.back}
+              onPress={() => (back === true ? goBack() : back())}
+            />
+          )}
+          <View style={styles.fill}>
+            <Text
+              preset={tab ? 'hero' : 'heading'}
+              level={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text preset={tab ? 'detail' : 'caption'} color="muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {action}
+        </View>
+      )}
+      {banner && <View style={column}>{banner}</View>}
+      <View style={styles.fill}>{children}</View>
+      {footer && (
+        <View style={[styles.footer, column, { paddingBottom: bottom + space.md }]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
+  tabHeader: { minHeight: 68, paddingTop: space.lg, paddingBottom: space.sm },
+  ruled: { borderBottomWidth: 1, borderColor: colors.divider },
+  back: { marginLeft: -space.md },
+  footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.divider },
+}));

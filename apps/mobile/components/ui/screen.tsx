@@ -1,0 +1,31 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView } from 'react-native';
+import { space } from '@/theme';
+import { Frame, useFrameScroll, type FrameProps } from './frame';
+import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface ScreenProps extends FrameProps {
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+/** A screen that scrolls, with its children evenly spaced. Long lists use `ListScreen`. */
+export function Screen({ onRefresh, scrollRef, children, ...frame }: ScreenProps): ReactNode {
+  const scroll = useFrameScroll(frame);
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        ref={scrollRef}
+        {...scroll}
+        {...KEYBOARD_SCROLLABLE}
+        refreshControl={refreshControl}
+        contentContainerStyle={[scroll.contentContainerStyle, { flexGrow: 1, gap: space.lg }]}
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}

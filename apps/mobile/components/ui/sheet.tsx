@@ -1,0 +1,130 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, radius, space } from '@/theme';
+import { IconButton } from './icon-button';
+import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
+import { useGlide } from './motion';
+import { Text } from './text';
+import { ToastHost } from './toast-host';
+import { useWideWindow } from './use-wide-window';
+
+export interface SheetProps {
+  open: boolean;
+  /** Called for the close button, a tap outside, Android's back button and Escape. */
+  onClose: () => void;
+  title: string;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps its full height whatever it holds, so that search results don't move it. */
+  tall?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet on a phone, and a centred dialog in a wide window. */
+export function Sheet({ open, ...panel }: SheetProps): ReactNode {
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}
+    >
+      <Panel {...panel} />
+      <ToastHost />
+    </Modal>
+  );
+}
+
+function Panel({
+  onClose,
+  title,
+  header,
+  footer,
+  tall,
+  children,
+}: Omit<SheetProps, 'open'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useWideWindow();
+  const translateY = useGlide(0, wide ? space.lg : 160);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <View
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+      />
+      <View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xl }]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            wide ? styles.dialog : { paddingBottom: insets.bottom + space.sm },
+            tall && styles.tall,
+            { transform: [{ translateY }] },
+          ]}
+        >
+          <View style={styles.titleBar}>
+            <Text preset="title" level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t('common.close')}
+              onPress={() => onClose()}
+            />
+          </View>
+          {header && <View style={styles.fixed}>{header}</View>}
+          <ScrollView
+            {...KEYBOARD_SCROLLABLE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.fixed}>{footer}</View>}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  dialog: { width: 480, borderRadius: radius.sheet, padding: space.sm },
+  tall: { height: 720 },
+  titleBar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1, paddingVertical: 9 },
+  fixed: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  content: {
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+}));

@@ -1,0 +1,8 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+/** Phones need nothing here: see the web twin. */
+export const useBrowserManners: (
+  control: RefObject<View | null>,
+  inactive: boolean,
+) => void = () => {};
