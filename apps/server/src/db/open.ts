@@ -1,0 +1,20 @@
+import type { Logger } from 'pino';
+import type { Database } from './database';
+
+export type DatabaseLocation = { dataDir: string } | { databaseUrl: string };
+
+export interface OpenOptions {
+  migrationsDir: string;
+  log: Logger;
+}
+
+/** Opens the database and migrates it. What it throws is one line that an operator can act on. */
+export async function openDatabase(
+  location: DatabaseLocation,
+  options: OpenOptions,
+): Promise<Database> {
+  // Each engine is loaded only when it is used, which shortens the start.
+  return 'databaseUrl' in location
+    ? (await import('./postgres')).openPostgres(location.databaseUrl, options)
+    : (await import('./embedded')).openEmbedded(location.dataDir, options);
+}

@@ -1,0 +1,104 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Database } from './database';
+import { refuseNewerDatabase } from './migrations';
+import type { OpenOptions } from './open';
+import { postgresChannel } from './postgres-channel';
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 10_000;
+const STATEMENT_TIMEOUT_MS = 12_000;
+
+// So that count(*) is a number on both engines. No stored integer comes near 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+const drizzleOn = (client: pg.Pool | pg.Client | pg.PoolClient): NodePgDatabase =>
+  drizzle({ client, casing: 'snake_case' });
+
+/** On a connection of its own, since a migration, or the wait for another's, may take long. */
+async function migrateOnce(config: pg.ClientConfig, migrationsFolder: string): Promise<void> {
+  const client = new pg.Client(config);
+  client.on('error', () => undefined); // The query under way fails with the same error.
+  try {
+    await client.connect().catch((error: NodeJS.ErrnoException) => {
+      const where = `${client.host}:${client.port}`;
+      throw new Error(
+        `Can't open PostgreSQL at ${where} (${error.message || error.code}). Check DATABASE_URL.`,
+      );
+    });
+    const encoding = (await client.query('show server_encoding')).rows[0].server_encoding as string;
+    if (encoding !== 'UTF8')
+      throw new Error(`The database's encoding is ${encoding}, but must be UTF8.`);
+    await client.query(`select pg_advisory_lock(hashtext('crew-meetup migrations'))`);
+    await refuseNewerDatabase((text) => client.query(text), migrationsFolder);
+    await migrate(drizzleOn(client), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
+}
+
+/**
+ * Drizzle's own transaction on a pool keeps the connection for good if BEGIN fails, and returns it
+ * to the pool, still inside the transaction, if ROLLBACK times out.
+ */
+function transactionsOn(pool: pg.Pool): NodePgDatabase['transaction'] {
+  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (run, config) => {
+    const client = await pool.connect();
+    const handle = handles.get(client) ?? drizzleOn(client);
+    handles.set(client, handle);
+    let began = false;
+    try {
+      return await handle.transaction((tx) => {
+        began = true;
+        return run(tx);
+      }, config);
+    } finally {
+      const reusable = began && client.getTransactionStatus() === 'I';
+      client.release(!reusable);
+    }
+  };
+}
+
+export async function openPostgres(
+  databaseUrl: string,
+  { migrationsDir, log }: OpenOptions,
+): Promise<Database> {
+  const connection: pg.ClientConfig = {
+    connectionString: databaseUrl,
+    application_name: 'crew-meetup',
+    options: '-c random_page_cost=1.1 -c jit=off -c timezone=UTC -c datestyle=ISO',
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  };
+  await migrateOnce(connection, migrationsDir);
+
+  const bounded: pg.ClientConfig = {
+    ...connection,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    // The client's own clock, for a server that has stopped answering.
+    query_timeout: STATEMENT_TIMEOUT_MS + 2_000,
+    // Frees the locks of a process that froze.
+    idle_in_transaction_session_timeout: 60_000,
+  };
+  const pool = new pg.Pool({ ...bounded, max: POOL_SIZE, idleTimeoutMillis: 60_000 });
+  pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
+  // The pool doesn't listen to a connection that is lent out, whose error would end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  const db = drizzleOn(pool);
+  db.transaction = transactionsOn(pool);
+  const channel = postgresChannel(pool, bounded, log);
+  let closed: Promise<void> | undefined;
+
+  return {
+    db,
+    channel,
+    async query(text, values) {
+      const { rows, rowCount } = await pool.query(text, values);
+      return { rows, rowCount: rowCount ?? 0 };
+    },
+    close: () => (closed ??= channel.close().then(() => pool.end())),
+  };
+}
