@@ -1,0 +1,6 @@
+// `npm start`: installs and builds what is missing, then becomes the demo, so signals reach it.
+import { run } from './lib/run.js';
+
+run('node', ['scripts/build.js']);
+process.argv.splice(2, 0, 'demo');
+await import('../dist/cli.js');
