@@ -28,6 +28,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  // The router strips this prefix from any path, so no route's name may start with "app".
   experiments: { typedRoutes: true, baseUrl: '/app' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],

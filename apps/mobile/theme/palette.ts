@@ -11,6 +11,7 @@ const light = {
   /** Text and icons on a filled accent or danger surface. */
   onFill: '#FFFFFF',
   divider: '#E7E6EE',
+  rim: '#D9D8E3',
   outline: '#868898',
   good: '#0C7549',
   goodTint: '#E6F6EE',
@@ -40,6 +41,7 @@ const dark: Palette = {
   accentTint: '#241A3D',
   onFill: '#0E0D12',
   divider: '#2A2733',
+  rim: '#413D50',
   outline: '#726F82',
   good: '#2ED18C',
   goodTint: '#112A21',

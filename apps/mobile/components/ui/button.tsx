@@ -42,7 +42,7 @@ export function Button({
       aria-busy={busy}
       pressedStyle={variant === 'primary' && !inactive ? styles.primaryDown : undefined}
       {...rest}
-      onPress={busy ? undefined : onPress}
+      onPress={(event) => !busy && onPress?.(event)}
       style={[
         styles.button,
         compact && styles.compact,
@@ -81,7 +81,7 @@ const useStyles = makeStyles(({ colors }) => ({
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   primaryDown: { backgroundColor: colors.accentDown },
-  secondary: { backgroundColor: colors.card, borderColor: colors.divider },
+  secondary: { backgroundColor: colors.card, borderColor: colors.rim },
   destructive: { backgroundColor: colors.danger },
   inactive: { backgroundColor: colors.inset, borderColor: colors.divider },
 }));

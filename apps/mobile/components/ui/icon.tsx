@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './svg';
 import { useTheme, type ColorName } from '@/theme';
 import { iconOutlines } from './icons.generated';
 

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { space } from '@/theme';
+import { FlashList } from './flash-list';
 import { Column } from './flex';
 import { Frame, useFrameScroll, type FrameProps } from './frame';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';

@@ -93,7 +93,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingRight: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.rim,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
