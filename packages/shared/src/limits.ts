@@ -33,7 +33,7 @@ export const limits = {
     durationMs: 6 * HOUR_MS,
     threadKeptMs: 30 * DAY_MS,
   },
-  photo: { bytes: 15 * MB, pixels: 50_000_000, keptMs: 30 * DAY_MS, uploadsAtOnce: 16 },
+  photo: { bytes: 15 * MB, pixels: 50_000_000, keptMs: 30 * DAY_MS, uploadingBytes: 240 * MB },
   review: { leaseMs: 5 * MINUTE_MS, leasesPerReviewer: 2, submissionsPerDay: 3 },
   blocksPerAccount: 1000,
   noticeKeptMs: 30 * DAY_MS,
