@@ -1,1 +1,14 @@
-export const demo = {} as const;
+export const demo = {
+  enter: 'Try the demo as…',
+  personas: {
+    member: 'A member',
+    secondMember: 'A second member',
+    applicant: 'An applicant',
+    staff: 'Staff',
+  },
+  code: 'The demo sends nothing. Your code is {{code}}.',
+  useCode: 'Use this code',
+  pretend: 'Pretend I’m at…',
+  pretending: 'Demo · Pretend I’m at: {{place}}',
+  places: { away: 'No airport', device: 'My real location' },
+} as const;

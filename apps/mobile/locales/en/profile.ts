@@ -1,1 +1,31 @@
-export const profile = {} as const;
+export const profile = {
+  setup: {
+    title: 'Your crew profile',
+    step: 'Step 1 of 2 · Badge photos come next',
+    privacy: 'Other crew see only your first name, airline, role and base.',
+    settings: 'Settings',
+    staffTitle: 'You’re on the staff',
+    staffBody: 'You need no crew profile to review and moderate.',
+    staffConsole: 'Open staff console',
+    signedInAs: 'Signed in as {{identifier}}',
+  },
+  fields: {
+    displayName: 'Name',
+    birthDate: 'Date of birth',
+    gender: 'Gender',
+    airlineCode: 'Airline',
+    role: 'Role',
+    homeBaseIata: 'Home base',
+  },
+  hints: {
+    displayName: 'First name first, as on your badge.',
+    birthDate: 'Members never see it. You must be 18 or older.',
+    gender: 'Members never see it. It decides who can join women-only hangs.',
+  },
+  dateParts: { day: 'Day', month: 'Month', year: 'Year' },
+  datePlaceholders: { day: 'DD', month: 'MM', year: 'YYYY' },
+  airlineSearch: 'Airline name or code',
+  airportSearch: 'Airport code, name or city',
+  genders: { woman: 'Woman', man: 'Man', nonbinary: 'Nonbinary', undisclosed: 'Prefer not to say' },
+  roles: { pilot: 'Pilot', cabin: 'Cabin crew' },
+} as const;

@@ -1,1 +1,49 @@
-export const signIn = {} as const;
+export const signIn = {
+  welcome: {
+    headline: 'Never spend a layover alone',
+    points: {
+      verified: { title: 'Verified crew only', body: 'A person checks every badge.' },
+      hangs: { title: 'Hangs at your airport', body: 'Coffee, a run or dinner. Join in one tap.' },
+      private: { title: 'Seen only when you choose', body: 'Your exact location is never shared.' },
+    },
+    email: 'Continue with email',
+    phone: 'Continue with phone',
+    adults: 'You must be 18 or older to join.',
+    independent: 'Crew Meetup is independent of every airline.',
+  },
+  title: 'Sign in or join',
+  email: {
+    heading: 'What’s your email?',
+    body: 'We’ll send you a 6-digit code. A personal address is best: it stays yours if you change airline.',
+    label: 'Email',
+    placeholder: 'name@example.com',
+    switchTo: 'Use email instead',
+  },
+  phone: {
+    heading: 'What’s your number?',
+    body: 'We’ll text you a 6-digit code. Other members never see your number.',
+    label: 'Phone number',
+    switchTo: 'Use phone instead',
+  },
+  country: 'Country',
+  countrySearch: 'Country or calling code',
+  countryName: '{{name}} (+{{callingCode}})',
+  sendCode: 'Send code',
+  code: {
+    heading: 'Enter your code',
+    body: 'We sent it to {{address}}. It works for {{minutes}} minutes.',
+    label: 'Code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way.',
+  },
+  signOut: 'Sign out',
+  suspended: {
+    title: 'Your account is suspended',
+    body: 'Our moderators suspended it after a report. You can’t see crew, hangs or posts, and your upcoming hangs were cancelled. If the suspension is lifted, the app opens again.',
+    check: 'Check again',
+    still: 'Your account is still suspended.',
+    delete: 'Delete account',
+  },
+} as const;

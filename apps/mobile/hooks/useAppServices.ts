@@ -1,0 +1,53 @@
+import { noticeTopics, type Notice } from '@crew-meetup/shared';
+import { focusManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { stopAll } from '@/lib/emitter';
+import { t } from '@/lib/i18n';
+import { stageOf } from '@/lib/stage';
+import { onResume } from '@/services/foreground';
+import { localNotifier } from '@/services/notifier';
+import { watchConnectivity } from '@/stores/connectivity';
+import { startLiveUpdates } from '@/stores/live-updates';
+import { startPresence } from '@/stores/presence';
+import { currentMe, resumeSession, useSessionStore } from '@/stores/session';
+import { showToast } from '@/stores/toasts';
+
+function toastNotice({ kind, hangId, hangTitle }: Notice): void {
+  if (!currentMe()?.notifications[noticeTopics[kind]]) return;
+  showToast(t(`notices.${kind}`, { title: hangTitle ?? t('notices.untitled') }), {
+    tone: kind === 'verification_approved' || kind === 'spot_open' ? 'good' : 'neutral',
+    action: hangId
+      ? { label: t('notices.view'), onPress: () => router.navigate(`/hangs/${hangId}`) }
+      : undefined,
+  });
+}
+
+/** Runs what works behind every screen, for as long as the account's stage allows it. */
+export function useAppServices(): void {
+  const accountId = useSessionStore(({ me }) => me?.id);
+  const stage = useSessionStore(({ me }) => stageOf(me));
+  const isActive = stage !== 'signedOut' && stage !== 'suspended';
+  const isMember = stage === 'member';
+
+  useEffect(() => {
+    const stop = stopAll(
+      watchConnectivity(),
+      onResume(() => focusManager.onFocus()),
+    );
+    void resumeSession();
+    return stop;
+  }, []);
+
+  useEffect(() => (isActive ? startLiveUpdates() : undefined), [accountId, isActive, isMember]);
+
+  useEffect(
+    () =>
+      isActive
+        ? stopAll(localNotifier.onNotification(toastNotice), localNotifier.register())
+        : undefined,
+    [accountId, isActive],
+  );
+
+  useEffect(() => (isMember ? startPresence() : undefined), [accountId, isMember]);
+}

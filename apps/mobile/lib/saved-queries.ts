@@ -1,0 +1,40 @@
+import { DAY_MS, type Hang, type Home } from '@crew-meetup/shared';
+import { partialMatchKey, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { keys } from './query-keys';
+
+/** Raise it when a saved answer changes shape. Saved answers are then fetched afresh. */
+export const SAVED_QUERIES_VERSION = '1';
+export const SAVED_QUERIES_LIFETIME_MS = 7 * DAY_MS;
+
+/** Home as the cache holds it. Read back from disk, it has no crew until the server answers. */
+export type CachedHome = Home & { crewOmitted?: true };
+
+const whole = (data: unknown): unknown => data;
+const firstPage = ({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> => ({
+  pages: pages.slice(0, 1),
+  pageParams: pageParams.slice(0, 1),
+});
+const withoutCrew = (home: Home): CachedHome => ({
+  ...home,
+  crew: [],
+  crewCount: 0,
+  crewCursor: null,
+  crewOmitted: true,
+});
+
+/** The allow-list. Who is at an airport must never be on it. */
+const savers: [prefix: QueryKey, save: (data: never) => unknown][] = [
+  [keys.service, whole],
+  [keys.me, whole],
+  [keys.home(null).slice(0, -1), withoutCrew],
+  [keys.hangs, (hang: Hang) => (hang.relation ? hang : undefined)],
+  [keys.allMyHangs, firstPage],
+  [keys.feeds, firstPage],
+  [keys.post('').slice(0, -1), whole],
+];
+
+/** The part of a query's data that may be written to disk, if any. */
+export function savedPartOf(queryKey: QueryKey, data: unknown): unknown {
+  if (data === undefined) return undefined;
+  return savers.find(([prefix]) => partialMatchKey(queryKey, prefix))?.[1](data as never);
+}

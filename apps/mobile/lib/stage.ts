@@ -1,0 +1,21 @@
+import type { Me } from '@crew-meetup/shared';
+
+/** Where each stage of an account opens. The root layout's guards follow the same stages. */
+const startPaths = {
+  signedOut: '/welcome',
+  suspended: '/suspended',
+  newcomer: '/profile-setup',
+  applicant: '/verification',
+  member: '/',
+} as const;
+
+export type Stage = keyof typeof startPaths;
+
+export function stageOf(me: Me | null): Stage {
+  if (!me) return 'signedOut';
+  if (me.status === 'suspended') return 'suspended';
+  if (me.status === 'verified') return 'member';
+  return me.profile ? 'applicant' : 'newcomer';
+}
+
+export const startPathOf = (me: Me | null): (typeof startPaths)[Stage] => startPaths[stageOf(me)];

@@ -1,0 +1,50 @@
+import type { Notice } from '@crew-meetup/shared';
+import { createEmitter, stopAll, type Unsubscribe } from '@/lib/emitter';
+import { api } from './api';
+import { socket } from './socket';
+
+export interface Notifier {
+  /** Starts delivery for the signed-in account, and returns what stops it. */
+  register(): Unsubscribe;
+  onNotification(listener: (notice: Notice) => void): Unsubscribe;
+}
+
+const notifications = createEmitter<Notice>();
+
+/** Raises each notice once while the app is open: live ones, and those stored meanwhile. */
+export const localNotifier: Notifier = {
+  onNotification: notifications.on,
+
+  register() {
+    const raised = new Set<string>();
+    let isRegistered = true;
+
+    async function deliver(notices: Notice[]): Promise<void> {
+      const unread = notices.filter(({ readAt }) => readAt === null);
+      if (!isRegistered || unread.length === 0) return;
+      for (const notice of unread.filter(({ id }) => !raised.has(id))) {
+        raised.add(notice.id);
+        notifications.emit(notice);
+      }
+      await api.readNotices({ body: { ids: unread.map(({ id }) => id) } });
+    }
+
+    // What fails stays unread on the server, and the next reconnect tries again.
+    const leaveForLater = (): void => undefined;
+    const catchUp = (): void =>
+      void api
+        .listNotices()
+        .then(({ items }) => deliver(items.reverse()))
+        .catch(leaveForLater);
+
+    catchUp();
+    return stopAll(
+      () => (isRegistered = false),
+      socket.onOpenChange((isOpen) => isOpen && catchUp()),
+      socket.onFrame((frame) => {
+        if (frame.type === 'notice') deliver([frame.notice]).catch(leaveForLater);
+        if (frame.type === 'resync') catchUp();
+      }),
+    );
+  },
+};

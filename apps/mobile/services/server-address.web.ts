@@ -1,0 +1,2 @@
+/** The server that served the page: it allows no other origin. */
+export const serverAddress = (): string => window.location.origin;

@@ -1,0 +1,48 @@
+import type { ServerFrame } from '@crew-meetup/shared';
+import { onlineManager, type QueryKey } from '@tanstack/react-query';
+import { stopAll, type Unsubscribe } from '@/lib/emitter';
+import { keys } from '@/lib/query-keys';
+import { onResume } from '@/services/foreground';
+import { socket } from '@/services/socket';
+import { isOnline } from './connectivity';
+import { refresh } from './query-client';
+
+const EVERYTHING = [keys.me, keys.notices, keys.plans, keys.blocks, keys.content, keys.staff];
+
+function outdatedBy(frame: ServerFrame): QueryKey[] {
+  switch (frame.type) {
+    case 'presence_changed':
+      return [keys.airport];
+    case 'hangs_changed':
+      return [keys.airport, keys.hangs];
+    case 'hang_state':
+      return [keys.airport, keys.hang(frame.hangId), keys.allMyHangs];
+    case 'notice':
+      return frame.notice.hangId
+        ? [keys.notices, keys.airport, keys.hang(frame.notice.hangId), keys.allMyHangs]
+        : [keys.notices, keys.me];
+    case 'account_changed':
+      return [keys.me, keys.notices];
+    case 'queue_changed':
+      return [keys.staff];
+    case 'resync':
+      return EVERYTHING;
+    default:
+      return [];
+  }
+}
+
+/** Keeps the socket up, and the cache in step with it. */
+export function startLiveUpdates(): Unsubscribe {
+  const stop = stopAll(
+    socket.onFrame((frame) => void refresh(...outdatedBy(frame))),
+    socket.onOpenChange((isOpen) => isOpen && void refresh(...EVERYTHING)),
+    // A refused handshake hides its status. Asking over REST ends a dead session and its retries.
+    socket.onLoss(() => void refresh(keys.me)),
+    onlineManager.subscribe((online) => (online ? socket.connect() : socket.disconnect())),
+    onResume(() => isOnline() && socket.connect()),
+    socket.disconnect,
+  );
+  if (isOnline()) socket.connect();
+  return stop;
+}

@@ -1,0 +1,61 @@
+import { hydrate, type DehydratedState } from '@tanstack/react-query';
+import type { Unsubscribe } from '@/lib/emitter';
+import { keys } from '@/lib/query-keys';
+import { SAVED_QUERIES_LIFETIME_MS, SAVED_QUERIES_VERSION, savedPartOf } from '@/lib/saved-queries';
+import { accountStorage } from '@/services/account-storage';
+import { queryClient } from './query-client';
+
+const NAME = 'queries';
+
+interface SavedCache {
+  version: string;
+  queries: DehydratedState['queries'];
+}
+
+function save(): void {
+  const oldest = Date.now() - SAVED_QUERIES_LIFETIME_MS;
+  const queries = queryClient
+    .getQueryCache()
+    .getAll()
+    .flatMap(({ queryKey, queryHash, state }): SavedCache['queries'] => {
+      const data = savedPartOf(queryKey, state.data);
+      const isTooOld = state.dataUpdatedAt < oldest && queryKey[0] === keys.content[0];
+      if (data === undefined || isTooOld) return [];
+      // The last good answer is kept even when its refetch failed, as it does offline.
+      const settled = { status: 'success', fetchStatus: 'idle', error: null } as const;
+      const fresh = { fetchFailureReason: null, fetchMeta: null, isInvalidated: true };
+      return [
+        {
+          queryKey,
+          queryHash,
+          dehydratedAt: state.dataUpdatedAt,
+          state: { ...state, ...settled, ...fresh, data },
+        },
+      ];
+    });
+  accountStorage.write(NAME, { version: SAVED_QUERIES_VERSION, queries } satisfies SavedCache);
+}
+
+/** Fills the cache from the open account's storage, then keeps that storage in step with it. */
+export function mirrorCacheToDisk(): Unsubscribe {
+  const saved = accountStorage.read<SavedCache>(NAME);
+  if (saved?.version === SAVED_QUERIES_VERSION) {
+    hydrate(queryClient, { queries: saved.queries, mutations: [] });
+  }
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stop = queryClient.getQueryCache().subscribe((event) => {
+    const mayChangeData =
+      event.type === 'removed' ||
+      (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
+    if (!mayChangeData) return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      save();
+    });
+  });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
+}
