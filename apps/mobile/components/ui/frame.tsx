@@ -8,6 +8,8 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { startPathOf } from '@/lib/stage';
+import { currentMe } from '@/stores/session';
 import { followScroll } from '@/stores/tab-bar';
 import { makeStyles, size, space } from '@/theme';
 import { IconButton } from './icon-button';
@@ -34,7 +36,7 @@ export interface FrameProps {
 /** A link may have opened this screen with nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(startPathOf(currentMe()));
 }
 
 /** The padding that centres a column and keeps it clear of notches, the home bar and the tab bar. */

@@ -26,3 +26,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(64),
   };
 });
+
+process.env.EXPO_PUBLIC_API_URL = 'https://crew.test';
+jest.mock('@/services/http', () => ({
+  ...jest.requireActual('@/services/http'),
+  sendHttp: require('../support/fake-server').sendHttp,
+}));
+jest.mock('@/services/socket-link', () => require('../support/fake-socket'));
+jest.mock('expo-location', () => require('../support/fake-device').location);
+jest.mock('expo-secure-store', () => require('../support/fake-device').secureStore);
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn(), isStarted: () => false }));

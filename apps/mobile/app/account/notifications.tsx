@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/ui/screen';
+
+export default function Route(): ReactNode {
+  return <Screen title="Notifications" />;
+}

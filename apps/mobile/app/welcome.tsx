@@ -1,0 +1,1 @@
+export { WelcomeScreen as default } from '@/components/sign-in/welcome-screen';

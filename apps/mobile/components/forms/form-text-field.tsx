@@ -1,0 +1,37 @@
+import { countCharacters, limits, type LengthName } from '@crew-meetup/shared';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Counter } from '@/components/ui/counter';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { useFormField, type FormFieldProps } from '@/hooks/useFormField';
+
+type Props<Values extends FieldValues, Sent> = FormFieldProps<Values, Sent> &
+  Omit<TextFieldProps, 'value' | 'error'> & {
+    /** Shows a character counter against this limit. */
+    limit?: LengthName;
+  };
+
+export function FormTextField<Values extends FieldValues, Sent>({
+  control,
+  name,
+  limit,
+  onChangeText,
+  ...rest
+}: Props<Values, Sent>): ReactNode {
+  const { value, onChange, onBlur, focusRef, error } = useFormField({ control, name });
+  const text = String(value ?? '');
+  return (
+    <TextField
+      counter={limit && <Counter used={countCharacters(text)} limit={limits.length[limit].max} />}
+      onBlur={onBlur}
+      {...rest}
+      ref={focusRef}
+      value={text}
+      error={error}
+      onChangeText={(next) => {
+        onChange(next);
+        onChangeText?.(next);
+      }}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DemoEntry } from '@/components/demo/demo-entry';
+import { BrandMark } from '@/components/ui/brand-mark';
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/flex';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useService } from '@/hooks/useService';
+import { space } from '@/theme';
+
+const POINTS = [
+  ['verified', 'shieldCheck'],
+  ['hangs', 'coffee'],
+  ['private', 'eyeSlash'],
+] as const;
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isDemo = useService()?.demo;
+  return (
+    <Screen>
+      <Column gap="xl" grow style={styles.pitch}>
+        <Column style={styles.centred}>
+          <BrandMark size={isDemo ? 56 : 80} />
+          <Column gap="xs">
+            <Text preset="hero" level={1} center>
+              {t('common.appName')}
+            </Text>
+            <Text color="muted" center>
+              {t('signIn.welcome.headline')}
+            </Text>
+          </Column>
+        </Column>
+        <Column gap="lg" style={styles.points}>
+          {POINTS.map(([point, icon]) => (
+            <Row key={point} gap="md">
+              <IconTile icon={icon} />
+              <Column gap="xs" style={styles.words}>
+                <Text preset="strong">{t(`signIn.welcome.points.${point}.title`)}</Text>
+                <Text preset="detail" color="muted">
+                  {t(`signIn.welcome.points.${point}.body`)}
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
+      </Column>
+      {isDemo && <DemoEntry />}
+      <Column>
+        <Button
+          icon="mail"
+          label={t('signIn.welcome.email')}
+          onPress={() => router.navigate('/sign-in')}
+        />
+        <Button
+          variant="secondary"
+          icon="phone"
+          label={t('signIn.welcome.phone')}
+          onPress={() => router.navigate('/sign-in?method=phone')}
+        />
+      </Column>
+      <Text preset="caption" color="muted" center>
+        {t('signIn.welcome.adults')}
+        {'\n'}
+        {t('signIn.welcome.independent')}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { justifyContent: 'center', flexBasis: 'auto', flexShrink: 0, paddingVertical: space.sm },
+  centred: { alignItems: 'center' },
+  points: { alignSelf: 'center', maxWidth: '100%' },
+  words: { flexShrink: 1, gap: 0 },
+});

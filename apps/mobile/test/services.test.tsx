@@ -1,0 +1,134 @@
+import Bugsnag from '@bugsnag/expo';
+import { onlineManager } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+import { useWrite } from '@/hooks/useWrite';
+import { api } from '@/services/api';
+import { correctClock, serverNow } from '@/services/clock';
+import { startCrashReports } from '@/services/crash-reports';
+import { credentials } from '@/services/credentials';
+import { localBilling } from '@/services/local-billing';
+import { serverAddress } from '@/services/server-address';
+import { useToasts } from '@/stores/toasts';
+import { aMember, fakeServer, idOf } from './support/app';
+
+const toasts = () => useToasts.getState().toasts.map(({ message }) => message);
+
+beforeEach(() => credentials.save({ token: 'secret', accountId: idOf(1) }));
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+describe('a write', () => {
+  const report = (targetId, idempotencyKey) =>
+    api.createReport({ body: { targetType: 'post', targetId, reason: 'spam' }, idempotencyKey });
+  const keysSent = () =>
+    fakeServer.calls('createReport').map(({ headers }) => headers['idempotency-key']);
+  beforeEach(() => fakeServer.reply('createReport', { id: idOf(5) }));
+
+  test('keeps its key across a retry, goes once on a double tap, then takes a new key', async () => {
+    const { result } = renderHook(() => useWrite(report));
+    fakeServer.fail('createReport', 'timeout');
+    await act(() => result.current.run(idOf(3)));
+    expect(toasts()).toEqual([expect.stringContaining('took too long')]);
+
+    fakeServer.recover();
+    await act(() => Promise.all([result.current.run(idOf(3)), result.current.run(idOf(3))]));
+    await act(() => result.current.run(idOf(3)));
+    const [first, retry, next, ...more] = keysSent();
+    expect(retry).toBe(first);
+    expect(next).toMatch(/^[0-9a-f]{32}$/);
+    expect(next).not.toBe(first);
+    expect(more).toEqual([]);
+  });
+
+  test('is refused offline, with a toast', async () => {
+    onlineManager.setOnline(false);
+    const { result } = renderHook(() => useWrite(report));
+    await act(() => result.current.run(idOf(3)));
+    expect(keysSent()).toEqual([]);
+    expect(toasts()).toEqual([expect.stringContaining('You’re offline')]);
+  });
+
+  test('shows the server’s field errors at the form’s fields', async () => {
+    const form = { getValues: () => ({ note: '' }), setError: jest.fn() };
+    fakeServer.fail('createReport', 'invalid_input', { fields: { note: 'Too long' } });
+    const { result } = renderHook(() => useWrite(report, { form }));
+    await act(() => result.current.run(idOf(3)));
+    expect(form.setError).toHaveBeenCalledWith(
+      'note',
+      { message: 'Too long' },
+      { shouldFocus: true },
+    );
+    expect(toasts()).toEqual([]);
+  });
+});
+
+test('a request times out after 15 s', async () => {
+  jest.useFakeTimers();
+  const realFetch = globalThis.fetch;
+  globalThis.fetch = (_url, { signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  const failed = jest.fn();
+  const { sendHttp } = jest.requireActual('@/services/http');
+  sendHttp({ method: 'GET', url: 'https://crew.test/me', headers: {} }).catch(failed);
+  globalThis.fetch = realFetch;
+  await jest.advanceTimersByTimeAsync(14_999);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(failed.mock.calls[0][0].kind).toBe('timeout');
+});
+
+test('the server’s clock corrects the phone’s', () => {
+  jest.useFakeTimers({ now: new Date('2020-01-01T00:00:00Z') });
+  correctClock('Wed, 06 Jan 2027 12:00:00 GMT');
+  correctClock(null);
+  expect(serverNow().toISOString()).toBe('2027-01-06T12:00:00.500Z');
+});
+
+test('a release build refuses plain HTTP', () => {
+  jest.replaceProperty(globalThis, '__DEV__', false);
+  expect(serverAddress()).toBe('https://crew.test');
+  process.env.EXPO_PUBLIC_API_URL = 'http://crew.test';
+  try {
+    expect(serverAddress).toThrow('https://');
+  } finally {
+    process.env.EXPO_PUBLIC_API_URL = 'https://crew.test';
+  }
+});
+
+test('a purchase whose reply was lost is sent again as the same one', async () => {
+  fakeServer.reply('recordPurchase', aMember().entitlement);
+  localBilling.simulate('cancelled');
+  expect(await localBilling.purchase('annual')).toEqual({ outcome: 'cancelled' });
+
+  fakeServer.fail('recordPurchase', 'timeout');
+  await expect(localBilling.purchase('annual')).rejects.toMatchObject({ kind: 'timeout' });
+  fakeServer.recover();
+  expect((await localBilling.purchase('annual')).entitlement.active).toBe(true);
+  await localBilling.restore();
+
+  const ids = fakeServer.calls('recordPurchase').map(({ body }) => body.transactionId);
+  expect(ids).toEqual([ids[0], ids[0], ids[0]]);
+});
+
+test('crash reports need a key, and carry only the error’s class and stack', () => {
+  startCrashReports();
+  expect(Bugsnag.start).not.toHaveBeenCalled();
+
+  process.env.EXPO_PUBLIC_BUGSNAG_KEY = 'key';
+  startCrashReports();
+  const [{ onError, enabledBreadcrumbTypes }] = Bugsnag.start.mock.calls[0];
+  const event = {
+    errors: [{ errorClass: 'TypeError', errorMessage: 'Bearer secret at LHR' }],
+    breadcrumbs: [{ message: 'LHR' }],
+    context: 'LHR',
+    request: { url: 'LHR' },
+    device: { id: 'secret' },
+    setUser: jest.fn(),
+  };
+  onError(event);
+  expect(enabledBreadcrumbTypes).toEqual([]);
+  expect(JSON.stringify(event)).toContain('TypeError');
+  expect(JSON.stringify(event)).not.toMatch(/secret|LHR/);
+});

@@ -1,0 +1,152 @@
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import { keys } from '@/lib/query-keys';
+import { accountStorage } from '@/services/account-storage';
+import { api } from '@/services/api';
+import { isOnline } from '@/stores/connectivity';
+import { queryClient, refresh } from '@/stores/query-client';
+import { beginSession, onWipe, signOut } from '@/stores/session';
+import {
+  aHang,
+  aHome,
+  aMember,
+  anApplicant,
+  aNotice,
+  aPerson,
+  aProfile,
+  diskContents,
+  fakeDevice,
+  fakeServer,
+  fakeSocket,
+  goOffline,
+  goOnline,
+  idOf,
+  openApp,
+  pageOf,
+  passTime,
+  reopenApp,
+} from './support/app';
+
+const landsOn = (path) => waitFor(() => expect(screen).toHavePathname(path));
+
+async function cacheSomeContent() {
+  const joined = aHang({ id: idOf(101), title: 'Joined dinner', relation: 'guest' });
+  const home = aHome({ crewCount: 1, crew: [aPerson({ firstName: 'Zelda' })], hangs: [aHang()] });
+  fakeServer.reply('getHome', home);
+  await act(async () => {
+    queryClient.setQueryData(keys.home('LHR'), home);
+    queryClient.setQueryData(keys.moreCrew('LHR'), pageOf([aPerson({ firstName: 'Yusuf' })]));
+    queryClient.setQueryData(keys.hang(joined.id), joined);
+    queryClient.setQueryData(keys.hang(idOf(102)), aHang({ title: 'Only browsed' }));
+    accountStorage.write('draft/post', 'Half a trip report');
+  });
+  await passTime(1);
+}
+
+test('hangs are kept on disk for an offline start, and crew lists never are', async () => {
+  await openApp('/safety');
+  await cacheSomeContent();
+  expect(await diskContents()).not.toMatch(/Zelda|Yusuf|Only browsed|token-of/);
+
+  fakeServer.fail('*', 'offline');
+  await reopenApp('/safety');
+  await landsOn('/safety');
+  expect(queryClient.getQueryData(keys.home('LHR'))).toMatchObject({
+    crew: [],
+    crewOmitted: true,
+    hangs: [{ title: 'Flat whites in T5' }],
+  });
+  expect(queryClient.getQueryData(keys.hang(idOf(101))).title).toBe('Joined dinner');
+});
+
+test('the last person’s data: nothing of A’s remains for B, not even a late answer', async () => {
+  const wipePhotos = jest.fn();
+  onWipe(wipePhotos);
+  await openApp('/safety');
+  await cacheSomeContent();
+  expect(await diskContents()).toMatch(/Half a trip report/);
+  const release = fakeServer.delay('getHang');
+  const late = api.getHang({ params: { id: idOf(101) } }).catch((failure) => failure.kind);
+
+  await act(signOut);
+  await landsOn('/welcome');
+  const user = aMember({
+    id: idOf(9),
+    identifier: 'bo@example.com',
+    profile: aProfile({ displayName: 'Bo' }),
+  });
+  fakeServer.reply('getMe', user);
+  fakeServer.reply('getHome', aHome());
+  await act(() => beginSession({ token: 'b', user }));
+  release();
+  await goOffline();
+
+  expect(await late).toBe('abandoned');
+  expect(wipePhotos).toHaveBeenCalled();
+  const cached = queryClient
+    .getQueryCache()
+    .getAll()
+    .map(({ state }) => state.data);
+  const everything = JSON.stringify(cached) + (await diskContents());
+  expect(everything).toContain('bo@example.com');
+  expect(everything).not.toMatch(/ana@|Ana Silva|Zelda|Joined dinner|Flat whites|trip report/);
+});
+
+test('a dead session returns to Welcome, wipes the device and stops the socket', async () => {
+  await openApp();
+  fakeServer.fail('*', 'no_session');
+  await act(async () => fakeSocket.drop());
+  await landsOn('/welcome');
+  expect(fakeDevice.keychain.size).toBe(0);
+  expect(await diskContents()).toBe('[]');
+  expect(fakeSocket.isLinked()).toBe(false);
+});
+
+test('a Wi-Fi login page counts as offline, keeps the token, and passes by itself', async () => {
+  await openApp();
+  fakeServer.fail('*', 'portal');
+  await act(() => refresh(keys.me));
+  expect(isOnline()).toBe(false);
+  expect(fakeDevice.keychain.size).toBe(1);
+
+  await goOnline();
+  expect(screen).toHavePathname('/');
+  expect(fakeSocket.isLinked()).toBe(true);
+});
+
+test('a suspension closes content and wipes it, and keeps the session', async () => {
+  await openApp('/safety');
+  await cacheSomeContent();
+  fakeServer.reply('getMe', aMember({ status: 'suspended' }));
+  fakeServer.fail('listPosts', 'suspended');
+  await act(() => api.listPosts().catch(() => undefined));
+
+  await screen.findByText('Your account is suspended');
+  await passTime(1);
+  expect(await diskContents()).not.toMatch(/Joined dinner|Flat whites|trip report/);
+  expect(fakeDevice.keychain.size).toBe(1);
+});
+
+test('approval opens Home by itself', async () => {
+  await openApp('/', { me: anApplicant({ status: 'pending' }) });
+  await landsOn('/verification');
+  fakeServer.reply('getMe', aMember());
+  const notice = aNotice({ kind: 'verification_approved', hangId: null, hangTitle: null });
+  await act(async () => fakeSocket.emit({ type: 'notice', notice }));
+  await landsOn('/');
+  await screen.findByText(/You’re verified/);
+});
+
+test('a stored notice is raised once and marked read; a switched-off one is only marked', async () => {
+  const muted = aNotice({ id: idOf(201), kind: 'spot_open' });
+  fakeServer.reply('listNotices', pageOf([muted, aNotice()]));
+  await openApp('/', {
+    me: aMember({ notifications: { review: true, hangs: true, spots: false } }),
+  });
+  await screen.findByText('“Flat whites in T5” was cancelled.');
+  expect(screen.queryByText(/A spot opened/)).toBeNull();
+  expect(fakeServer.calls('readNotices')[0].body.ids).toEqual([idOf(200), idOf(201)]);
+
+  await passTime(60_000);
+  await act(async () => fakeSocket.emit({ type: 'notice', notice: aNotice() }));
+  expect(screen.queryByText(/was cancelled/)).toBeNull();
+});

@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { credentials } from '@/services/credentials';
+import { queryClient } from '@/stores/query-client';
+import { endSession, useSessionStore } from '@/stores/session';
+import { aMember } from './canned-replies';
+import { fakeDevice } from './fake-device';
+import { fakeServer } from './fake-server';
+import { fakeSocket } from './fake-socket';
+
+export * from './canned-replies';
+export { positions } from './fake-device';
+export { fakeDevice, fakeServer, fakeSocket };
+
+/** Jest's timers are fake once the app is open. */
+export const passTime = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function fill(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(input, text));
+}
+
+async function launch(url) {
+  useSessionStore.setState({ phase: 'starting', me: null });
+  renderRouter('./app', { initialUrl: url });
+  await waitFor(() => expect(useSessionStore.getState().phase).not.toBe('starting'));
+  await passTime();
+}
+
+/** Opens the real app on the stand-ins, signed in as `me`, or signed out for null. */
+export async function openApp(url = '/', { me = aMember() } = {}) {
+  if (me) {
+    fakeServer.reply('getMe', me);
+    await credentials.save({ token: `token-of-${me.id}`, accountId: me.id });
+  }
+  await launch(url);
+}
+
+/** As after the system killed the app: only the keychain and the disk remain. */
+export async function reopenApp(url = '/') {
+  await passTime(1);
+  screen.unmount();
+  queryClient.clear();
+  jest.clearAllTimers();
+  onlineManager.setOnline(true);
+  await launch(url);
+}
+
+export async function goOffline() {
+  fakeServer.fail('*', 'offline');
+  await act(async () => fakeSocket.drop());
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(false));
+}
+
+export async function goOnline() {
+  fakeServer.recover();
+  fakeSocket.restore();
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
+  await passTime();
+}
+
+/** Everything on the device's disk, as one text. */
+export const diskContents = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+// Testing Library has unmounted the last test's app by now.
+beforeEach(async () => {
+  await endSession();
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  fakeServer.reset();
+  fakeSocket.reset();
+  fakeDevice.reset();
+});
