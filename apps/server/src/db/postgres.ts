@@ -1,8 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Database } from './database';
-import { refuseNewerDatabase } from './migrations';
+import { migrate } from './migrations';
 import type { OpenOptions } from './open';
 import { postgresChannel } from './postgres-channel';
 
@@ -17,7 +16,7 @@ const drizzleOn = (client: pg.Pool | pg.Client | pg.PoolClient): NodePgDatabase 
   drizzle({ client, casing: 'snake_case' });
 
 /** On a connection of its own, since a migration, or the wait for another's, may take long. */
-async function migrateOnce(config: pg.ClientConfig, migrationsFolder: string): Promise<void> {
+async function migrateOnce(config: pg.ClientConfig, options: OpenOptions): Promise<void> {
   const client = new pg.Client(config);
   client.on('error', () => undefined); // The query under way fails with the same error.
   try {
@@ -31,8 +30,7 @@ async function migrateOnce(config: pg.ClientConfig, migrationsFolder: string): P
     if (encoding !== 'UTF8')
       throw new Error(`The database's encoding is ${encoding}, but must be UTF8.`);
     await client.query(`select pg_advisory_lock(hashtext('crew-meetup migrations'))`);
-    await refuseNewerDatabase((text) => client.query(text), migrationsFolder);
-    await migrate(drizzleOn(client), { migrationsFolder });
+    await migrate(drizzleOn(client), options);
   } finally {
     await client.end();
   }
@@ -61,10 +59,8 @@ function transactionsOn(pool: pg.Pool): NodePgDatabase['transaction'] {
   };
 }
 
-export async function openPostgres(
-  databaseUrl: string,
-  { migrationsDir, log }: OpenOptions,
-): Promise<Database> {
+export async function openPostgres(databaseUrl: string, options: OpenOptions): Promise<Database> {
+  const { log } = options;
   const connection: pg.ClientConfig = {
     connectionString: databaseUrl,
     application_name: 'crew-meetup',
@@ -72,7 +68,7 @@ export async function openPostgres(
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
   };
-  await migrateOnce(connection, migrationsDir);
+  await migrateOnce(connection, options);
 
   const bounded: pg.ClientConfig = {
     ...connection,

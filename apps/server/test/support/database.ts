@@ -39,8 +39,8 @@ export async function createTestDatabase(on: Engine = engine) {
   const opened: Database[] = [];
   return {
     location: location as DatabaseLocation,
-    async open() {
-      const database = await openAt(location);
+    async open(upTo?: number) {
+      const database = await openAt(location, upTo);
       opened.push(database);
       return database;
     },

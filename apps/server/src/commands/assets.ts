@@ -1,0 +1,10 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+/** The build puts these beside the bundled code. */
+const asset = (name: string): string => join(import.meta.dirname, name);
+
+export const migrationsDir = asset('migrations');
+export const blankDatabaseFile = asset('blank-database.tgz');
+/** Absent when only the server half was built. */
+export const webRoot = existsSync(asset('web')) ? asset('web') : undefined;

@@ -1,0 +1,102 @@
+// A backup is gzipped JSON lines: a header, the parts of a snapshot, and a line that marks the end.
+import { randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream, renameSync, rmSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import { z } from 'zod';
+import { flushToDisk } from '../db/data-folder';
+import type { Db } from '../db/database';
+import { schemaVersionOf } from '../db/migrations';
+import { readSnapshot, type SnapshotPart } from '../db/snapshot';
+
+const FORMAT = 'crew-meetup-backup';
+const FORMAT_VERSION = 1;
+
+const headerLine = z.object({
+  format: z.literal(FORMAT),
+  version: z.int(),
+  schemaVersion: z.int().optional(),
+});
+const partLine = z.union([
+  z.object({
+    table: z.string(),
+    rows: z.array(z.unknown()).transform((rows) => JSON.stringify(rows)),
+  }),
+  z.object({ sequence: z.string(), value: z.int() }),
+  z.object({ end: z.literal(true) }),
+]);
+
+/** `file` appears, or is replaced, only once the backup is whole and on the disk. */
+export async function writeBackup(
+  db: Db,
+  file: string,
+  leaveOut: readonly string[],
+): Promise<void> {
+  async function* lines(tx: Db): AsyncGenerator<string> {
+    const schemaVersion = await schemaVersionOf(tx);
+    yield `${JSON.stringify({ format: FORMAT, version: FORMAT_VERSION, schemaVersion, createdAt: new Date() })}\n`;
+    for await (const part of readSnapshot(tx, leaveOut)) {
+      yield 'table' in part
+        ? `{"table":${JSON.stringify(part.table)},"rows":${part.rows}}\n`
+        : `${JSON.stringify(part)}\n`;
+    }
+    yield '{"end":true}\n';
+  }
+
+  const draft = `${file}.${randomUUID()}.part`;
+  try {
+    await db.transaction(
+      (tx) =>
+        pipeline(lines(tx), createGzip(), createWriteStream(draft, { mode: 0o600, flush: true })),
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+    renameSync(draft, file);
+    flushToDisk(dirname(file), 'folder');
+  } catch (error) {
+    rmSync(draft, { force: true });
+    const { path, code } = error as NodeJS.ErrnoException;
+    throw path ? new Error(`Can't write ${file} (${code}).`) : error;
+  }
+}
+
+const damaged = (file: string): Error => new Error(`${file} is not a whole crew-meetup backup.`);
+
+async function* jsonLines(file: string): AsyncGenerator<unknown> {
+  const input = createGunzip();
+  // A failure on either side reaches the loop below through `input`.
+  pipeline(createReadStream(file), input).catch(() => undefined);
+  try {
+    for await (const line of createInterface({ input })) yield JSON.parse(line);
+  } catch (error) {
+    const { path, code } = error as NodeJS.ErrnoException;
+    throw path ? new Error(`Can't read ${file} (${code}).`) : damaged(file);
+  }
+}
+
+/** `parts` throws if the file turns out to be cut short or damaged. */
+export async function readBackup(
+  file: string,
+  knownSchemas: number[],
+): Promise<{ schemaVersion: number; parts: AsyncIterable<SnapshotPart> }> {
+  const lines = jsonLines(file);
+  const header = headerLine.safeParse((await lines.next()).value).data;
+  if (!header) throw damaged(file);
+  const { version, schemaVersion = 0 } = header;
+  if (version !== FORMAT_VERSION || !knownSchemas.includes(schemaVersion)) {
+    throw new Error(`${file} is from a newer release. Upgrade crew-meetup.`);
+  }
+
+  async function* parts(): AsyncGenerator<SnapshotPart> {
+    let ended = false;
+    for await (const line of lines) {
+      const part = partLine.safeParse(line).data;
+      if (!part || ended) throw damaged(file);
+      if ('end' in part) ended = true;
+      else yield part;
+    }
+    if (!ended) throw damaged(file);
+  }
+  return { schemaVersion, parts: parts() };
+}

@@ -1,0 +1,47 @@
+import { isIPv6, type AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import type { Database } from '../db/database';
+
+/** Under the 30 s after which most supervisors kill a process. */
+const DRAIN_TIMEOUT_MS = 25_000;
+
+export const urlOf = (host: string, port: number): string =>
+  `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+
+/** Listens until SIGTERM or SIGINT, then lets requests finish and exits. Returns the real port. */
+export async function listenUntilStopped(
+  server: FastifyInstance,
+  { host, port, database, log }: { host: string; port: number; database: Database; log: Logger },
+): Promise<number> {
+  await server.ready();
+  await server.listen({ host, port }).catch(async ({ code }: NodeJS.ErrnoException) => {
+    await server.close();
+    throw new Error(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what is using it, or set PORT.`
+        : `Can't listen on ${urlOf(host, port)} (${code}). Check HOST and PORT.`,
+    );
+  });
+
+  const crash = (err: unknown): never => {
+    log.fatal({ err }, 'Stopping after an unexpected error');
+    process.exit(1);
+  };
+  // Node's own report would print the parameters of a failed query.
+  process.on('uncaughtException', crash);
+
+  async function stop(): Promise<void> {
+    log.info('Stopping');
+    setTimeout(() => crash(new Error('Requests did not finish in time')), DRAIN_TIMEOUT_MS).unref();
+    await server.close();
+    await database.close();
+    log.info('Stopped');
+  }
+  // Ctrl-C under npm arrives twice, so a repeat must not cut the drain short.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.on(signal, () => (stopping ??= stop().then(() => process.exit(0), crash)));
+  }
+  return (server.server.address() as AddressInfo).port;
+}

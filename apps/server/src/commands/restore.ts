@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { knownVersions, schemaVersionOf } from '../db/migrations';
+import { openDatabase } from '../db/open';
+import { rowsOf } from '../db/rows';
+import { loadSnapshot } from '../db/snapshot';
+import { migrationsDir } from './assets';
+import { readBackup } from './backup-file';
+import { createLog } from './log';
+import { existingSecret, fingerprintOf, storedFingerprint } from './secret';
+import { locationOf, readStorageSettings } from './settings';
+
+const hasRows = async (db: Db, table: string): Promise<boolean> =>
+  (await rowsOf(db, sql`select from ${sql.identifier(table)} limit 1`)).length > 0;
+
+/** Of what a backup holds, only the hashes of suspended identifiers depend on the secret. */
+async function settleSecret(tx: Db, secret: string | undefined, newSecret: boolean): Promise<void> {
+  if (secret && fingerprintOf(secret) === (await storedFingerprint(tx))) return;
+  if (!newSecret && (await hasRows(tx, 'barred_identifiers'))) {
+    throw new Error(
+      'Suspended accounts that were deleted stay barred only under the secret that this backup was made with. Set SECRET to it (the embedded database keeps it in DATA_DIR/secret), or pass --new-secret to let them sign up again.',
+    );
+  }
+  await tx.execute(sql`delete from barred_identifiers`);
+  await tx.execute(sql`delete from secret_check`);
+}
+
+export async function restore(file: string, { newSecret = false }): Promise<void> {
+  const settings = readStorageSettings(process.env);
+  const { schemaVersion, parts } = await readBackup(file, knownVersions(migrationsDir));
+  // The rows go into the schema that they came from. `serve` then migrates them like any others.
+  const options = { migrationsDir, log: createLog('warn'), upTo: schemaVersion };
+  const database = await openDatabase(locationOf(settings), options);
+  try {
+    await database.db.transaction(async (tx) => {
+      await tx.execute(sql`lock table users`);
+      const inUse = (await hasRows(tx, 'users')) || (await schemaVersionOf(tx)) !== schemaVersion;
+      if (inUse)
+        throw new Error(
+          'This database is not empty. Restore into a new DATA_DIR or a new database.',
+        );
+      await loadSnapshot(tx, parts);
+      await settleSecret(tx, existingSecret(settings), newSecret);
+    });
+    await database.query('analyze');
+  } finally {
+    await database.close();
+  }
+  console.log(`Restored ${file}. Applicants who were waiting will be asked for new photos.`);
+}

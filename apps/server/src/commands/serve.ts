@@ -1,0 +1,40 @@
+import { createCodeSenders } from '../adapters/code-senders';
+import { openDatabase } from '../db/open';
+import { buildServer } from '../server';
+import { migrationsDir, webRoot } from './assets';
+import { listenUntilStopped, urlOf } from './listen';
+import { createLog } from './log';
+import { secretFor } from './secret';
+import { locationOf, readServeSettings } from './settings';
+
+export async function serve(): Promise<void> {
+  const settings = readServeSettings(process.env);
+  const { HOST: host, PORT: port, STAFF: staff, TRUST_PROXY: proxies } = settings;
+  const log = createLog(settings.LOG_LEVEL);
+  const senders = createCodeSenders({
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    smsGatewayUrl: settings.SMS_GATEWAY_URL,
+  });
+
+  const database = await openDatabase(locationOf(settings), { migrationsDir, log });
+  try {
+    const server = await buildServer({
+      database,
+      clock: () => new Date(),
+      secret: await secretFor(database.db, settings),
+      staff,
+      senders,
+      log,
+      trustProxy: proxies.length > 0 ? proxies : undefined,
+      webRoot,
+    });
+    const url = urlOf(host, await listenUntilStopped(server, { host, port, database, log }));
+    if (staff.length === 0) log.warn('STAFF is not set, so nobody can review applicants');
+    // At every level, since with PORT=0 nothing else tells the address.
+    log.child({}, { level: 'info' }).info({ url }, `Airline Crew Meetup is running at ${url}`);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
