@@ -1,1 +1,27 @@
-export const people = {} as const;
+export const people = {
+  formerMember: 'Former member',
+  profileOf: '{{name}}’s profile',
+  title: 'Crew profile',
+  verified: 'Verified crew',
+  basedAt: 'Based at {{base}}',
+  you: 'This is all that other crew see of you.',
+  gone: 'This profile is no longer shown here. You can still report or block.',
+  report: 'Report',
+  block: {
+    action: 'Block',
+    title: 'Block {{name}}?',
+    body: 'You won’t see each other at airports, in hangs or in your base, and they aren’t told. If one of you hosts a hang that the other is in, the guest leaves it.',
+    done: '{{name}} is blocked. You can undo this in Settings.',
+  },
+  blocked: {
+    title: 'Blocked people',
+    intro: 'You and the people here don’t see each other. They aren’t told.',
+    emptyTitle: 'You haven’t blocked anyone',
+    emptyBody: 'To block someone, tap their name in a list, hang or post.',
+    unblock: 'Unblock',
+    unblockName: 'Unblock {{name}}',
+    confirmTitle: 'Unblock {{name}}?',
+    confirmBody: 'You’ll see each other again, also when you’re both visible at an airport.',
+    done: '{{name}} is unblocked.',
+  },
+} as const;

@@ -42,6 +42,7 @@ export const problems = {
   start_invalid: 'Give a date and time with its UTC offset',
   start_in_past: 'That time has passed',
   start_too_far: 'Choose a time in the next 24 hours',
+  report_reason_required: 'Choose a reason',
   confirm_delete: 'Type DELETE to confirm',
 } as const;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { done, id, idParams, instant, pageOf, pageQuery, paragraphs } from './fields';
+import { done, id, idParams, instant, pageOf, pageQuery, paragraphs, problem } from './fields';
 import { personSchema } from './profile';
 import type { Route } from './route';
 
@@ -11,7 +11,7 @@ export type ReportReason = (typeof reportReasons)[number];
 export const reportInput = z.object({
   targetType: z.enum(reportTargets),
   targetId: id,
-  reason: z.enum(reportReasons),
+  reason: z.enum(reportReasons, problem('report_reason_required')),
   note: paragraphs('note').optional(),
 });
 
