@@ -1,20 +1,13 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crew-meetup/shared';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { useNow } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
+import { timeAgo } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { toServerTime } from '@/services/clock';
 import { probeServer } from '@/stores/connectivity';
 import { space } from '@/theme';
-
-function ago(ms: number): string {
-  if (ms < MINUTE_MS) return t('errors.offline.justNow');
-  if (ms < HOUR_MS) return t('errors.offline.minutesAgo', { count: Math.floor(ms / MINUTE_MS) });
-  if (ms < DAY_MS) return t('errors.offline.hoursAgo', { count: Math.floor(ms / HOUR_MS) });
-  return t('errors.offline.daysAgo', { count: Math.floor(ms / DAY_MS) });
-}
 
 interface LastUpdatedProps {
   query: Pick<UseQueryResult, 'data' | 'dataUpdatedAt' | 'isError'> & { refetch(): unknown };
@@ -25,7 +18,7 @@ export function LastUpdated({ query }: LastUpdatedProps): ReactNode {
   const isOnline = useOnline();
   const now = useNow();
   if (query.data === undefined || (isOnline && !query.isError)) return null;
-  const when = ago(now.getTime() - toServerTime(query.dataUpdatedAt));
+  const when = timeAgo(toServerTime(query.dataUpdatedAt), now);
   return (
     <Banner
       tone="warning"

@@ -22,5 +22,12 @@ export const common = {
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   counter: '{{used}}/{{limit}}',
+  ago: {
+    justNow: 'just now',
+    minutes: '{{count}} min ago',
+    hours: '{{count}} h ago',
+    days_one: 'a day ago',
+    days_other: '{{count}} days ago',
+  },
   tabs: { home: 'Home', base: 'Base', myHangs: 'My Hangs', settings: 'Settings' },
 } as const;
