@@ -352,3 +352,6 @@ export const founding = pgTable(
   { id: boolean().primaryKey().default(true), cap: integer().notNull() },
   () => [check('founding_single_row', sql`id`)],
 );
+
+/** One row: a keyed hash that shows whether SECRET is the one that this data was stored under. */
+export const secretCheck = pgTable('secret_check', { fingerprint: text().primaryKey() });

@@ -1,0 +1,51 @@
+import type { PostComment } from '@crew-meetup/shared';
+import { and, asc, eq, gt, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { comments, users } from '../../db/schema';
+import { asAuthor, writingShownTo } from '../../db/visibility';
+import { found } from '../../failure';
+import type { Member } from '../accounts/viewer';
+import type { Handler } from '../handler';
+import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
+import { readPost } from './posts';
+
+async function selectComments(
+  db: Db,
+  viewer: Member,
+  where?: SQL,
+): Promise<(PostComment & { seq: number })[]> {
+  const rows = await db
+    .select({ comment: comments, author: asAuthor })
+    .from(comments)
+    .leftJoin(users, eq(users.id, comments.authorId))
+    .where(and(writingShownTo(viewer.id, comments), where))
+    .orderBy(asc(comments.seq))
+    .limit(PAGE_AND_ONE);
+  return rows.map(({ comment, author }) => ({
+    ...comment,
+    author,
+    createdAt: comment.createdAt.toISOString(),
+  }));
+}
+
+export async function readComment(db: Db, viewer: Member, id: string): Promise<PostComment> {
+  const comment = found((await selectComments(db, viewer, eq(comments.id, id)))[0]);
+  await readPost(db, viewer, comment.postId);
+  return comment;
+}
+
+export const listComments: Handler<'listComments'> = async ({ db }, { viewer, params, query }) => {
+  await readPost(db, viewer, params.id);
+  const where = and(eq(comments.postId, params.id), gt(comments.seq, query.cursor ?? 0));
+  return toPage(await selectComments(db, viewer, where), bySeq, (comment) => comment);
+};
+
+export const createComment: Handler<'createComment'> = async ({ db, clock }, call) => {
+  const { viewer, params, body, newId } = call;
+  await readPost(db, viewer, params.id);
+  await db
+    .insert(comments)
+    .values({ ...body, id: newId, postId: params.id, authorId: viewer.id, createdAt: clock() })
+    .onConflictDoNothing();
+  return readComment(db, viewer, newId);
+};

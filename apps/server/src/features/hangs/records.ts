@@ -1,0 +1,120 @@
+import { limits, type Person } from '@crew-meetup/shared';
+import {
+  and,
+  asc,
+  eq,
+  getTableColumns,
+  gt,
+  not,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { hangMembers, hangs, users, type Standing } from '../../db/schema';
+import { asPerson, inGoodStanding } from '../../db/visibility';
+import { earlier } from '../time';
+
+export interface SeatRecord {
+  userId: string;
+  /** Null for someone whom nobody may see at present. */
+  person: Person | null;
+}
+
+type HangRow = typeof hangs.$inferSelect;
+
+/** All there is to know about a hang. Only `views` decides what a viewer gets of it. */
+export interface HangRecord extends HangRow {
+  /** The host first. */
+  seats: SeatRecord[];
+  headcount: number;
+  waitingIds: string[];
+  removedIds: string[];
+  /** Formatted once, since a snapshot's hang is shown many times. */
+  startIso: string;
+}
+
+export type MemberRecord = SeatRecord & { standing: Standing };
+
+const members = sql<MemberRecord[] | null>`(
+  select json_agg(
+    json_build_object(
+      'userId', ${users.id},
+      'standing', m.standing,
+      'person', case when ${inGoodStanding} then ${asPerson} end)
+    order by m.user_id is distinct from ${hangs.hostId}, m.joined_at, m.user_id)
+  from hang_members m join users on ${users.id} = m.user_id
+  where m.hang_id = ${hangs.id})`;
+
+// Nested once more, or Drizzle would drop the table names that the subquery depends on.
+export const hangColumns = {
+  ...getTableColumns(hangs),
+  members: sql<MemberRecord[] | null>`${members}`,
+};
+
+export function toRecord({
+  members,
+  ...row
+}: HangRow & { members: MemberRecord[] | null }): HangRecord {
+  const withStanding = (standing: Standing): MemberRecord[] =>
+    members?.filter((member) => member.standing === standing) ?? [];
+  const seats = withStanding('seated');
+  return {
+    ...row,
+    seats,
+    headcount: seats.length,
+    waitingIds: withStanding('waiting').map(({ userId }) => userId),
+    removedIds: withStanding('removed').map(({ userId }) => userId),
+    startIso: row.startAt.toISOString(),
+  };
+}
+
+export async function findHang(db: Db, id: string): Promise<HangRecord | undefined> {
+  const [row] = await db.select(hangColumns).from(hangs).where(eq(hangs.id, id));
+  return row && toRecord(row);
+}
+
+export const isSeated = (hang: HangRecord, userId: string): boolean =>
+  hang.seats.some((seat) => seat.userId === userId);
+
+export const guestIds = (hang: HangRecord): string[] =>
+  hang.seats.map(({ userId }) => userId).filter((userId) => userId !== hang.hostId);
+
+// These two select the rows for which `hangStateAt` gives a live state, or one that isn't over.
+
+export const liveAt = (now: SQLWrapper | Date): SQL =>
+  sql`(not ${hangs.cancelled} and ${gt(hangs.startAt, now)})`;
+
+export const endedIfStartedBy = (now: Date): Date => earlier(now, limits.hang.durationMs);
+
+export const notOver = (endedBy: SQLWrapper | Date): SQL => liveAt(endedBy);
+
+export const hasSeat = (userId: SQLWrapper | string): SQL =>
+  sql`${and(eq(hangMembers.hangId, hangs.id), eq(hangMembers.userId, userId))} and ${hangMembers.standing} = 'seated'`;
+
+export const hostingCount = (hostId: SQLWrapper | string, now: SQLWrapper | Date): SQL<number> =>
+  sql`(select count(*) from hangs where ${eq(hangs.hostId, hostId)} and ${liveAt(now)})`.mapWith(
+    Number,
+  );
+
+export function prepareLiveHangs(
+  db: Db,
+): (airportIata: string, now: Date) => Promise<HangRecord[]> {
+  const select = db
+    .select(hangColumns)
+    .from(hangs)
+    .where(
+      and(
+        eq(hangs.airportIata, sql.placeholder('airportIata')),
+        liveAt(sql.placeholder('now')),
+        not(hangs.hidden),
+      ),
+    )
+    .orderBy(asc(hangs.startAt), asc(hangs.id))
+    .prepare('live_hangs');
+  const isFull = (hang: HangRecord): number => Number(hang.headcount >= hang.maxSize);
+  return async (airportIata, now) =>
+    (await select.execute({ airportIata, now }))
+      .map(toRecord)
+      .sort((a, b) => isFull(a) - isFull(b));
+}

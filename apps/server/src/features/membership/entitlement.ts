@@ -1,0 +1,15 @@
+import type { Entitlement, Plan } from '@crew-meetup/shared';
+
+interface Paid {
+  plan: Plan | null;
+  planExpiresAt: Date | null;
+}
+
+export const hasMembership = ({ planExpiresAt }: Omit<Paid, 'plan'>, now: Date): boolean =>
+  planExpiresAt !== null && planExpiresAt > now;
+
+export const entitlementOf = (account: Paid, now: Date): Entitlement => ({
+  plan: account.plan ?? 'none',
+  active: hasMembership(account, now),
+  expiresAt: account.planExpiresAt?.toISOString() ?? null,
+});

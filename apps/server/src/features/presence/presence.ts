@@ -1,0 +1,107 @@
+import { limits } from '@crew-meetup/shared';
+import { eq, lte } from 'drizzle-orm';
+import { presence, users } from '../../db/schema';
+import { readMe } from '../accounts/me';
+import { assertStillMember, lockAccount, updateAccount, type Account } from '../accounts/rows';
+import { isMember } from '../accounts/viewer';
+import type { Context } from '../context';
+import { DONE, type Handler } from '../handler';
+import { earlier } from '../time';
+import { transact, type Work } from '../transaction';
+import { claimAirport } from './whereabouts';
+
+// Each change here runs under the account's lock, so a late heartbeat can't undo going invisible.
+
+type Row = typeof presence.$inferSelect;
+
+const findRow = async ({ tx }: Work, userId: string): Promise<Row | undefined> =>
+  (await tx.select().from(presence).where(eq(presence.userId, userId)))[0];
+
+const lapsedBefore = (now: Date): Date => earlier(now, limits.presence.lifetimeMs);
+
+async function deleteRow(work: Work, userId: string): Promise<void> {
+  const [row] = await work.tx.delete(presence).where(eq(presence.userId, userId)).returning();
+  if (row) work.emit({ type: 'presence', airportIata: row.airportIata, userId });
+}
+
+async function writeRow(work: Work, userId: string, airportIata: string, row?: Row): Promise<void> {
+  const { tx, now } = work;
+  if (row?.airportIata === airportIata && row.lastSeenAt > lapsedBefore(now)) {
+    await tx.update(presence).set({ lastSeenAt: now }).where(eq(presence.userId, userId));
+    return;
+  }
+  if (row) await deleteRow(work, userId);
+  await tx.insert(presence).values({ userId, airportIata, enteredAt: now, lastSeenAt: now });
+  work.emit({ type: 'presence', airportIata, userId });
+}
+
+/** With the default on invisible, a tap on Visible holds for one stay only. */
+export async function leaveAirport(work: Work, account: Account): Promise<void> {
+  await deleteRow(work, account.id);
+  if (account.visible && !account.visibleByDefault) {
+    await updateAccount(work, account.id, { visible: false });
+  }
+}
+
+export const reportPresence: Handler<'reportPresence'> = async (context, { viewer, body }) => {
+  const airportIata = await claimAirport(context, viewer.id, body.airportIata);
+  if (!viewer.visible) return { visible: false };
+  return transact(context, async (work) => {
+    const account = await lockAccount(work, viewer.id);
+    assertStillMember(account);
+    if (!account.visible) return { visible: false };
+    const row = await findRow(work, account.id);
+    const stayIsOver =
+      row && (row.airportIata !== airportIata || row.lastSeenAt <= lapsedBefore(work.now));
+    if (stayIsOver && !account.visibleByDefault) {
+      await leaveAirport(work, account);
+      return { visible: false };
+    }
+    await writeRow(work, account.id, airportIata, row);
+    return { visible: true };
+  });
+};
+
+export const clearPresence: Handler<'clearPresence'> = (context, { viewer }) =>
+  transact(context, async (work) => {
+    await leaveAirport(work, await lockAccount(work, viewer.id));
+    return DONE;
+  });
+
+export const setVisibility: Handler<'setVisibility'> = async (context, { viewer, body }) => {
+  const showAt =
+    body.visible && body.airportIata && isMember(viewer)
+      ? await claimAirport(context, viewer.id, body.airportIata)
+      : null;
+  await transact(context, async (work) => {
+    const account = await lockAccount(work, viewer.id);
+    await updateAccount(work, account.id, {
+      visible: body.visible ?? account.visible,
+      visibleByDefault: body.visibleByDefault ?? account.visibleByDefault ?? body.visible ?? null,
+    });
+    if (body.visible === false) await deleteRow(work, account.id);
+    if (showAt) {
+      assertStillMember(account);
+      await writeRow(work, account.id, showAt, await findRow(work, account.id));
+    }
+  });
+  return readMe(context, viewer.id);
+};
+
+/** Reads already ignore a lapsed row; this forgets it and tells the airport. */
+export async function sweepPresence(context: Context): Promise<void> {
+  const BATCH = 200;
+  for (let swept = BATCH; swept === BATCH;) {
+    swept = await transact(context, async (work) => {
+      const lapsed = await work.tx
+        .select({ account: users })
+        .from(users)
+        .innerJoin(presence, eq(presence.userId, users.id))
+        .where(lte(presence.lastSeenAt, lapsedBefore(work.now)))
+        .limit(BATCH)
+        .for('no key update', { skipLocked: true });
+      for (const { account } of lapsed) await leaveAirport(work, account);
+      return lapsed.length;
+    });
+  }
+}
