@@ -1,0 +1,69 @@
+import { clientFrameSchema, closeCodes, limits, type ClientFrame } from '@crew-meetup/shared';
+import { Failure, parseInput } from '../failure';
+import { toFailure } from '../faults';
+import { admit } from '../features/accounts/viewer';
+import { postMessage, threadEndFor } from '../features/hangs/thread';
+import { newIdFor } from '../features/new-id';
+import { claimAirport } from '../features/presence/whereabouts';
+import { readJson } from '../json';
+import { isOpen, send, type Connection } from './connection';
+import type { Hub } from './hub';
+
+async function act(hub: Hub, connection: Connection, frame: ClientFrame): Promise<void> {
+  const { context, rooms } = hub;
+  if (frame.type === 'ping') return send(connection, { type: 'pong' });
+  if (frame.type === 'leave_hang') return rooms.exit(connection, frame.hangId);
+  const viewer = admit(await hub.reread(connection), 'member');
+
+  switch (frame.type) {
+    case 'watch_airport': {
+      const { airportIata } = frame;
+      connection.claimedAirport =
+        airportIata && (await claimAirport(context, viewer.id, airportIata));
+      return hub.locate(connection);
+    }
+    case 'join_hang': {
+      const { hangId } = frame;
+      const { threads } = limits.socket;
+      if (connection.threads.size >= threads && !connection.threads.has(hangId)) {
+        throw new Failure('too_often', {
+          message: `A socket may follow ${threads} threads at once.`,
+        });
+      }
+      const end = await threadEndFor(context.db, hangId, viewer.id);
+      if (!isOpen(connection)) return;
+      const lastSeq = rooms.enter(connection, hangId, end);
+      return send(connection, { type: 'subscribed', hangId, lastSeq });
+    }
+    case 'message': {
+      const { hangId, body, clientId } = frame;
+      const id = newIdFor(context.keys, viewer.id, `message ${hangId}`, clientId);
+      const message = await postMessage(context, viewer, { id, hangId, body });
+      if (clientId) send(connection, { type: 'sent', clientId, message });
+    }
+  }
+}
+
+/** So that a client can tell which of its frames was refused, even a malformed one. */
+function subjectOf(json: unknown): { hangId?: string; clientId?: string } {
+  const { hangId, clientId } = (json ?? {}) as Record<string, unknown>;
+  const echo = (value: unknown): string | undefined =>
+    typeof value === 'string' ? value.slice(0, 200) : undefined;
+  return { hangId: echo(hangId), clientId: echo(clientId) };
+}
+
+export async function receiveFrame(hub: Hub, connection: Connection, text: string): Promise<void> {
+  const { rates, log } = hub.context;
+  try {
+    await rates.spend('socketFrames', connection.viewer.id);
+  } catch {
+    return connection.socket.close(closeCodes.too_often);
+  }
+  let json: unknown;
+  try {
+    json = readJson(text);
+    await act(hub, connection, parseInput(clientFrameSchema, json, 'frame'));
+  } catch (error) {
+    send(connection, { type: 'error', error: toFailure(error, log).detail, ...subjectOf(json) });
+  }
+}

@@ -1,0 +1,34 @@
+import type { Connection } from './connection';
+import type { Hub } from './hub';
+
+const TICK_MS = 1_000;
+const TICKS_PER_ROUND = 30;
+
+/**
+ * Visits each socket once a round, a few on every tick. It drops dead ones and rereads the others'
+ * accounts and threads, which bounds the harm of a lost event. Returns how to stop.
+ */
+export function startHeartbeat(hub: Hub): () => void {
+  let round: Connection[] = [];
+  let tick = 0;
+
+  const timer = setInterval(() => {
+    if (tick === 0) round = [...hub.all];
+    for (const connection of round.splice(0, Math.ceil(round.length / (TICKS_PER_ROUND - tick)))) {
+      if (!connection.answeredPing) {
+        connection.socket.terminate();
+        continue;
+      }
+      connection.answeredPing = false;
+      connection.socket.ping();
+      void hub.refresh(connection);
+    }
+    if (tick % 2 === 0) {
+      hub.rooms
+        .catchUp()
+        .catch((err: unknown) => hub.context.log.warn({ err }, 'Threads were not checked'));
+    }
+    tick = (tick + 1) % TICKS_PER_ROUND;
+  }, TICK_MS).unref();
+  return () => clearInterval(timer);
+}

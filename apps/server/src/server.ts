@@ -1,0 +1,21 @@
+import type { FastifyInstance } from 'fastify';
+import { createContext, type Context, type ContextOptions } from './features/context';
+import { buildHttp, type HttpOptions } from './http';
+import { startSweeping } from './jobs/sweep';
+import { serveRealtime } from './realtime';
+
+export type Server = FastifyInstance & { context: Context };
+
+/** Everything but listening. Closing it drains requests, sockets and sweeps, not the database. */
+export async function buildServer(options: ContextOptions & HttpOptions): Promise<Server> {
+  const context = await createContext(options);
+  const app = await buildHttp(context, options);
+  const stopRealtime = serveRealtime(app.server, context);
+  const stopSweeping = await startSweeping(context);
+  app.addHook('preClose', stopRealtime);
+  app.addHook('onClose', async () => {
+    await stopSweeping();
+    await context.events.flush();
+  });
+  return Object.assign(app, { context });
+}
