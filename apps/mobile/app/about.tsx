@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="About" />;
-}
+export { AboutScreen as default } from '@/components/settings/about-screen';

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { stopAll } from '@/lib/emitter';
 import { t } from '@/lib/i18n';
+import { isGoodNews, noticeText } from '@/lib/notice-text';
 import { stageOf } from '@/lib/stage';
 import { onResume } from '@/services/foreground';
 import { localNotifier } from '@/services/notifier';
@@ -13,10 +14,11 @@ import { startPresence } from '@/stores/presence';
 import { currentMe, resumeSession, useSessionStore } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
 
-function toastNotice({ kind, hangId, hangTitle }: Notice): void {
+function toastNotice(notice: Notice): void {
+  const { kind, hangId } = notice;
   if (!currentMe()?.notifications[noticeTopics[kind]]) return;
-  showToast(t(`notices.${kind}`, { title: hangTitle ?? t('notices.untitled') }), {
-    tone: kind === 'verification_approved' || kind === 'spot_open' ? 'good' : 'neutral',
+  showToast(noticeText(notice), {
+    tone: isGoodNews(notice) ? 'good' : 'neutral',
     action: hangId
       ? { label: t('notices.view'), onPress: () => router.navigate(`/hangs/${hangId}`) }
       : undefined,

@@ -1,6 +1,7 @@
 import type { Notice } from '@crew-meetup/shared';
 import { createEmitter, stopAll, type Unsubscribe } from '@/lib/emitter';
 import { api } from './api';
+import { isInForeground } from './foreground';
 import { socket } from './socket';
 
 export interface Notifier {
@@ -21,7 +22,8 @@ export const localNotifier: Notifier = {
 
     async function deliver(notices: Notice[]): Promise<void> {
       const unread = notices.filter(({ readAt }) => readAt === null);
-      if (!isRegistered || unread.length === 0) return;
+      // Raised in the background, it would be gone unseen. Resuming reconnects, and so catches up.
+      if (!isRegistered || !isInForeground() || unread.length === 0) return;
       for (const notice of unread.filter(({ id }) => !raised.has(id))) {
         raised.add(notice.id);
         notifications.emit(notice);

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen tab title="Base" />;
-}
+export { FeedScreen as default } from '@/components/community/feed-screen';

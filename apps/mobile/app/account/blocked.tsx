@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="Blocked" />;
-}
+export { BlockedScreen as default } from '@/components/people/blocked-screen';

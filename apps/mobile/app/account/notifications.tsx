@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="Notifications" />;
-}
+export { NoticesScreen as default } from '@/components/settings/notices-screen';

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="Founding" />;
-}
+export { FoundingScreen as default } from '@/components/moderation/founding-screen';

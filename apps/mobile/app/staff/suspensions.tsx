@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="Suspensions" />;
-}
+export { SuspensionsScreen as default } from '@/components/moderation/suspensions-screen';

@@ -1,1 +1,41 @@
-export const community = {} as const;
+export const community = {
+  title: 'Base',
+  newPost: 'New Post',
+  filter: 'Show',
+  filters: { all: 'All', tip: 'Tips', question: 'Questions', trip_report: 'Trip reports' },
+  types: { tip: 'Tip', question: 'Question', trip_report: 'Trip report' },
+  empty: {
+    all: 'Be the first to post for your base',
+    tip: 'No tips yet',
+    question: 'No questions yet',
+    trip_report: 'No trip reports yet',
+    body: 'Share a tip, ask a question or write up a trip for the crew based at {{base}}.',
+    action: 'Write a post',
+  },
+  comments_zero: 'No comments',
+  comments_one: '1 comment',
+  comments_other: '{{count}} comments',
+  composer: {
+    audience: 'Verified crew based at {{base}} will see it',
+    type: 'Type',
+    title: 'Title',
+    body: 'Text',
+    examples: {
+      tip: 'A quiet place to nap on standby',
+      question: 'Where do you park for an early report?',
+      trip_report: '48 hours in Osaka',
+    },
+    privacy: 'Leave out crew hotels, rosters and other people’s names.',
+    publish: 'Post',
+    published: 'Posted to your base.',
+  },
+  post: {
+    title: 'Post',
+    report: 'Report post',
+    comments: 'Comments',
+    noComments: 'No comments yet. Start the conversation.',
+    comment: 'Add a comment',
+    send: 'Send comment',
+    reportComment: 'Report comment by {{name}}',
+  },
+} as const;

@@ -8,4 +8,14 @@ export const notices = {
   spot_open: 'A spot opened in “{{title}}”.',
   untitled: 'Your hang',
   view: 'View',
+  title: 'Notifications',
+  intro: 'Alerts show at the top of the app while it’s open, or the next time you open it.',
+  switches: {
+    review: { title: 'Verification results', body: 'When a reviewer decides' },
+    hangs: { title: 'Changes to your hangs', body: 'Cancelled, changed, or you were removed' },
+    spots: { title: 'Free spots', body: 'In a full hang that you asked about' },
+  },
+  recent: 'Last 30 days',
+  emptyTitle: 'Nothing yet',
+  emptyBody: 'Notices are kept here, also when their alert is off.',
 } as const;

@@ -1,6 +1,5 @@
 export const people = {
   formerMember: 'Former member',
-  profileOf: '{{name}}’s profile',
   title: 'Crew profile',
   verified: 'Verified crew',
   basedAt: 'Based at {{base}}',

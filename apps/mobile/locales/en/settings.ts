@@ -1,1 +1,76 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  editProfile: 'Edit profile',
+  statuses: {
+    unverified: 'Not verified yet',
+    pending: 'In review',
+    verified: 'Verified crew',
+    rejected: 'Needs another try',
+    suspended: 'Suspended',
+  },
+  sections: { privacy: 'Privacy and safety', account: 'Account' },
+  visibleByDefault: {
+    title: 'Visible by default',
+    on: 'While you’re visible, you stay visible at the next airport.',
+    off: 'Each new airport starts invisible.',
+  },
+  staff: { title: 'Staff console', body: 'Verifications, reports and the Founding cap' },
+  signOut: {
+    title: 'Sign out?',
+    body: 'Drafts and saved lists are removed from this phone. You’ll need a new code to sign in.',
+    offline:
+      'You’re offline, so crew may see you at the airport for up to {{minutes}} minutes more.',
+  },
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    independent: {
+      title: 'Independent of every airline',
+      body: 'No airline owns, runs or endorses Crew Meetup. Airline names only say where members work.',
+    },
+    adults: {
+      title: 'For verified adults',
+      body: 'Members are 18 or older, and a person has checked each one’s crew badge.',
+    },
+    location: {
+      title: 'Your position stays on your phone',
+      body: 'The app works out which airport you’re at by itself. Only the airport’s code is sent.',
+    },
+    credits: 'Data and credits',
+    changed: 'The airport and airline data was filtered and corrected.',
+    uses: {
+      airports: 'Airport names, positions and time zones',
+      cities: 'Cities, airline codes and names',
+      runways: 'Airport centres and sizes',
+      airlines: 'Airline codes and names',
+      positions: 'Some positions and time zones',
+      countries: 'Calling codes and country names',
+      icons: 'Icons',
+      fonts: 'Typefaces',
+    },
+    licence: 'Read the CC BY 4.0 licence',
+  },
+  deletion: {
+    title: 'Delete account',
+    headline: 'This can’t be undone',
+    removed: {
+      title: 'Removed at once',
+      body: 'Your profile, sign-in address, badge photos and presence. Hangs that you host are cancelled, and your seats are freed.',
+    },
+    kept: {
+      title: 'Kept without your name',
+      body: 'Your posts, comments and messages stay, under “Former member”.',
+    },
+    billing: {
+      title: 'Store billing continues',
+      body: 'Deleting the account doesn’t cancel a subscription. Cancel it in your app store first.',
+    },
+    suspended: {
+      title: 'The suspension stays',
+      body: 'We keep a scrambled form of your sign-in address, so that it can’t start a new account.',
+    },
+    confirm: 'Type DELETE to confirm',
+    submit: 'Delete my account',
+    done: 'Your account is deleted.',
+  },
+} as const;

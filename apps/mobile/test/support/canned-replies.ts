@@ -104,6 +104,18 @@ export const aNotice = (changes = {}) => ({
   ...changes,
 });
 
+export const aPost = (changes = {}) => ({
+  id: idOf(300),
+  baseIata: 'LHR',
+  type: 'tip',
+  title: 'Quiet room in T5',
+  body: 'Past gate A7, on the left.',
+  author: { id: idOf(2), firstName: 'Ben' },
+  commentCount: 0,
+  createdAt: new Date().toISOString(),
+  ...changes,
+});
+
 const done = { ok: true };
 
 /** What the app asks for by itself, behind any screen. */
@@ -122,6 +134,7 @@ export const cannedReplies = {
   listMyHangs: pageOf([]),
   listMessages: pageOf([]),
   listPosts: pageOf([]),
+  listComments: pageOf([]),
   listBlocks: pageOf([]),
   getPlans: { plans: ['monthly', 'annual', 'founding'], foundingLeft: 500 },
 };

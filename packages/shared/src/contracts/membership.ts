@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, requestKey } from './fields';
+import { instant, problem, requestKey } from './fields';
 import type { Route } from './route';
 
 export const plans = ['monthly', 'annual', 'founding'] as const;
@@ -15,7 +15,9 @@ export type Entitlement = z.output<typeof entitlementSchema>;
 const foundingSchema = z.object({ cap: z.number(), sold: z.number(), foundingLeft: z.number() });
 export type Founding = z.output<typeof foundingSchema>;
 
-export const foundingCapInput = z.object({ cap: z.int().min(0).max(1_000_000) });
+export const foundingCapInput = z.object({
+  cap: z.int(problem('cap_invalid')).min(0).max(1_000_000),
+});
 
 export const membershipRoutes = {
   getPlans: {

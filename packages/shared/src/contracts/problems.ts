@@ -43,6 +43,7 @@ export const problems = {
   start_in_past: 'That time has passed',
   start_too_far: 'Choose a time in the next 24 hours',
   report_reason_required: 'Choose a reason',
+  cap_invalid: 'Enter a whole number from 0 to 1,000,000',
   confirm_delete: 'Type DELETE to confirm',
 } as const;
 

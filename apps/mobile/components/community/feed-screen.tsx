@@ -1,0 +1,72 @@
+import { postTypes, type Post, type PostType } from '@crew-meetup/shared';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedScreen } from '@/components/data/paged-screen';
+import { Button } from '@/components/ui/button';
+import { PillChoice } from '@/components/ui/pills';
+import { EmptyState } from '@/components/ui/states';
+import { rememberPost, useFeed } from '@/hooks/useCommunity';
+import { useMe } from '@/hooks/useMe';
+import { requireMembership } from '@/hooks/useMembership';
+import { useNow } from '@/hooks/useNow';
+import { requireOnline, useOnline } from '@/hooks/useOnline';
+import { useReference } from '@/hooks/useReference';
+import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+import { keys } from '@/lib/query-keys';
+import { PostCard } from './post-card';
+
+const FILTERS = ['all', ...postTypes] as const;
+
+export function FeedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const base = useMe().profile?.homeBaseIata ?? '';
+  const airport = useReference('airports')?.airportByCode(base);
+  const now = useNow();
+  const [filter, setFilter] = useState<PostType | 'all'>('all');
+  const type = filter === 'all' ? undefined : filter;
+  const feed = useFeed(type);
+  useRefreshOnFocus(keys.feeds);
+
+  const compose = {
+    unavailable: !useOnline(),
+    onPress() {
+      if (requireOnline() && requireMembership()) {
+        router.push({ pathname: '/posts/new', params: type && { type } });
+      }
+    },
+  };
+  function open(post: Post): void {
+    rememberPost(post, feed.query.dataUpdatedAt);
+    router.push(`/posts/${post.id}`);
+  }
+
+  return (
+    <PagedScreen
+      tab
+      spaced
+      title={t('community.title')}
+      subtitle={airport ? `${base} · ${airport.city || airport.name}` : base}
+      action={<Button compact icon="plus" label={t('community.newPost')} {...compose} />}
+      header={
+        <PillChoice
+          label={t('community.filter')}
+          hideLabel
+          options={FILTERS.map((value) => ({ value, label: t(`community.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      list={feed}
+      renderItem={({ item }) => <PostCard post={item} now={now} onPress={() => open(item)} />}
+      empty={
+        <EmptyState
+          icon="base"
+          title={t(`community.empty.${filter}`)}
+          message={t('community.empty.body', { base })}
+          action={{ label: t('community.empty.action'), ...compose }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import type { Entitlement, Plan } from '@crew-meetup/shared';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LastUpdated } from '@/components/data/last-updated';
+import { QueryState } from '@/components/data/query-state';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/flex';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { usePlanOffers, usePurchase, useRestore } from '@/hooks/useBilling';
+import { useLeave } from '@/components/navigation/use-leave';
+import { useMe } from '@/hooks/useMe';
+import { isCurrent } from '@/hooks/useMembership';
+import { useOnline } from '@/hooks/useOnline';
+import { longDate } from '@/lib/dates';
+import { space } from '@/theme';
+import { describeMembership } from './describe-membership';
+import { LocalBillingNote } from './local-billing-note';
+import { PlanCard } from './plan-card';
+
+function Standing({ entitlement }: { entitlement: Entitlement }): ReactNode {
+  const { t } = useTranslation();
+  const snug = { paddingVertical: space.sm };
+  if (isCurrent(entitlement)) {
+    return (
+      <EmptyState
+        icon="checkCircle"
+        tone="good"
+        title={t('membership.activeTitle')}
+        message={`${describeMembership(entitlement)}\n${t('membership.activeBody')}`}
+        style={snug}
+      />
+    );
+  }
+  const { expiresAt } = entitlement;
+  return (
+    <>
+      <EmptyState
+        icon="star"
+        title={t('membership.headline')}
+        message={t('membership.pitch')}
+        style={snug}
+      />
+      {expiresAt !== null && (
+        <Banner tone="warning" message={t('membership.endedBody', { date: longDate(expiresAt) })} />
+      )}
+    </>
+  );
+}
+
+export function MembershipScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { entitlement } = useMe();
+  const isOnline = useOnline();
+  const leave = useLeave();
+  const offers = usePlanOffers();
+  const [plan, setPlan] = useState<Plan>('monthly');
+  const chosen = offers.data?.find((offer) => offer.plan === plan && offer.spotsLeft !== 0);
+  const purchase = usePurchase(leave);
+  const restore = useRestore(leave);
+
+  const actions = (
+    <>
+      <Button
+        label={
+          chosen
+            ? t('membership.buyPlan', { plan: t(`membership.plans.${plan}`), price: chosen.price })
+            : t('membership.buy')
+        }
+        busy={purchase.isPending}
+        disabled={!chosen}
+        unavailable={!isOnline}
+        onPress={() => purchase.run(plan)}
+      />
+      <Button
+        compact
+        variant="ghost"
+        label={t('membership.restore')}
+        busy={restore.isPending}
+        unavailable={!isOnline}
+        onPress={() => restore.run()}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('membership.title')} banner={<LastUpdated query={offers} />} footer={actions}>
+      <Standing entitlement={entitlement} />
+      <QueryState query={offers}>
+        {(all) => (
+          <Column role="radiogroup" aria-label={t('membership.choose')}>
+            {all.map((offer) => (
+              <PlanCard
+                key={offer.plan}
+                offer={offer}
+                selected={offer === chosen}
+                onSelect={() => setPlan(offer.plan)}
+              />
+            ))}
+          </Column>
+        )}
+      </QueryState>
+      <LocalBillingNote />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { foundingCapInput, type Founding } from '@crew-meetup/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { LastUpdated } from '@/components/data/last-updated';
+import { QueryState } from '@/components/data/query-state';
+import { FormTextField } from '@/components/forms/form-text-field';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useFounding } from '@/hooks/useModeration';
+import { useOnline } from '@/hooks/useOnline';
+import { useWrite } from '@/hooks/useWrite';
+import { keys } from '@/lib/query-keys';
+import { parseWholeNumber } from '@/lib/whole-number';
+import { api } from '@/services/api';
+import { showToast } from '@/stores/toasts';
+
+const typedCap = z.object({
+  cap: z.string().transform(parseWholeNumber).pipe(foundingCapInput.shape.cap),
+});
+
+function CapForm({ cap, sold, foundingLeft }: Founding): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const form = useForm({ resolver: zodResolver(typedCap), values: { cap: String(cap) } });
+  const save = useWrite((body: { cap: number }) => api.setFoundingCap({ body }), {
+    refresh: [keys.founding, keys.plans],
+    onSuccess: () => showToast(t('moderation.founding.saved'), { tone: 'good' }),
+  });
+  const submit = form.handleSubmit((values) => save.run(values));
+  const progress = t('moderation.founding.sold', { sold, cap });
+  return (
+    <>
+      <Card>
+        <Text preset="hero" level={2}>
+          {foundingLeft > 0
+            ? t('membership.spotsLeft', { count: foundingLeft })
+            : t('membership.soldOut')}
+        </Text>
+        <ProgressBar label={progress} value={cap > 0 ? sold / cap : 1} />
+        <Text color="muted">{progress}</Text>
+      </Card>
+      <FormTextField
+        control={form.control}
+        name="cap"
+        label={t('moderation.founding.cap')}
+        hint={t('moderation.founding.hint')}
+        inputMode="numeric"
+        onSubmitEditing={submit}
+      />
+      <Button
+        label={t('common.save')}
+        busy={save.isPending}
+        unavailable={!isOnline}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+export function FoundingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useFounding();
+  return (
+    <Screen title={t('moderation.founding.title')} banner={<LastUpdated query={query} />}>
+      <QueryState query={query}>{(founding) => <CapForm {...founding} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { limits, MINUTE_MS } from '@crew-meetup/shared';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/banner';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ItemRow } from '@/components/ui/item-row';
+import { useMe } from '@/hooks/useMe';
+import { useOnline } from '@/hooks/useOnline';
+import { signOut } from '@/stores/session';
+
+export function SignOutRow(): ReactNode {
+  const { t } = useTranslation();
+  const { identifier, visible } = useMe();
+  const isOnline = useOnline();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <ItemRow
+        icon="signOut"
+        title={t('signIn.signOut')}
+        subtitle={identifier}
+        trailing={null}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        open={asking}
+        title={t('settings.signOut.title')}
+        message={t('settings.signOut.body')}
+        confirmLabel={t('signIn.signOut')}
+        onConfirm={() => {
+          setAsking(false);
+          void signOut();
+        }}
+        onClose={() => setAsking(false)}
+      >
+        {visible && !isOnline && (
+          <Banner
+            tone="warning"
+            icon="offline"
+            message={t('settings.signOut.offline', {
+              minutes: limits.presence.lifetimeMs / MINUTE_MS,
+            })}
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

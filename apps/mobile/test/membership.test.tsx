@@ -1,0 +1,53 @@
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { aMember, fakeServer, openApp, press } from './support/app';
+
+const unpaid = aMember({ entitlement: { plan: 'none', active: false, expiresAt: null } });
+const landsOn = (path) => waitFor(() => expect(screen).toHavePathname(path));
+
+function recordPurchases() {
+  fakeServer.reply('recordPurchase', () => {
+    fakeServer.reply('getMe', aMember());
+    return aMember().entitlement;
+  });
+}
+
+async function openMembership() {
+  await openApp('/settings', { me: unpaid });
+  await press(/^Membership/);
+  await landsOn('/membership');
+}
+
+test('a purchase goes back to where Membership was opened from', async () => {
+  recordPurchases();
+  await openMembership();
+  await press(/^Annual/, 'radio');
+  await press('Buy Annual · $59.99');
+  await landsOn('/settings');
+  await screen.findByText(/^Annual · until/);
+});
+
+test('a slow purchase doesn’t close the screen that the member has moved on to', async () => {
+  recordPurchases();
+  await openMembership();
+  const answer = fakeServer.delay('recordPurchase');
+  await press(/^Buy Monthly/);
+  await press('Back');
+  await act(async () => router.push('/safety'));
+  await act(async () => answer());
+  await screen.findByText('Your membership is active.');
+  expect(screen).toHavePathname('/safety');
+});
+
+test('Restore records a purchase that never reached the server', async () => {
+  await openMembership();
+  fakeServer.fail('recordPurchase', 'timeout');
+  await press(/^Buy Monthly/);
+  await screen.findByText(/took too long/);
+  fakeServer.recover();
+  recordPurchases();
+  await press('Restore purchases');
+  await screen.findByText('Your membership is restored.');
+  const [lost, restored] = fakeServer.calls('recordPurchase');
+  expect(restored.body).toEqual(lost.body);
+});

@@ -1,0 +1,85 @@
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+import {
+  aMember,
+  anApplicant,
+  aNotice,
+  fakeServer,
+  fakeSocket,
+  fill,
+  goOffline,
+  idOf,
+  openApp,
+  pageOf,
+  press,
+} from './support/app';
+
+const landsOn = (path) => waitFor(() => expect(screen).toHavePathname(path));
+const switchNamed = (name) => screen.getByRole('switch', { name });
+
+test('a switch moves at once, and moves back when its save fails', async () => {
+  await openApp('/settings');
+  const answer = fakeServer.delay('setVisibility');
+  fakeServer.fail('setVisibility', 'internal');
+  await press(/Visible by default/, 'switch');
+  expect(switchNamed(/Visible by default/)).not.toBeChecked();
+  await act(async () => answer());
+  await screen.findByText(/Something went wrong on our side/);
+  expect(switchNamed(/Visible by default/)).toBeChecked();
+  expect(fakeServer.calls('setVisibility')[0].body).toEqual({ visibleByDefault: false });
+});
+
+test('an applicant’s Settings offer nothing that needs verifying', async () => {
+  await openApp('/account', { me: anApplicant({ status: 'pending' }) });
+  await screen.findByText('In review');
+  expect(screen.getByRole('button', { name: 'Safety guide' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Membership|Visible by default|Staff console/)).toBeNull();
+});
+
+test('a stored notice leads to its hang, and its switch is saved', async () => {
+  const notifications = { review: true, hangs: true, spots: false };
+  fakeServer.reply('listNotices', pageOf([aNotice({ readAt: new Date().toISOString() })]));
+  fakeServer.reply('setNoticeSwitches', aMember({ notifications }));
+  await openApp('/account/notifications');
+  await press(/Free spots/, 'switch');
+  expect(fakeServer.calls('setNoticeSwitches')[0].body).toEqual({ spots: false });
+  expect(switchNamed(/Free spots/)).not.toBeChecked();
+  await press(/was cancelled/);
+  await landsOn(`/hangs/${idOf(100)}`);
+});
+
+test('a notice that comes in the background waits until it can be seen', async () => {
+  await openApp('/safety');
+  const inBackground = jest.replaceProperty(AppState, 'currentState', 'background');
+  await act(async () => fakeSocket.emit({ type: 'notice', notice: aNotice() }));
+  inBackground.restore();
+  expect(fakeServer.calls('readNotices')).toEqual([]);
+
+  fakeServer.reply('listNotices', pageOf([aNotice()]));
+  await act(async () => fakeSocket.emit({ type: 'resync' }));
+  await press('View');
+  await landsOn(`/hangs/${idOf(100)}`);
+});
+
+test('signing out offline warns a visible member, and still works', async () => {
+  await openApp('/settings');
+  await goOffline();
+  await press(/^Sign out/);
+  await screen.findByText(/up to 90 minutes more/);
+  await press('Sign out');
+  await landsOn('/welcome');
+});
+
+test('deletion needs the word, in any case, and works for a suspended account', async () => {
+  fakeServer.reply('deleteAccount', { ok: true });
+  await openApp('/account/delete', { me: aMember({ status: 'suspended' }) });
+  await screen.findByText('The suspension stays');
+  await fill('Type DELETE to confirm', 'del');
+  await press('Delete my account');
+  expect(fakeServer.calls('deleteAccount')).toEqual([]);
+
+  await fill('Type DELETE to confirm', ' delete ');
+  await press('Delete my account');
+  await screen.findByText('Your account is deleted.');
+  await landsOn('/welcome');
+});
