@@ -1,36 +1,38 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
+type Project = TestProjectInlineConfiguration;
+
+const project = (name: string, files: string, test?: Project['test']): Project => ({
+  extends: true,
+  test: { name, include: [files], ...test },
+});
 const setUp = (name: string): string => `apps/server/test/support/set-up-${name}.ts`;
 
-/** The whole server suite runs once on each engine. */
-const serverSuites = (['embedded', 'postgres'] as const).map((engine) => ({
-  extends: true as const,
-  test: {
-    name: engine,
-    include: ['apps/server/test/*.test.ts'],
-    globalSetup: setUp(engine),
-    provide: { engine },
-  },
-}));
+const withRealProcesses = {
+  globalSetup: ['command', 'embedded', 'postgres'].map(setUp),
+  testTimeout: 600_000,
+};
 
-export default defineConfig({
+const tests = [
+  project('shared', 'packages/shared/test/**/*.test.ts'),
+  // The whole server suite runs once on each engine.
+  ...(['embedded', 'postgres'] as const).map((engine) =>
+    project(engine, 'apps/server/test/*.test.ts', {
+      globalSetup: setUp(engine),
+      provide: { engine },
+    }),
+  ),
+  project('operations', 'apps/server/test/operations/*.test.ts', withRealProcesses),
+  project('installs', 'apps/server/test/installs/*.test.ts', { testTimeout: 1_800_000 }),
+];
+const recorder = project('record', 'apps/server/test/old-data/record.ts', withRealProcesses);
+
+export default defineConfig(({ mode }) => ({
   test: {
     // These only end a test that hangs. None measures speed, and the machine may be busy.
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000 } },
-    projects: [
-      { extends: true, test: { name: 'shared', include: ['packages/shared/test/**/*.test.ts'] } },
-      ...serverSuites,
-      {
-        extends: true,
-        test: {
-          name: 'operations',
-          include: ['apps/server/test/operations/*.test.ts'],
-          globalSetup: [setUp('embedded'), setUp('postgres')],
-          testTimeout: 600_000,
-        },
-      },
-    ],
+    projects: mode === 'record' ? [recorder] : tests,
   },
-});
+}));

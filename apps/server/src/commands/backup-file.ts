@@ -28,6 +28,10 @@ const partLine = z.union([
   z.object({ end: z.literal(true) }),
 ]);
 
+/** JSON allows these two line breaks in a string, but newer versions of readline split at them. */
+const onOneLine = (json: string): string =>
+  json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
+
 /** `file` appears, or is replaced, only once the backup is whole and on the disk. */
 export async function writeBackup(
   db: Db,
@@ -39,7 +43,7 @@ export async function writeBackup(
     yield `${JSON.stringify({ format: FORMAT, version: FORMAT_VERSION, schemaVersion, createdAt: new Date() })}\n`;
     for await (const part of readSnapshot(tx, leaveOut)) {
       yield 'table' in part
-        ? `{"table":${JSON.stringify(part.table)},"rows":${part.rows}}\n`
+        ? `{"table":${JSON.stringify(part.table)},"rows":${onOneLine(part.rows)}}\n`
         : `${JSON.stringify(part)}\n`;
     }
     yield '{"end":true}\n';

@@ -7,13 +7,12 @@ const MIN_SECRET_LENGTH = 32;
 const list = z
   .string()
   .default('')
-  .transform((text) => text.split(',').flatMap((item) => item.trim() || []));
+  .transform((text) => text.split(/[,;\n]/).flatMap((item) => item.trim() || []));
 
 /** The message never repeats the value, since a URL may hold a password. */
 const url = (protocol: RegExp, example: string) =>
   z
     .string()
-    .trim()
     .refine((text) => protocol.test(text) && URL.canParse(text), `must be a URL such as ${example}`)
     .optional();
 
@@ -29,7 +28,6 @@ const portProblem = 'must be a number from 0 to 65535';
 const demoSettings = z.object({
   PORT: z
     .string()
-    .trim()
     .regex(/^\d+$/, portProblem)
     .transform(Number)
     .refine((port) => port <= 65_535, portProblem)
@@ -49,12 +47,11 @@ export type StorageSettings = z.output<typeof storageSettings>;
 const serveSettings = z.object({
   ...demoSettings.shape,
   ...storageSettings.shape,
-  HOST: z.string().trim().default('127.0.0.1'),
+  HOST: z.string().default('127.0.0.1'),
   STAFF: list,
   SMTP_URL: url(/^smtps?:\/\/./, 'smtp://127.0.0.1:2525'),
   MAIL_FROM: z
     .string()
-    .trim()
     .regex(/^.*[^\s@]@[^\s@].*$/, 'must hold an email address')
     .optional(),
   SMS_GATEWAY_URL: url(/^https?:\/\//, 'https://gateway.example/send'),
@@ -71,14 +68,14 @@ const serveSettings = z.object({
 
 type Environment = Record<string, string | undefined>;
 
-/** Throws one line that names every problem. An empty variable counts as not set. */
+/** Throws one line that names every problem. Values are trimmed, and an empty one is not set. */
 function read<Schema extends z.ZodObject>(
   schema: Schema,
   environment: Environment,
   otherProblems: (given: Environment) => (string | false)[] = () => [],
 ): z.output<Schema> {
   const given = Object.fromEntries(
-    Object.entries(environment).filter(([, value]) => value?.trim()),
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );
   const { data, error } = schema.safeParse(given);
   const problems = [

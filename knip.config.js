@@ -1,0 +1,32 @@
+export default {
+  // A type in an exported signature is part of that export.
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  workspaces: {
+    '.': {
+      entry: ['scripts/*.js', 'e2e/support/global-setup.ts'],
+      playwright: { config: 'e2e/playwright.config.ts' },
+      ignoreDependencies: [
+        // Run by name from scripts/test.js and .ci/run.
+        'prettier',
+        'tsx',
+        // A workspace, which is bundled into the command.
+        '@crew-meetup/shared',
+        // packages/shared imports it, and the bundle leaves it to be installed.
+        'unicode-segmenter',
+      ],
+    },
+    'apps/mobile': {
+      // Metro picks a module's twin for the platform, which no import names.
+      entry: ['**/*.{web,ios,android}.{ts,tsx}', '{babel,metro}.config.js'],
+      ignoreDependencies: [
+        // Peers of Bugsnag's plugins and of Reanimated, held at the versions that Expo wants.
+        'expo-application',
+        'expo-device',
+        'react-native-worklets',
+        // knip assumes that every Expo app has it.
+        'expo-updates',
+      ],
+    },
+    'apps/server': { entry: ['src/cli.ts', 'test/old-data/record.ts'] },
+  },
+};
