@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen tab title="Home" />;
-}
+export { HomeScreen as default } from '@/components/home/home-screen';

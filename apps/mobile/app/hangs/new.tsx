@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="Create Hang" />;
-}
+export { CreateHangScreen as default } from '@/components/hangs/create/create-hang-screen';

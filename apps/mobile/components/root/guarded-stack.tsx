@@ -27,6 +27,7 @@ export function GuardedStack(): ReactNode {
       </Stack.Protected>
       <Stack.Protected guard={stage === 'member'}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="crew" />
         <Stack.Screen name="hangs/new" />
         <Stack.Screen name="hangs/[id]/index" />
         <Stack.Screen name="hangs/[id]/thread" />

@@ -9,6 +9,6 @@ export const demo = {
   code: 'The demo sends nothing. Your code is {{code}}.',
   useCode: 'Use this code',
   pretend: 'Pretend I’m at…',
-  pretending: 'Demo · Pretend I’m at: {{place}}',
+  pretendHint: 'Only the demo has this. Otherwise your phone finds the airport by itself.',
   places: { away: 'No airport', device: 'My real location' },
 } as const;

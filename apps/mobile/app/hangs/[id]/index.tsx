@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="Hang" />;
-}
+export { HangScreen as default } from '@/components/hangs/detail/hang-screen';

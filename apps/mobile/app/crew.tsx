@@ -1,0 +1,1 @@
+export { CrewScreen as default } from '@/components/home/crew-screen';

@@ -1,0 +1,53 @@
+import type { HangCard } from '@crew-meetup/shared';
+import { router, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { ItemRow } from '@/components/ui/item-row';
+import { Sheet } from '@/components/ui/sheet';
+import { markAdviceSeen, useFirstJoin } from '@/stores/first-join';
+
+const TIPS = [
+  { name: 'public', icon: 'mapMarker' },
+  { name: 'tell', icon: 'users' },
+  { name: 'leave', icon: 'shieldCheck' },
+] as const;
+
+/** Opens once, when one of the screen's hangs shows the member's first seat. */
+export function FirstJoinAdvice({ hangs }: { hangs: HangCard[] }): ReactNode {
+  const { t } = useTranslation();
+  const hangId = useFirstJoin((store) => store.hangId);
+  const isFocused = useIsFocused();
+  return (
+    <Sheet
+      open={isFocused && hangs.some(({ id, relation }) => id === hangId && relation === 'guest')}
+      title={t('hangs.advice.title')}
+      onClose={markAdviceSeen}
+      footer={
+        <>
+          <Button label={t('hangs.advice.done')} onPress={markAdviceSeen} />
+          <Button
+            variant="ghost"
+            label={t('hangs.advice.guide')}
+            onPress={() => {
+              markAdviceSeen();
+              router.push('/safety');
+            }}
+          />
+        </>
+      }
+    >
+      <View>
+        {TIPS.map(({ name, icon }) => (
+          <ItemRow
+            key={name}
+            icon={icon}
+            title={t(`hangs.advice.${name}.title`)}
+            subtitle={t(`hangs.advice.${name}.body`)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

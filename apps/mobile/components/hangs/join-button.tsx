@@ -1,0 +1,27 @@
+import type { HangCard } from '@crew-meetup/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { useJoin } from '@/hooks/useJoin';
+import { useOnline } from '@/hooks/useOnline';
+import { describeRefusal } from '@/lib/hang-words';
+
+export function JoinButton({ hang, compact }: { hang: HangCard; compact?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { join, isJoining } = useJoin(hang);
+  const isOnline = useOnline();
+  const refusal = describeRefusal(hang);
+  const label = t(isJoining ? 'hangs.join.joining' : 'hangs.join.label');
+  return (
+    <Button
+      compact={compact}
+      label={label}
+      aria-label={t('hangs.join.spoken', { label, title: hang.title })}
+      accessibilityHint={refusal ?? undefined}
+      busy={isJoining}
+      unavailable={!isJoining && (refusal !== null || !isOnline)}
+      onPress={join}
+      style={{ minWidth: 84 }}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { isOver, type Hang, type Message } from '@crew-meetup/shared';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/components/data/query-state';
+import { MiniProfile, type PersonInContext } from '@/components/people/mini-profile';
+import { ReportingSheet, type Reported } from '@/components/safety/reporting-sheet';
+import { Banner } from '@/components/ui/banner';
+import { ListScreen } from '@/components/ui/list-screen';
+import { EmptyState } from '@/components/ui/states';
+import { useDraft } from '@/hooks/useDraft';
+import { useMe } from '@/hooks/useMe';
+import { useOutbox } from '@/hooks/useOutbox';
+import { useThread } from '@/hooks/useThread';
+import { describeMoment } from '@/lib/hang-time';
+import { continuesRun, followsPause, type Unsent } from '@/lib/thread';
+import { Composer } from './composer';
+import { OthersMessage, OwnMessage, ThreadLine } from './message-rows';
+
+const FOLLOW_NEWEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+
+export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const me = useMe();
+  const list = useRef<FlashListRef<Message | Unsent>>(null);
+  const { messages, history, isConnected } = useThread(hang.id);
+  const [text, setText] = useDraft(`message/${hang.id}`, '');
+  const { unsent, send } = useOutbox(hang.id, (body) => setText(`${body}\n${text}`.trim()));
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [opened, setOpened] = useState<PersonInContext | null>(null);
+  const [reported, setReported] = useState<Reported | null>(null);
+  const { state } = hang;
+  const timeOf = (instant: string): string =>
+    describeMoment(new Date(instant), hang.utcOffsetMinutes, now);
+  const showNewest = (): void => list.current?.scrollToEnd({ animated: false });
+
+  function renderMessage(message: Message, previous: Message | undefined): ReactNode {
+    const { id, kind, body, author } = message;
+    if (kind !== 'text') return <ThreadLine text={t(`thread.lines.${kind}`, { size: body })} />;
+    const row = { body, continues: continuesRun(message, previous) };
+    return (
+      <>
+        {followsPause(message, previous) && <ThreadLine text={timeOf(message.sentAt)} />}
+        {message.userId === me.id ? (
+          <OwnMessage {...row} />
+        ) : (
+          <OthersMessage
+            {...row}
+            author={author}
+            isSelected={selectedId === id}
+            onSelect={() => setSelectedId(selectedId === id ? null : id)}
+            onOpenAuthor={() => author && setOpened({ ...author, via: 'hang', viaId: hang.id })}
+            onReport={() => setReported({ targetType: 'message', targetId: id })}
+          />
+        )}
+      </>
+    );
+  }
+
+  const rows = [...messages, ...unsent];
+  return (
+    <>
+      <ListScreen
+        title={hang.title}
+        subtitle={[timeOf(hang.startAt), hang.areaText].join(' · ')}
+        listRef={list}
+        data={rows}
+        keyExtractor={(row) => ('clientId' in row ? row.clientId : row.id)}
+        renderItem={({ item, index }) => (
+          <>
+            {'clientId' in item ? (
+              <OwnMessage body={item.body} isUnsent />
+            ) : (
+              renderMessage(item, messages[index - 1])
+            )}
+          </>
+        )}
+        maintainVisibleContentPosition={rows.length > 0 ? FOLLOW_NEWEST : { disabled: true }}
+        onStartReached={history.loadMore}
+        onStartReachedThreshold={1}
+        // The keyboard and a growing draft take their room from the list.
+        onLayout={showNewest}
+        empty={
+          <QueryState query={history.query}>
+            <EmptyState
+              icon="comment"
+              title={t('thread.empty')}
+              message={isOver(state) ? undefined : t('thread.emptyHint')}
+            />
+          </QueryState>
+        }
+        footer={
+          isOver(state) ? (
+            <Banner icon="lock" message={t(`thread.readOnly.${state}`)} />
+          ) : (
+            <Composer
+              text={text}
+              isConnected={isConnected}
+              onChange={setText}
+              onSend={(body) => {
+                send(body);
+                setText(undefined);
+                showNewest();
+              }}
+            />
+          )
+        }
+      />
+      <MiniProfile person={opened} onClose={() => setOpened(null)} />
+      <ReportingSheet target={reported} onClose={() => setReported(null)} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/components/data/query-state';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { useHang } from '@/hooks/useHang';
+import { useNow } from '@/hooks/useNow';
+import { hangAsOf } from '@/lib/hang-time';
+import { Conversation } from './conversation';
+
+/** The thread closes as soon as the member is no longer in the hang. */
+export function ThreadScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const now = useNow();
+  const query = useHang(id);
+  if (query.data?.relation)
+    return <Conversation key={id} hang={hangAsOf(query.data, now)} now={now} />;
+  return (
+    <Screen title={t('thread.title')}>
+      <QueryState query={query}>
+        <EmptyState
+          icon="lock"
+          title={t('thread.outsider')}
+          action={{ label: t('thread.toHang'), onPress: () => router.dismissTo(`/hangs/${id}`) }}
+        />
+      </QueryState>
+    </Screen>
+  );
+}

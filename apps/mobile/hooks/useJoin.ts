@@ -1,0 +1,47 @@
+import type { HangCard } from '@crew-meetup/shared';
+import { router } from 'expo-router';
+import { describeRefusal } from '@/lib/hang-words';
+import { t } from '@/lib/i18n';
+import { api } from '@/services/api';
+import { noteJoinAttempt } from '@/stores/first-join';
+import { HANG_VIEWS, showHang } from '@/stores/hang-cache';
+import { currentAirport } from '@/stores/presence';
+import { showToast } from '@/stores/toasts';
+import { requireMembership } from './useMembership';
+import { requireOnline } from './useOnline';
+import { useWrite, type Write } from './useWrite';
+
+export const useWaitForSpot = (id: string): Write<void, unknown> =>
+  useWrite(() => api.waitForSpot({ params: { id }, airport: currentAirport() }), {
+    onSuccess: showHang,
+    refresh: HANG_VIEWS,
+  });
+
+/** One tap: it takes the seat, leads to Membership, or says what stands in the way. */
+export function useJoin(hang: HangCard): { join(): void; isJoining: boolean } {
+  const { id } = hang;
+  const wait = useWaitForSpot(id);
+  const seat = useWrite(() => api.joinHang({ params: { id }, airport: currentAirport() }), {
+    onSuccess: showHang,
+    refresh: HANG_VIEWS,
+    onFailure({ detail }) {
+      if (detail?.code === 'membership_required') router.push('/membership');
+      else if (detail?.code === 'not_found') showToast(t('hangs.join.gone'));
+      else if (detail?.code === 'full') {
+        const action = { label: t('hangs.waiting.askShort'), onPress: () => void wait.run() };
+        showToast(t('hangs.join.lostRace'), { action: hang.waiting ? undefined : action });
+      } else return false;
+      return true;
+    },
+  });
+
+  function join(): void {
+    const refusal = describeRefusal(hang);
+    if (refusal) return showToast(refusal);
+    if (!requireOnline() || !requireMembership()) return;
+    noteJoinAttempt(id);
+    void seat.run();
+  }
+
+  return { join, isJoining: seat.isPending };
+}
