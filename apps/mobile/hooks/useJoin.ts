@@ -1,5 +1,6 @@
 import type { HangCard } from '@crew-meetup/shared';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 import { describeRefusal } from '@/lib/hang-words';
 import { t } from '@/lib/i18n';
 import { api } from '@/services/api';
@@ -18,11 +19,18 @@ export const useWaitForSpot = (id: string): Write<void, unknown> =>
   });
 
 /** One tap: it takes the seat, leads to Membership, or says what stands in the way. */
-export function useJoin(hang: HangCard): { join(): void; isJoining: boolean } {
+export function useJoin(
+  hang: HangCard,
+  onSeated?: (hang: HangCard) => void,
+): { join(): void; isJoining: boolean } {
   const { id } = hang;
   const wait = useWaitForSpot(id);
   const seat = useWrite(() => api.joinHang({ params: { id }, airport: currentAirport() }), {
-    onSuccess: showHang,
+    async onSuccess(joined) {
+      await showHang(joined);
+      AccessibilityInfo.announceForAccessibility(t('hangs.relations.guest'));
+      onSeated?.(joined);
+    },
     refresh: HANG_VIEWS,
     onFailure({ detail }) {
       if (detail?.code === 'membership_required') router.push('/membership');

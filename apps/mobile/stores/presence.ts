@@ -63,6 +63,8 @@ let latestCheck = 0;
 export async function checkPlace({ ask = false } = {}): Promise<void> {
   const check = (latestCheck += 1);
   void sendQueuedHide();
+  // After a flight, the airport from before it must not stand while the new fix is awaited.
+  if (currentAirport() && !recentPlace()) show(CHECKING);
   const place = await findPlace(ask);
   if (check !== latestCheck) return;
   if (place.state === 'unsure') return show(recentPlace() ?? place);

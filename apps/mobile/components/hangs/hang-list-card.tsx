@@ -51,7 +51,7 @@ export const HangListCard = memo(function HangListCard(props: HangListCardProps)
         </View>
         <RelationTag hang={hang} />
         {/* A list reuses its rows, and a join under way must not move to another hang. */}
-        {!relation && <JoinButton key={id} hang={hang} compact />}
+        {!relation && <JoinButton key={id} hang={hang} onCard />}
         {relation && isOver(state) && (
           <HostButton compact variant="secondary" again={id} label={t(`hangs.again.${relation}`)} />
         )}

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { makeStyles } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { Path, Svg } from '@/components/ui/svg';
+import { useTheme } from '@/theme';
+
+// A seat as a seat map draws it: a cushion inside two armrests.
+const CUSHION = 'M9 2.5h6a3 3 0 0 1 3 3V15a2 2 0 0 1-2 2H8a2 2 0 0 1-2-2V5.5a3 3 0 0 1 3-3Z';
+const ARMRESTS = 'M2.2 10v7a4 4 0 0 0 4 4h11.6a4 4 0 0 0 4-4v-7';
 
 interface SeatsProps {
   taken: number;
@@ -14,50 +19,29 @@ interface SeatsProps {
 /** The group as a row of filled and empty seats. A screen reader gets it as one sentence. */
 export function Seats({ taken, size, large, faded }: SeatsProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { colors } = useTheme();
+  const side = large ? 24 : size > 8 ? 14 : 18;
   return (
     <View
       accessible
       role="img"
       aria-label={t('hangs.seats.spoken', { taken, size })}
-      style={[styles.row, large && styles.largeRow]}
+      style={[styles.row, { gap: large ? 4 : 2 }]}
     >
       {Array.from({ length: size }, (_, index) => {
-        const fill = index < taken && (faded ? styles.faded : styles.taken);
+        const stroke = index < taken && !faded ? colors.accent : colors.outline;
+        const line = { stroke, strokeWidth: 1.6, strokeLinecap: 'round' } as const;
         return (
-          <View key={index} style={styles.seat}>
-            <View style={[styles.back, large && styles.largeBack, fill]} />
-            <View style={[styles.cushion, large && styles.largeCushion, fill]} />
-          </View>
+          <Svg key={index} width={side} height={side} viewBox="0 0 24 24">
+            <Path d={CUSHION} {...line} fill={index < taken ? stroke : 'none'} />
+            <Path d={ARMRESTS} {...line} fill="none" />
+          </Svg>
         );
       })}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 3 },
-  largeRow: { gap: 6 },
-  seat: { alignItems: 'center', gap: 1 },
-  back: {
-    width: 9,
-    height: 11,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: 1.5,
-    borderTopLeftRadius: 4,
-    borderTopRightRadius: 4,
-  },
-  largeBack: {
-    width: 16,
-    height: 19,
-    borderWidth: 1.5,
-    borderRadius: 3,
-    borderTopLeftRadius: 7,
-    borderTopRightRadius: 7,
-  },
-  cushion: { width: 11, height: 2, borderRadius: 3, backgroundColor: colors.outline },
-  largeCushion: { width: 20, height: 4 },
-  taken: { backgroundColor: colors.accent, borderColor: colors.accent },
-  faded: { backgroundColor: colors.outline },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+});

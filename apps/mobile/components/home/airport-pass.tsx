@@ -29,7 +29,9 @@ export function AirportPass({ airport, now }: { airport: Home['airport']; now: D
             {airport.iata}
           </Text>
           <View style={styles.route} />
-          <Icon name="plane" color="onFill" />
+          <View style={styles.plane}>
+            <Icon name="plane" color="onFill" />
+          </View>
           <View style={styles.route} />
           <Text preset="hero" color="onFill" maxFontSizeMultiplier={1.2} style={styles.time}>
             {wallTime(now, utcOffsetAt(airport.clock, now)).time}
@@ -64,6 +66,7 @@ const useStyles = makeStyles(({ colors }) => ({
   pretend: { marginVertical: -14 },
   code: { fontSize: 40, lineHeight: 50, letterSpacing: 0.5 },
   route: { flex: 1, height: 1, opacity: 0.4, backgroundColor: colors.onFill },
+  plane: { transform: [{ rotate: '90deg' }] },
   time: { fontVariant: ['tabular-nums'] },
   captions: { alignItems: 'flex-start' },
   name: { flex: 1 },

@@ -111,6 +111,6 @@ export function HomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   atFoot: { marginTop: 'auto' },
-  hangsHeading: { justifyContent: 'space-between' },
+  hangsHeading: { justifyContent: 'space-between', paddingTop: space.xs },
   noHangs: { paddingVertical: space.sm },
 });

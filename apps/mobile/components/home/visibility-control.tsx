@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/useOnline';
+import { usePlace } from '@/hooks/usePlace';
 import { useVisibility } from '@/hooks/useVisibility';
 import { space } from '@/theme';
 
@@ -14,6 +15,7 @@ import { space } from '@/theme';
 export function VisibilityControl(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const { airport } = usePlace();
   const { visible, chosen, hideQueued, isPending, setVisible } = useVisibility();
 
   if (!chosen) {
@@ -48,14 +50,15 @@ export function VisibilityControl(): ReactNode {
     );
   }
 
-  const status = visible ? 'on' : hideQueued && !isOnline ? 'queued' : 'off';
+  const whenVisible = airport ? 'on' : 'onArrival';
+  const whenHidden = hideQueued && !isOnline ? 'queued' : 'off';
   return (
     <SwitchRow
       leading={
         <Icon name={visible ? 'eye' : 'eyeSlash'} size={22} color={visible ? 'accent' : 'muted'} />
       }
       title={t('home.visibility.switch')}
-      subtitle={t(`home.visibility.${status}`)}
+      subtitle={t(`home.visibility.${visible ? whenVisible : whenHidden}`)}
       value={visible || isPending}
       aria-busy={isPending}
       onChange={setVisible}

@@ -10,7 +10,7 @@ export const home = {
     },
     denied: {
       title: 'Location is off',
-      body: 'Crew Meetup needs it to tell which airport you’re in. Your exact location never leaves your phone.',
+      body: 'Turn it on and allow it for Crew Meetup, so that your phone can tell which airport you’re in. Your exact location never leaves it.',
       action: 'Open Settings',
     },
     unsure: {
@@ -33,7 +33,8 @@ export const home = {
     show: 'Be visible',
     hide: 'Stay invisible',
     switch: 'Visible to crew',
-    on: 'Crew at your airport can see you',
+    on: 'Crew here can see you',
+    onArrival: 'Only while you’re at an airport',
     off: 'You’re invisible. You can still join',
     queued: 'Others may see you until you’re back online',
   },

@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useHangForm } from '@/hooks/useHangForm';
 import { useOnline } from '@/hooks/useOnline';
+import { useVisibility } from '@/hooks/useVisibility';
 import type { HangDraft } from '@/lib/hang-draft';
 import { AreaField, NoteField } from '../place-fields';
 import { SizeField } from '../size-field';
@@ -22,6 +23,7 @@ import { StartField } from './start-field';
 export function HangForm({ home, past }: { home: Home; past?: Hang }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const { visible } = useVisibility();
   const scroll = useRef<ScrollView>(null);
   const { airport } = home;
   const { form, chooseCategory, publish } = useHangForm(airport.iata, past);
@@ -55,12 +57,19 @@ export function HangForm({ home, past }: { home: Home; past?: Hang }): ReactNode
       {...frame}
       scrollRef={scroll}
       footer={
-        <Button
-          label={t('hangs.form.publish')}
-          busy={publish.isPending}
-          unavailable={!isOnline}
-          onPress={() => form.handleSubmit((draft) => publish.run(draft), reveal)()}
-        />
+        <>
+          {!visible && (
+            <Text preset="caption" color="muted" center>
+              {t('hangs.form.hostIsShown')}
+            </Text>
+          )}
+          <Button
+            label={t('hangs.form.publish')}
+            busy={publish.isPending}
+            unavailable={!isOnline}
+            onPress={() => form.handleSubmit((draft) => publish.run(draft), reveal)()}
+          />
+        </>
       }
     >
       <PillChoice
@@ -87,9 +96,6 @@ export function HangForm({ home, past }: { home: Home; past?: Hang }): ReactNode
       <Divider />
       <NoteField control={control} name="note" />
       <FilterFields control={control} />
-      <Text preset="caption" color="muted" center>
-        {t('hangs.form.hostIsShown')}
-      </Text>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { startSlots, type Home, type StartSlot } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/flex';
 import { Pill } from '@/components/ui/pills';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -44,6 +44,10 @@ export function StartPicker({
         <Column key={heading} gap="sm">
           <SectionHeading title={heading} />
           <Row wrap role="radiogroup" aria-label={heading}>
+            {/* Blanks before the first time keep each hour on a row of its own. */}
+            {Array.from({ length: Number(times[0]?.time.slice(3)) / 15 }, (_, blank) => (
+              <View key={blank} style={styles.slot} />
+            ))}
             {times.map(({ at, time }) => (
               <Pill
                 key={at.getTime()}
@@ -64,4 +68,4 @@ export function StartPicker({
   );
 }
 
-const styles = StyleSheet.create({ slot: { minWidth: '22.8%', paddingHorizontal: 8 } });
+const styles = StyleSheet.create({ slot: { minWidth: '22.5%', paddingHorizontal: 8 } });

@@ -1,4 +1,4 @@
-import { isLive, limits, type HangCard } from '@crew-meetup/shared';
+import { isLive, isOver, limits, type HangCard } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
@@ -15,7 +15,9 @@ export function GroupSize({ hang: { state, maxSize, spotsLeft } }: { hang: HangC
   return (
     <Card variant="inset">
       <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Text preset="strong">{t('hangs.seats.going', { taken, size: maxSize })}</Text>
+        <Text preset="strong">
+          {t(isOver(state) ? 'hangs.seats.spoken' : 'hangs.seats.going', { taken, size: maxSize })}
+        </Text>
         {isLive(state) && (
           <Text preset="label" color={state === 'full' ? 'warning' : 'accent'} aria-live="polite">
             {state === 'full'
@@ -24,7 +26,7 @@ export function GroupSize({ hang: { state, maxSize, spotsLeft } }: { hang: HangC
           </Text>
         )}
       </Row>
-      <Seats large taken={taken} size={maxSize} />
+      <Seats large taken={taken} size={maxSize} faded={isOver(state)} />
     </Card>
   );
 }

@@ -78,7 +78,7 @@ export function HangScreen(): ReactNode {
         <GroupSize hang={hang} />
       )}
       <QueryState query={query}>
-        {({ members }) => <Participants hangId={id} members={members} canRemove={isHosting} />}
+        {({ members }) => <Participants hang={hang} members={members} />}
       </QueryState>
       <Card rows>
         <ItemRow

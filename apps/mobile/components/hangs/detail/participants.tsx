@@ -1,4 +1,4 @@
-import type { Seat } from '@crew-meetup/shared';
+import { isOver, type HangCard, type Seat } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,12 +17,14 @@ import { requireOnline, useOnline } from '@/hooks/useOnline';
 import type { NamedPerson } from '@/hooks/usePeople';
 
 interface ParticipantsProps {
-  hangId: string;
+  hang: HangCard;
   members: Seat[];
-  canRemove: boolean;
 }
 
-export function Participants({ hangId, members, canRemove }: ParticipantsProps): ReactNode {
+export function Participants({
+  hang: { id: hangId, state, relation },
+  members,
+}: ParticipantsProps): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
   const isOnline = useOnline();
@@ -32,10 +34,13 @@ export function Participants({ hangId, members, canRemove }: ParticipantsProps):
   const removal = useRemoveGuest(hangId);
   if (members.length === 0) return null;
 
+  const canRemove = relation === 'host' && !isOver(state);
   const hostTag = <Tag tone="accent" label={t('hangs.detail.host')} />;
   return (
     <View>
-      <SectionHeading title={t('hangs.detail.people')} />
+      <SectionHeading
+        title={t(isOver(state) ? 'hangs.detail.pastPeople' : 'hangs.detail.people')}
+      />
       {members.map((seat, index) =>
         seat.id === null ? (
           <ItemRow
