@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen back={false} title="Verification" />;
-}
+export { VerificationScreen as default } from '@/components/verification/verification-screen';

@@ -10,6 +10,7 @@ import { onResume } from '@/services/foreground';
 import { localNotifier } from '@/services/notifier';
 import { watchConnectivity } from '@/stores/connectivity';
 import { startLiveUpdates } from '@/stores/live-updates';
+import { photoDraft } from '@/stores/photo-draft';
 import { startPresence } from '@/stores/presence';
 import { currentMe, resumeSession, useSessionStore } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
@@ -36,6 +37,7 @@ export function useAppServices(): void {
     const stop = stopAll(
       watchConnectivity(),
       onResume(() => focusManager.onFocus()),
+      useSessionStore.subscribe(({ me }) => photoDraft.discardIfSent(me)),
     );
     void resumeSession();
     return stop;

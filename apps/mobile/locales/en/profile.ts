@@ -9,6 +9,20 @@ export const profile = {
     staffConsole: 'Open staff console',
     signedInAs: 'Signed in as {{identifier}}',
   },
+  edit: {
+    title: 'Edit profile',
+    saved: 'Profile saved.',
+    reviewed: 'A new base, airline, gender or birth date needs new badge photos and a review.',
+    pending: 'Your photos stay in the queue, and the reviewer sees what you save here.',
+    warningTitle: 'This change needs a new review',
+    warning:
+      'You’ll take two new badge photos. Once you send them, Home is locked until staff approve, your upcoming hangs are cancelled and your seats are freed. Nothing changes before that.',
+    takePhotos: 'Take new photos',
+    keepEditing: 'Keep editing',
+    unsaved: 'These changes aren’t saved yet.',
+    discard: 'Discard them',
+  },
+  change: '{{field}}: {{before}} → {{after}}',
   fields: {
     displayName: 'Name',
     birthDate: 'Date of birth',

@@ -1,1 +1,105 @@
-export const verification = {} as const;
+export const verification = {
+  title: 'Verification',
+  capture: {
+    title: 'Verify you’re crew',
+    firstStep: 'Step 2 of 2 · Two photos',
+    changeTitle: 'Confirm your change',
+    check: 'Can you read the name and the airline? If not, retake it.',
+    retake: 'Retake',
+    preparing: 'Preparing the photo…',
+    submit: 'Submit for review',
+    sending: 'Sending {{percent}}%',
+    progress: 'Upload',
+    failed: 'Your photos weren’t sent',
+    kept: '{{cause}} They’re still on this phone.',
+    lastReason: 'Why the last try was declined',
+  },
+  selfie: {
+    title: 'Selfie with your badge',
+    take: 'Take selfie',
+    retake: 'Retake selfie',
+    preview: 'Your selfie',
+    shows: 'Your whole face and the front of the badge, in good light.',
+    hides: 'No uniform needed. Keep other people out of the picture.',
+  },
+  badge: {
+    title: 'Close-up of the badge',
+    take: 'Take badge photo',
+    retake: 'Retake badge photo',
+    preview: 'Your badge',
+    shows: 'Keep readable: photo, name, airline, crew role and expiry date.',
+    hides: 'You may cover your staff number and any barcode.',
+  },
+  camera: {
+    denied: {
+      title: 'The camera is off for Crew Meetup',
+      body: 'Allow it in your phone’s settings, then come back. It is used only for these two photos.',
+    },
+    unavailable: {
+      title: 'The camera didn’t give a photo',
+      body: 'Close other apps that use it, and try again.',
+    },
+    unreadable: { title: 'That photo couldn’t be read', body: 'Please retake it.' },
+    openSettings: 'Open Settings',
+  },
+  privacy: {
+    title: 'Your photos stay private',
+    staff: 'Only our reviewers see them, never other members.',
+    deleted: 'They are deleted {{days}} days after the decision.',
+    airline: 'We never contact your airline.',
+  },
+  pending: {
+    title: 'Pending review',
+    body: 'A person is checking your badge. You can close the app: Home opens once you’re approved.',
+    sent: 'Photos sent',
+    review: 'Staff review',
+    reviewNote: 'Oldest first',
+    home: 'Home, hangs and your base',
+    homeNote: 'Locked until you’re verified',
+    replace: 'Send new photos instead',
+  },
+  rejected: {
+    title: 'We couldn’t verify you yet',
+    body: 'Here is what the reviewer said. You can send new photos now.',
+    reason: 'Reason',
+    resubmit: 'Resubmit',
+    restore: 'Go back to my approved profile',
+    restored: 'You’re back on your approved profile.',
+  },
+  expired: {
+    title: 'Your photos expired',
+    body: 'They were deleted before anyone could review them. Sorry about that. Please send new ones.',
+  },
+  links: {
+    profile: 'Your profile',
+    safety: 'Safety',
+    settings: 'Settings',
+  },
+  reasons: {
+    unreadable: {
+      title: 'Badge unreadable',
+      advice: 'Lay it flat in good light, out of its holder, and tilt it until the glare is gone.',
+    },
+    faceHidden: {
+      title: 'Face or badge missing from the selfie',
+      advice: 'Hold the badge beside your face, with both fully in the picture.',
+    },
+    mismatch: {
+      title: 'Face doesn’t match the badge',
+      advice: 'Use your own badge, and face the camera without a hat or sunglasses.',
+    },
+    details: {
+      title: 'Profile doesn’t match the badge',
+      advice: 'Check the name, airline and role in your profile before you resubmit.',
+    },
+    expired: { title: 'Badge expired', advice: 'Use a badge that is valid today.' },
+    notCrew: {
+      title: 'Not a crew badge',
+      advice: 'Use the ID from your airline that shows you are a pilot or cabin crew.',
+    },
+    notOriginal: {
+      title: 'Photo is a copy or edited',
+      advice: 'Photograph the badge itself, not a screen or a printout.',
+    },
+  },
+} as const;

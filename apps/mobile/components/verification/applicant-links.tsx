@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/flex';
+import { ItemRow } from '@/components/ui/item-row';
+import { useMe } from '@/hooks/useMe';
+import { useProfileWords } from '@/hooks/useProfileWords';
+
+/** What stays open while the rest of the app is locked. Settings is in the header. */
+export function ApplicantLinks(): ReactNode {
+  const { t } = useTranslation();
+  const { profile, isStaff } = useMe();
+  const wordsFor = useProfileWords();
+  const words = profile && wordsFor(profile);
+  return (
+    <Card rows>
+      <ItemRow
+        icon="user"
+        title={t('verification.links.profile')}
+        subtitle={words ? [words.displayName, words.airlineCode].join(' · ') : undefined}
+        onPress={() => router.push('/account/profile')}
+      />
+      <Divider />
+      <ItemRow
+        icon="shieldCheck"
+        title={t('verification.links.safety')}
+        onPress={() => router.push('/safety')}
+      />
+      {isStaff && (
+        <>
+          <Divider />
+          <ItemRow
+            icon="inbox"
+            title={t('profile.setup.staffConsole')}
+            onPress={() => router.push('/staff')}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

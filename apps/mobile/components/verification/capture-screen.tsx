@@ -1,0 +1,1 @@
+export { CaptureSteps as CaptureScreen } from './capture-steps';

@@ -1,0 +1,20 @@
+import { DAY_MS, limits } from '@crew-meetup/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/ui/flex';
+import { Point } from '@/components/ui/point';
+import { SectionHeading } from '@/components/ui/section-heading';
+
+export function PrivacyNote(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      <SectionHeading title={t('verification.privacy.title')} />
+      <Point icon="lock">{t('verification.privacy.staff')}</Point>
+      <Point icon="trash">
+        {t('verification.privacy.deleted', { days: limits.photo.keptMs / DAY_MS })}
+      </Point>
+      <Point icon="plane">{t('verification.privacy.airline')}</Point>
+    </Column>
+  );
+}

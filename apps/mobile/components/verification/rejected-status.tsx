@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/flex';
+import { Point } from '@/components/ui/point';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useOnline } from '@/hooks/useOnline';
+import { useWrite } from '@/hooks/useWrite';
+import { keys } from '@/lib/query-keys';
+import { adviceFor } from '@/lib/rejection';
+import { api } from '@/services/api';
+import { photoDraft } from '@/stores/photo-draft';
+import { setMe } from '@/stores/session';
+import { showToast } from '@/stores/toasts';
+import { space } from '@/theme';
+
+export function RejectedStatus({ reason }: { reason: string }): ReactNode {
+  const { t } = useTranslation();
+  const advice = adviceFor(reason);
+  const [headline, ...words] = reason.split('\n');
+  return (
+    <>
+      <EmptyState
+        icon="badge"
+        tone="warning"
+        title={t('verification.rejected.title')}
+        message={t('verification.rejected.body')}
+        style={{ paddingVertical: space.sm }}
+      />
+      <Card variant="inset">
+        <Column gap="xs">
+          <Text preset="overline" color="muted">
+            {t('verification.rejected.reason')}
+          </Text>
+          <Text preset="strong">{headline}</Text>
+          {words.length > 0 && <Text>{words.join('\n')}</Text>}
+        </Column>
+        {advice && (
+          <Point icon="tip" color="accent">
+            {advice}
+          </Point>
+        )}
+      </Card>
+    </>
+  );
+}
+
+/** Gives up a change that wasn't approved, which opens Home again. */
+export function RestoreProfileButton(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const restore = useWrite(() => api.restoreProfile(), {
+    refresh: [keys.me],
+    onSuccess(me) {
+      photoDraft.discard();
+      setMe(me);
+      showToast(t('verification.rejected.restored'), { tone: 'good' });
+    },
+  });
+  return (
+    <Button
+      variant="secondary"
+      label={t('verification.rejected.restore')}
+      busy={restore.isPending}
+      unavailable={!isOnline}
+      onPress={() => restore.run()}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileChanges } from '@/components/profile/profile-changes';
+import { useMe } from '@/hooks/useMe';
+import { photoDraft } from '@/stores/photo-draft';
+import { CaptureScreen } from './capture-screen';
+
+/** New photos for the change that Edit Profile has put in the draft. */
+export function ReverifyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { profile: approved } = useMe();
+  const [changed] = useState(() => photoDraft.read('profile'));
+  if (!approved || !changed) return <Redirect href="/account/profile" />;
+  return (
+    <CaptureScreen
+      title={t('verification.capture.changeTitle')}
+      profile={changed}
+      intro={<ProfileChanges before={approved} after={changed} />}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import type { Me } from '@crew-meetup/shared';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useMe } from '@/hooks/useMe';
+import { keys } from '@/lib/query-keys';
+import { photoDraft } from '@/stores/photo-draft';
+import { refresh } from '@/stores/query-client';
+import { ApplicantLinks } from './applicant-links';
+import { CaptureScreen } from './capture-screen';
+import { PendingStatus } from './pending-status';
+import { RejectedStatus, RestoreProfileButton } from './rejected-status';
+
+export function VerificationScreen(): ReactNode {
+  const me = useMe();
+  // A new submission starts over at its status.
+  return <Application key={me.verification?.submittedAt} me={me} />;
+}
+
+function Application({ me: { verification, canRestoreProfile } }: { me: Me }): ReactNode {
+  const { t } = useTranslation();
+  const [isRetaking, setIsRetaking] = useState(
+    () => (photoDraft.read('selfie') ?? photoDraft.read('shooting')) !== undefined,
+  );
+  const leave = verification && isRetaking ? () => setIsRetaking(false) : undefined;
+  useBackButton(leave);
+  const settings = (
+    <IconButton
+      icon="settings"
+      label={t('verification.links.settings')}
+      onPress={() => router.push('/account')}
+    />
+  );
+
+  if (!verification || isRetaking) {
+    return (
+      <CaptureScreen
+        title={t('verification.capture.title')}
+        subtitle={verification ? undefined : t('verification.capture.firstStep')}
+        back={leave ?? false}
+        action={settings}
+        intro={
+          verification?.reason && (
+            <Banner
+              tone="warning"
+              title={t('verification.capture.lastReason')}
+              message={verification.reason}
+            />
+          )
+        }
+      >
+        <ApplicantLinks />
+      </CaptureScreen>
+    );
+  }
+
+  const { state, reason, submittedAt } = verification;
+  const needsPhotos = state === 'rejected' || state === 'expired';
+  const retake = (): void => setIsRetaking(true);
+  return (
+    <Screen
+      title={t('verification.title')}
+      back={false}
+      action={settings}
+      onRefresh={() => refresh(keys.me)}
+      footer={
+        needsPhotos && (
+          <Button icon="camera" label={t('verification.rejected.resubmit')} onPress={retake} />
+        )
+      }
+    >
+      {state === 'rejected' && <RejectedStatus reason={reason ?? ''} />}
+      {state === 'expired' && (
+        <EmptyState
+          icon="clock"
+          tone="warning"
+          title={t('verification.expired.title')}
+          message={t('verification.expired.body')}
+        />
+      )}
+      {!needsPhotos && <PendingStatus submittedAt={submittedAt} />}
+      {canRestoreProfile && <RestoreProfileButton />}
+      <ApplicantLinks />
+      {!needsPhotos && (
+        <Button variant="ghost" label={t('verification.pending.replace')} onPress={retake} />
+      )}
+    </Screen>
+  );
+}

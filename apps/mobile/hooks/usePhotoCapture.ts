@@ -1,0 +1,59 @@
+import type { PhotoKind } from '@crew-meetup/shared';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { recoverPhoto, takePhoto, type CameraProblem, type Shot } from '@/services/camera';
+import { photoDraft } from '@/stores/photo-draft';
+
+export type Photos = Partial<Record<PhotoKind, string>>;
+
+export interface PhotoCapture {
+  /** As data URIs. */
+  photos: Photos;
+  /** The photo that is being shrunk. */
+  preparing?: PhotoKind;
+  trouble?: { kind: PhotoKind; problem: CameraProblem };
+  take(kind: PhotoKind): Promise<void>;
+  /** For a photo that the server couldn't read. */
+  refuse(kind: PhotoKind): void;
+}
+
+export function usePhotoCapture(): PhotoCapture {
+  const [photos, setPhotos] = useState<Photos>(() => ({
+    selfie: photoDraft.read('selfie'),
+    badge: photoDraft.read('badge'),
+  }));
+  const [preparing, setPreparing] = useState<PhotoKind>();
+  const [trouble, setTrouble] = useState<PhotoCapture['trouble']>();
+
+  function keep(kind: PhotoKind, photo: string | undefined): void {
+    photoDraft.write(kind, photo);
+    setPhotos((others) => ({ ...others, [kind]: photo }));
+  }
+
+  function finish(kind: PhotoKind, { photo, problem }: Shot): void {
+    // The draft has gone if the session ended meanwhile, and the photo must not outlive it.
+    if (photoDraft.read('shooting') && photo) keep(kind, photo);
+    photoDraft.write('shooting', undefined);
+    setPreparing(undefined);
+    setTrouble(problem && { kind, problem });
+  }
+
+  const recover = useEffectEvent(async () => {
+    const kind = photoDraft.read('shooting');
+    if (kind) finish(kind, await recoverPhoto());
+  });
+  useEffect(() => void recover(), []);
+
+  return {
+    photos,
+    preparing,
+    trouble,
+    async take(kind) {
+      photoDraft.write('shooting', kind);
+      finish(kind, await takePhoto(kind, () => setPreparing(kind)));
+    },
+    refuse(kind) {
+      keep(kind, undefined);
+      setTrouble({ kind, problem: 'unreadable' });
+    },
+  };
+}
