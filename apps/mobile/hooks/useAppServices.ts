@@ -37,7 +37,7 @@ export function useAppServices(): void {
     const stop = stopAll(
       watchConnectivity(),
       onResume(() => focusManager.onFocus()),
-      useSessionStore.subscribe(({ me }) => photoDraft.discardIfSent(me)),
+      useSessionStore.subscribe(({ me }) => photoDraft.discardIfOutdated(me)),
     );
     void resumeSession();
     return stop;

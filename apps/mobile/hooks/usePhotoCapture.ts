@@ -37,11 +37,11 @@ export function usePhotoCapture(): PhotoCapture {
     setTrouble(problem && { kind, problem });
   }
 
-  const recover = useEffectEvent(async () => {
+  const onRecovered = useEffectEvent(finish);
+  useEffect(() => {
     const kind = photoDraft.read('shooting');
-    if (kind) finish(kind, await recoverPhoto());
-  });
-  useEffect(() => void recover(), []);
+    if (kind) void recoverPhoto().then((shot) => onRecovered(kind, shot));
+  }, []);
 
   return {
     photos,

@@ -1,6 +1,6 @@
 import type { Profile } from '@crew-meetup/shared';
 import { useTranslation } from 'react-i18next';
-import { formatPlainDate } from '@/lib/dates';
+import { plainDate } from '@/lib/dates';
 import { useReference } from './useReference';
 
 /** Puts each field of a profile into words. A code stands in until its list has loaded. */
@@ -12,7 +12,7 @@ export function useProfileWords(): (profile: Profile) => Record<keyof Profile, s
     const base = airports?.airportByCode(homeBaseIata);
     return {
       displayName,
-      birthDate: formatPlainDate(birthDate),
+      birthDate: plainDate(birthDate),
       gender: t(`profile.genders.${gender}`),
       airlineCode: airlines?.airlineByCode(airlineCode)?.name ?? airlineCode,
       role: t(`profile.roles.${role}`),

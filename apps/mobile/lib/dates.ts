@@ -17,3 +17,16 @@ export function timeAgo(instant: string | number, now: Date): string {
   if (ms < DAY_MS) return t('common.ago.hours', { count: Math.floor(ms / HOUR_MS) });
   return t('common.ago.days', { count: Math.floor(ms / DAY_MS) });
 }
+
+/** "6 Jan 2027, 15:04", on the phone's own clock. */
+export const dateAndTime = (instant: string): string =>
+  new Date(instant).toLocaleString(undefined, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
+/** For a date without a zone. Read as local noon, it is the same day on every phone. */
+export const plainDate = (date: string): string => longDate(`${date}T12:00:00`);

@@ -40,9 +40,11 @@ export const photoDraft = {
     for (const part of PARTS) accountStorage.write(entryFor(part), undefined);
   },
 
-  /** The server may have taken the photos although its answer never arrived. */
-  discardIfSent(me: Me | null): void {
+  /** The photos may have arrived although the answer didn't, or an approval made them needless. */
+  discardIfOutdated(me: Me | null): void {
     const follows = photoDraft.read('follows');
-    if (me && follows !== undefined && follows !== lastSubmission(me)) photoDraft.discard();
+    if (!me || follows === undefined) return;
+    const isNeedless = me.status === 'verified' && !photoDraft.read('profile');
+    if (isNeedless || follows !== lastSubmission(me)) photoDraft.discard();
   },
 };

@@ -1,1 +1,1 @@
-export { EditProfileScreen as default } from '@/components/profile/edit-profile-screen';
+export { ProfileEditorScreen as default } from '@/components/profile/profile-editor-screen';

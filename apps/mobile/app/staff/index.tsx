@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="Staff console" />;
-}
+export { ConsoleScreen as default } from '@/components/review/console-screen';

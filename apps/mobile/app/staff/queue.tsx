@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/screen';
-
-export default function Route(): ReactNode {
-  return <Screen title="Queue" />;
-}
+export { QueueScreen as default } from '@/components/review/queue-screen';

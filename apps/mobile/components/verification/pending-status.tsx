@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ItemRow } from '@/components/ui/item-row';
 import { EmptyState } from '@/components/ui/states';
-import { formatMoment } from '@/lib/dates';
+import { dateAndTime } from '@/lib/dates';
 import { space } from '@/theme';
 
 export function PendingStatus({ submittedAt }: { submittedAt: string }): ReactNode {
@@ -21,7 +21,7 @@ export function PendingStatus({ submittedAt }: { submittedAt: string }): ReactNo
         <ItemRow
           leading={<IconTile icon="check" tone="good" />}
           title={t('verification.pending.sent')}
-          subtitle={formatMoment(submittedAt)}
+          subtitle={dateAndTime(submittedAt)}
         />
         <ItemRow
           icon="eye"

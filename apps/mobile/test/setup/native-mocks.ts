@@ -39,3 +39,6 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn(), isStarted: () => false }));
+jest.mock('expo-image-picker', () => require('../support/fake-camera').imagePicker);
+jest.mock('expo-image-manipulator', () => require('../support/fake-camera').imageManipulator);
+jest.mock('expo-file-system', () => require('../support/fake-camera').fileSystem);

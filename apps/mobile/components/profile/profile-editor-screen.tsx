@@ -20,9 +20,12 @@ import { showToast } from '@/stores/toasts';
 import { ProfileChanges } from './profile-changes';
 import { ProfileFields } from './profile-fields';
 
-export function EditProfileScreen(): ReactNode {
+export function ProfileEditorScreen(): ReactNode {
   const { profile, status, verification } = useMe();
+  const [wasVerified] = useState(status === 'verified');
   if (!profile) return <Redirect href="/profile-setup" />;
+  // Sending a change closes the screens around this one, but applicants may be here too.
+  if (wasVerified && status !== 'verified') return <Redirect href="/verification" />;
   // A draft belongs to one submission, so a change that was sent doesn't come back as unsaved.
   const draft = `profile/${verification?.submittedAt}`;
   return <ProfileEditor {...{ profile, status, draft }} />;

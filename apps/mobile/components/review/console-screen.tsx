@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LastUpdated } from '@/components/data/last-updated';
+import { QueryState } from '@/components/data/query-state';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/flex';
+import { ItemRow } from '@/components/ui/item-row';
+import { Screen } from '@/components/ui/screen';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { useReviewQueue } from '@/hooks/useReviewLists';
+import { QueueSummary } from './queue-summary';
+
+const SECTIONS = [
+  [
+    'verification',
+    [
+      ['queue', 'badge'],
+      ['history', 'history'],
+    ],
+  ],
+  [
+    'moderation',
+    [
+      ['reports', 'flag'],
+      ['suspensions', 'ban'],
+      ['founding', 'star'],
+    ],
+  ],
+] as const;
+
+export function ConsoleScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { query, firstPage } = useReviewQueue();
+  return (
+    <Screen title={t('review.console.title')} banner={<LastUpdated query={query} />}>
+      <QueryState query={query}>{firstPage && <QueueSummary {...firstPage} />}</QueryState>
+      {SECTIONS.map(([section, pages]) => (
+        <Fragment key={section}>
+          <SectionHeading title={t(`review.console.${section}`)} />
+          <Card rows>
+            {pages.map(([page, icon], index) => (
+              <Fragment key={page}>
+                {index > 0 && <Divider />}
+                <ItemRow
+                  icon={icon}
+                  title={t(`review.console.${page}`)}
+                  subtitle={t(`review.console.${page}Note`)}
+                  onPress={() => router.push(`/staff/${page}`)}
+                />
+              </Fragment>
+            ))}
+          </Card>
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}

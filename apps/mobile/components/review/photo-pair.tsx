@@ -1,0 +1,125 @@
+import { photoKinds, type PhotoKind } from '@crew-meetup/shared';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Row } from '@/components/ui/flex';
+import { IconButton } from '@/components/ui/icon-button';
+import { LoadingState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useWideWindow } from '@/components/ui/use-wide-window';
+import { useHotkeys } from '@/hooks/useHotkeys';
+import { AT_REST, MOST_ZOOM, moved, turned, zoomed, type Pose } from '@/lib/photo-pose';
+import type { Leased } from '@/stores/review-line';
+import { makeStyles, radius, space } from '@/theme';
+import { useShowsKeys } from './key-cap';
+import { PhotoFrame } from './photo-frame';
+
+/** What the header, the applicant's name, the key legend and the buttons take of a wide window. */
+const ROOM_AROUND = 340;
+const STEP = 0.15;
+
+const zoomIn = (pose: Pose): Pose => zoomed(pose, 2);
+const zoomOut = (pose: Pose): Pose => zoomed(pose, 0.5);
+
+/** Both photos. The keys act on the one that was touched last, which starts as the badge. */
+export function PhotoPair({ leased, hotkeys }: { leased: Leased; hotkeys: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useWideWindow();
+  const showsKeys = useShowsKeys();
+  const window = useWindowDimensions();
+  const height = isWide ? Math.max(300, window.height - ROOM_AROUND) : window.width * 0.56;
+  const [poses, setPoses] = useState({ selfie: AT_REST, badge: AT_REST });
+  const [active, setActive] = useState<PhotoKind>('badge');
+
+  function pose(kind: PhotoKind, change: (pose: Pose) => Pose): void {
+    setActive(kind);
+    setPoses((all) => ({ ...all, [kind]: change(all[kind]) }));
+  }
+
+  // While nothing is zoomed, the arrows scroll the page.
+  const pan = (x: number, y: number): (() => void) | undefined =>
+    poses[active].zoom > 1 ? () => pose(active, (now) => moved(now, { x, y })) : undefined;
+  useHotkeys(
+    {
+      '+': () => pose(active, zoomIn),
+      '=': () => pose(active, zoomIn),
+      '-': () => pose(active, zoomOut),
+      t: () => pose(active, turned),
+      p: () => setActive(active === 'badge' ? 'selfie' : 'badge'),
+      arrowleft: pan(STEP, 0),
+      arrowright: pan(-STEP, 0),
+      arrowup: pan(0, STEP),
+      arrowdown: pan(0, -STEP),
+    },
+    hotkeys,
+  );
+
+  return (
+    <View style={[styles.pair, isWide && styles.sideBySide]}>
+      {photoKinds.map((kind) => {
+        const photo = t(`review.photos.${kind}`);
+        const uri = leased[kind];
+        const tools = [
+          ['zoomOut', zoomOut, poses[kind].zoom === 1],
+          ['zoomIn', zoomIn, poses[kind].zoom === MOST_ZOOM],
+          ['rotate', turned, false],
+        ] as const;
+        return (
+          <View
+            key={kind}
+            style={[
+              styles.pane,
+              isWide && styles.half,
+              showsKeys && kind === active && styles.active,
+            ]}
+          >
+            <Row style={styles.bar}>
+              <Text preset="overline" color="muted" style={styles.half}>
+                {photo}
+              </Text>
+              {tools.map(([tool, change, isAtLimit]) => (
+                <IconButton
+                  key={tool}
+                  icon={tool}
+                  color="muted"
+                  label={t(`review.photos.${tool}`, { photo })}
+                  unavailable={isAtLimit}
+                  onPress={() => pose(kind, change)}
+                />
+              ))}
+            </Row>
+            <View style={[styles.frame, { height }]}>
+              {uri ? (
+                <PhotoFrame
+                  uri={uri}
+                  alt={t('review.photos.alt', { photo, name: leased.item.profile.displayName })}
+                  pose={poses[kind]}
+                  onPose={(change) => pose(kind, change)}
+                />
+              ) : (
+                !leased.photoFailure && <LoadingState />
+              )}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pair: { gap: space.md },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1 },
+  pane: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  active: { borderColor: colors.accent },
+  bar: { gap: 0, paddingLeft: space.lg, paddingRight: space.xs },
+  frame: { overflow: 'hidden', justifyContent: 'center', backgroundColor: colors.inset },
+}));

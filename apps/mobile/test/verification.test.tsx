@@ -1,0 +1,199 @@
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { signOut } from '@/stores/session';
+import {
+  aMember,
+  anApplicant,
+  aProfile,
+  diskContents,
+  fakeServer,
+  fakeSocket,
+  fill,
+  idOf,
+  openApp,
+  passTime,
+  press,
+  reopenApp,
+} from './support/app';
+import { fakeCamera } from './support/fake-camera';
+import { uploads } from './support/fake-upload';
+
+const withSubmission = (state, changes = {}, reason = null) =>
+  anApplicant({
+    status: state === 'expired' ? 'unverified' : state,
+    verification: { id: idOf(50), state, reason, submittedAt: '2027-01-05T09:30:00.000Z' },
+    ...changes,
+  });
+
+const sentPhotos = ({ parts }) =>
+  parts.filter(({ uri }) => uri).map(({ fieldName, uri }) => [fieldName, atob(uri.split(',')[1])]);
+
+async function takeBoth() {
+  await press('Take selfie');
+  await press('Take badge photo');
+  await screen.findByRole('button', { name: 'Submit for review' });
+}
+
+async function accountBecomes(me) {
+  fakeServer.reply('getMe', me);
+  await act(async () => fakeSocket.emit({ type: 'account_changed' }));
+}
+
+beforeEach(() => {
+  fakeCamera.reset();
+  fakeServer.reply('submitPhotos', () => {
+    fakeServer.reply('getMe', withSubmission('pending'));
+    return { id: idOf(50), state: 'pending' };
+  });
+});
+
+test('both photos go up shrunk, and no copy stays on the phone', async () => {
+  await openApp('/', { me: anApplicant() });
+  await press('Take selfie');
+  fakeCamera.next = { width: 4000, height: 3000 };
+  await press('Take badge photo');
+  expect(fakeCamera.launches).toEqual(['front', 'back']);
+  expect(fakeCamera.files.size).toBe(0);
+  expect(await diskContents()).toContain('data:image/jpeg');
+
+  await press('Submit for review');
+  await screen.findByText('Pending review');
+  expect(sentPhotos(uploads[0])).toEqual([
+    ['selfie', expect.stringContaining('1200x1600')],
+    ['badge', expect.stringContaining('1600x1200')],
+  ]);
+  expect(await diskContents()).not.toContain('data:image/jpeg');
+});
+
+test('a denied camera is explained, with a way to Settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  fakeCamera.granted = false;
+  await openApp('/', { me: anApplicant() });
+  await press('Take selfie');
+  await press('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  fakeCamera.granted = true;
+  await press('Take selfie');
+  await screen.findByLabelText('Your selfie');
+  expect(screen.queryByText(/The camera is off/)).toBeNull();
+});
+
+test('a retake that is cancelled or unreadable keeps the earlier photo', async () => {
+  await openApp('/', { me: anApplicant() });
+  await takeBoth();
+  const { source } = screen.getByLabelText('Your badge').props;
+  fakeCamera.next = null;
+  await press('Retake badge photo');
+  fakeCamera.next = { isDamaged: true };
+  await press('Retake badge photo');
+  await screen.findByText('That photo couldn’t be read');
+  expect(screen.getByLabelText('Your badge').props.source).toEqual(source);
+  expect(fakeCamera.files.size).toBe(0);
+});
+
+test('killed behind the camera, the app reopens with the selfie and the photo it missed', async () => {
+  await openApp('/', { me: anApplicant() });
+  await press('Take selfie');
+  fakeCamera.hangs = true;
+  await press('Take badge photo');
+  await reopenApp();
+  await screen.findByLabelText('Your selfie');
+  await screen.findByLabelText('Your badge');
+});
+
+test('a retry has the same key, also after a restart, and a retake has a new one', async () => {
+  fakeServer.fail('submitPhotos', 'internal');
+  await openApp('/', { me: anApplicant() });
+  await takeBoth();
+  await press('Submit for review');
+  await press('Retry');
+  await reopenApp();
+  await press('Submit for review');
+  await screen.findByText('Your photos weren’t sent');
+  await press('Retake selfie');
+  await press('Retry');
+
+  const [first, ...later] = uploads.map(({ headers }) => headers['idempotency-key']);
+  expect(later.map((key) => key === first)).toEqual([true, true, false]);
+});
+
+test('an upload lasts as long as it moves, and stops after 15 s without progress', async () => {
+  fakeServer.delay('submitPhotos');
+  await openApp('/', { me: anApplicant() });
+  await takeBoth();
+  await press('Submit for review');
+  for (const loaded of [10, 20, 30]) {
+    await passTime(14_000);
+    await act(async () => uploads[0].upload.onprogress({ loaded, total: 100 }));
+  }
+  await passTime(14_000);
+  screen.getByText('Sending 30%');
+  await passTime(1000);
+  screen.getByText(/That took too long/);
+  screen.getByRole('button', { name: 'Retry' });
+});
+
+test('a photo that the server can’t read has to be retaken', async () => {
+  fakeServer.fail('submitPhotos', 'photo_unreadable', { fields: { badge: 'This photo is empty' } });
+  await openApp('/', { me: anApplicant() });
+  await takeBoth();
+  await press('Submit for review');
+  await screen.findByText('That photo couldn’t be read');
+  screen.getByLabelText('Your selfie');
+  expect(screen.queryByLabelText('Your badge')).toBeNull();
+});
+
+test.each([
+  ['the server turns out to have them', () => accountBecomes(withSubmission('pending'))],
+  ['the member signs out', () => act(signOut)],
+])('kept photos go when %s', async (_when, happen) => {
+  await openApp('/', { me: anApplicant() });
+  await takeBoth();
+  await happen();
+  await waitFor(async () => expect(await diskContents()).not.toContain('data:image/jpeg'));
+});
+
+test('a rejection shows its reason and advice, and leads to new photos', async () => {
+  await openApp('/', {
+    me: withSubmission('rejected', {}, 'Badge unreadable\nThe name is cut off'),
+  });
+  await screen.findByText('Badge unreadable');
+  screen.getByText('The name is cut off');
+  screen.getByText(/Lay it flat/);
+  expect(screen.queryByText('Go back to my approved profile')).toBeNull();
+  await press('Resubmit');
+  await screen.findByRole('button', { name: 'Take selfie' });
+  await press('Back');
+  await screen.findByRole('button', { name: 'Resubmit' });
+});
+
+test('expired photos ask for new ones', async () => {
+  await openApp('/', { me: withSubmission('expired') });
+  await screen.findByText('Your photos expired');
+  await press('Resubmit');
+  await screen.findByRole('button', { name: 'Take selfie' });
+});
+
+test('a new name is saved at once, but a new birth date waits for photos', async () => {
+  const renamed = aMember({ profile: aProfile({ displayName: 'Ana Costa' }) });
+  fakeServer.reply('putProfile', renamed);
+  await openApp('/account/profile');
+  await fill('Name', 'Ana Costa');
+  await press('Save');
+  await screen.findByText('Profile saved.');
+
+  fakeServer.reply('getMe', renamed);
+  await reopenApp('/account/profile');
+  await fill('Year', '1991');
+  await press('Save');
+  await press('Take new photos');
+  await takeBoth();
+  await press('Submit for review');
+  await screen.findByText('Pending review');
+  expect(fakeServer.calls('putProfile')).toHaveLength(1);
+  expect(JSON.parse(uploads[0].parts[0].string)).toEqual({
+    ...renamed.profile,
+    birthDate: '1991-03-14',
+  });
+});
