@@ -2,7 +2,7 @@ import { profileSchema, type ReviewItem } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/ui/flex';
-import { Point } from '@/components/ui/point';
+import { Bullet } from '@/components/ui/bullet';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -74,11 +74,11 @@ export function ApplicantFacts({ item }: { item: ReviewItem }): ReactNode {
       <Column gap="sm">
         <SectionHeading title={t('review.checks.title')} />
         {CHECKS.map((check) => (
-          <Point key={check} icon="checkCircle" color="good">
+          <Bullet key={check} icon="checkCircle" color="good">
             {t(`review.checks.${check}`)}
-          </Point>
+          </Bullet>
         ))}
-        <Point icon="ban">{t('review.checks.gender')}</Point>
+        <Bullet icon="ban">{t('review.checks.gender')}</Bullet>
       </Column>
     </Column>
   );

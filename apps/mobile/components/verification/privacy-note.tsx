@@ -2,7 +2,7 @@ import { DAY_MS, limits } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/flex';
-import { Point } from '@/components/ui/point';
+import { Bullet } from '@/components/ui/bullet';
 import { SectionHeading } from '@/components/ui/section-heading';
 
 export function PrivacyNote(): ReactNode {
@@ -10,11 +10,11 @@ export function PrivacyNote(): ReactNode {
   return (
     <Column gap="sm">
       <SectionHeading title={t('verification.privacy.title')} />
-      <Point icon="lock">{t('verification.privacy.staff')}</Point>
-      <Point icon="trash">
+      <Bullet icon="lock">{t('verification.privacy.staff')}</Bullet>
+      <Bullet icon="trash">
         {t('verification.privacy.deleted', { days: limits.photo.keptMs / DAY_MS })}
-      </Point>
-      <Point icon="plane">{t('verification.privacy.airline')}</Point>
+      </Bullet>
+      <Bullet icon="plane">{t('verification.privacy.airline')}</Bullet>
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
-import { Point } from '@/components/ui/point';
+import { Bullet } from '@/components/ui/bullet';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/useOnline';
@@ -38,9 +38,9 @@ export function RejectedStatus({ reason }: { reason: string }): ReactNode {
           {words.length > 0 && <Text>{words.join('\n')}</Text>}
         </Column>
         {advice && (
-          <Point icon="tip" color="accent">
+          <Bullet icon="tip" color="accent">
             {advice}
-          </Point>
+          </Bullet>
         )}
       </Card>
     </>

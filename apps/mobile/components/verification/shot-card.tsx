@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
-import { Point } from '@/components/ui/point';
+import { Bullet } from '@/components/ui/bullet';
 import { Text } from '@/components/ui/text';
 import { makeStyles, radius, space } from '@/theme';
 import { ShotGuide } from './shot-guide';
@@ -70,10 +70,10 @@ export function ShotCard({ kind, photo, open, locked, onRetake }: ShotCardProps)
         (preview || (
           <>
             <ShotGuide kind={kind} />
-            <Point icon="checkCircle" color="good">
+            <Bullet icon="checkCircle" color="good">
               {t(`verification.${kind}.shows`)}
-            </Point>
-            <Point icon="eyeSlash">{t(`verification.${kind}.hides`)}</Point>
+            </Bullet>
+            <Bullet icon="eyeSlash">{t(`verification.${kind}.hides`)}</Bullet>
           </>
         ))}
     </Card>
