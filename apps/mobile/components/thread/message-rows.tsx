@@ -70,7 +70,7 @@ export function OthersMessage({
     <View style={[styles.others, continues ? styles.close : styles.apart]}>
       {author && !continues ? (
         <Tappable
-          aria-label={t('people.profileOf', { name })}
+          aria-label={t('thread.profileOf', { name })}
           onPress={on.onOpenAuthor}
           style={styles.avatar}
         >

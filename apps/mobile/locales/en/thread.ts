@@ -20,5 +20,6 @@ export const thread = {
     cancelled: 'The hang was cancelled',
   },
   spoken: '{{name}}: {{body}}',
+  profileOf: '{{name}}’s profile',
   report: 'Report message',
 } as const;
