@@ -1,4 +1,5 @@
-import { isIPv6, type AddressInfo } from 'node:net';
+import type { Server } from 'node:http';
+import { isIPv6, type AddressInfo, type Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
@@ -9,12 +10,26 @@ const DRAIN_TIMEOUT_MS = 25_000;
 export const urlOf = (host: string, port: number): string =>
   `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 
+/**
+ * A closing server waits for connections that a client merely keeps: those that browsers open ahead
+ * of need, and those whose request ends during the drain. Returns the function that lets them go.
+ */
+function trackSpareConnections(http: Server): () => void {
+  const open = new Set<Socket>();
+  http.on('connection', (socket) => open.add(socket.once('close', () => open.delete(socket))));
+  return () => {
+    http.keepAliveTimeout = 1;
+    for (const socket of open) if (socket.bytesRead === 0) socket.destroy();
+  };
+}
+
 /** Listens until SIGTERM or SIGINT, then lets requests finish and exits. Returns the real port. */
 export async function listenUntilStopped(
   server: FastifyInstance,
   { host, port, database, log }: { host: string; port: number; database: Database; log: Logger },
 ): Promise<number> {
   await server.ready();
+  const dropSpareConnections = trackSpareConnections(server.server);
   await server.listen({ host, port }).catch(async ({ code }: NodeJS.ErrnoException) => {
     await server.close();
     throw new Error(
@@ -34,6 +49,7 @@ export async function listenUntilStopped(
   async function stop(): Promise<void> {
     log.info('Stopping');
     setTimeout(() => crash(new Error('Requests did not finish in time')), DRAIN_TIMEOUT_MS).unref();
+    dropSpareConnections();
     await server.close();
     await database.close();
     log.info('Stopped');
