@@ -39,8 +39,8 @@ export async function createTestDatabase(on: Engine = engine) {
   const opened: Database[] = [];
   return {
     location: location as DatabaseLocation,
-    async open(upTo?: number) {
-      const database = await openAt(location, upTo);
+    async open() {
+      const database = await openAt(location);
       opened.push(database);
       return database;
     },

@@ -7,8 +7,8 @@ import { openDatabase, type DatabaseLocation } from '../../src/db/open';
 
 export const migrationsDir = resolve(import.meta.dirname, '../../migrations');
 
-export const openAt = (location: DatabaseLocation, upTo?: number) =>
-  openDatabase(location, { migrationsDir, upTo, log: pino({ level: 'silent' }) });
+export const openAt = (location: DatabaseLocation) =>
+  openDatabase(location, { migrationsDir, log: pino({ level: 'silent' }) });
 
 export const temporaryFolder = () => mkdtempSync(join(tmpdir(), 'crew-meetup-test-'));
 
