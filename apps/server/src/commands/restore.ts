@@ -25,7 +25,10 @@ async function settleSecret(tx: Db, secret: string | undefined, newSecret: boole
   await tx.execute(sql`delete from secret_check`);
 }
 
-export async function restore(file: string, { newSecret = false }): Promise<void> {
+export async function restore(
+  file: string,
+  { newSecret = false }: { newSecret?: boolean },
+): Promise<void> {
   const settings = readStorageSettings(process.env);
   const { schemaVersion, parts } = await readBackup(file, knownVersions(migrationsDir));
   // The rows go into the schema that they came from. `serve` then migrates them like any others.

@@ -83,13 +83,9 @@ export class Client {
     return Object.assign(this, { token, id: user.id });
   }
 
-  async saveProfile(displayName) {
+  async apply(displayName) {
     const facts = { birthDate: '1990-02-28', gender: 'woman', airlineCode: 'BAW', role: 'cabin' };
     await this.must('putProfile', { body: { displayName, homeBaseIata: AIRPORT, ...facts } });
-  }
-
-  async apply(displayName) {
-    await this.saveProfile(displayName);
     const form = photoForm(await photo(), await photo());
     this.submissionId = (await this.must('submitPhotos', { form })).id;
   }
