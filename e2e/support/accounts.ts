@@ -107,6 +107,9 @@ export function accountsOn(server: Server) {
     const account = await applicant(profile);
     const { api, verificationId: id } = account;
     await (await staff()).api.decide({ params: { id }, body: { state: 'approved' } });
+    // Otherwise the approval's toast would cover the first screen's header.
+    const { items: notices } = await api.listNotices();
+    await api.readNotices({ body: { ids: notices.map((notice) => notice.id) } });
     if (visible !== null)
       await api.setVisibility({ body: { visible, airportIata: at ?? undefined } });
     if (membership) {

@@ -5,12 +5,14 @@ import {
   expect,
   type BrowserContext,
   type BrowserContextOptions,
+  type Locator,
   type Page,
 } from '@playwright/test';
 import { accountsOn, type Account } from './accounts';
 import { startServer, type Server } from './server';
 
 export { expect };
+export { aTip } from './community';
 export { aPhoto } from './photos';
 export { STAFF_EMAILS } from './server';
 
@@ -77,6 +79,10 @@ export const test = base.extend<Fixtures>({
     expect(crashes, 'uncaught errors in the app').toEqual([]);
   },
 });
+
+/** A text is the whole name; a pattern may match part of it. */
+export const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
 
 /** From Welcome, through the screens. */
 export async function signIn(page: Page, server: Server, email: string) {

@@ -17,7 +17,8 @@ export const rememberPost = (post: Post, updatedAt?: number): void =>
   void queryClient.setQueryData(keys.post(post.id), post, { updatedAt });
 
 interface Comments extends PagedQuery<Page<PostComment>> {
-  lastSent: PostComment | undefined;
+  /** Of the comment sent last, or -1. It moves down as earlier pages arrive. */
+  sentIndex: number;
   addSent(comment: PostComment): void;
 }
 
@@ -28,10 +29,11 @@ export function useComments(id: string): Comments {
   );
   const [sent, setSent] = useState<PostComment[]>([]);
   const notFetchedYet = sent.filter((own) => !list.items.some((item) => item.id === own.id));
+  const items = notFetchedYet.length > 0 ? [...list.items, ...notFetchedYet] : list.items;
   return {
     ...list,
-    items: notFetchedYet.length > 0 ? [...list.items, ...notFetchedYet] : list.items,
-    lastSent: sent.at(-1),
+    items,
+    sentIndex: items.findIndex((item) => item.id === sent.at(-1)?.id),
     addSent: (comment) => setSent((earlier) => [...earlier, comment]),
   };
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import {
   aMember,
   aPerson,
@@ -8,9 +8,11 @@ import {
   goOffline,
   goOnline,
   idOf,
+  landsOn,
   openApp,
   pageOf,
   press,
+  pressInSheet,
   reopenApp,
 } from './support/app';
 
@@ -23,7 +25,6 @@ const aComment = (changes = {}) => ({
   createdAt: post.createdAt,
   ...changes,
 });
-const landsOn = (path) => waitFor(() => expect(screen).toHavePathname(path));
 
 beforeEach(() => {
   fakeServer.reply('listPosts', ({ query }) => pageOf(query.type === 'question' ? [] : [post]));
@@ -146,7 +147,7 @@ test('someone who went out of sight can still be blocked, which closes their pos
   await screen.findByText(/no longer shown here/);
   await press('Block');
   fakeServer.reply('listPosts', pageOf([]));
-  await press('Block');
+  await pressInSheet('Block');
   await screen.findByText('Be the first to post for your base');
   expect(fakeServer.calls('block')[0].params).toEqual({ userId: idOf(2) });
 });

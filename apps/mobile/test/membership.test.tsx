@@ -1,9 +1,8 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
-import { aMember, fakeServer, openApp, press } from './support/app';
+import { aMember, fakeServer, landsOn, openApp, press } from './support/app';
 
 const unpaid = aMember({ entitlement: { plan: 'none', active: false, expiresAt: null } });
-const landsOn = (path) => waitFor(() => expect(screen).toHavePathname(path));
 
 function recordPurchases() {
   fakeServer.reply('recordPurchase', () => {

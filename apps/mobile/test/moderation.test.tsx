@@ -1,5 +1,14 @@
 import { screen } from 'expo-router/testing-library';
-import { aMember, fakeServer, fill, idOf, openApp, pageOf, press } from './support/app';
+import {
+  aMember,
+  fakeServer,
+  fill,
+  idOf,
+  openApp,
+  pageOf,
+  press,
+  pressInSheet,
+} from './support/app';
 
 const me = aMember({ isStaff: true });
 
@@ -36,7 +45,7 @@ test('a report that another moderator handled first says so and leaves the queue
   await press('Hide');
   fakeServer.fail('resolveReport', 'already_resolved');
   fakeServer.reply('listReports', { ...pageOf([]), total: 0 });
-  await press('Hide');
+  await pressInSheet('Hide');
   await screen.findByText('This report has already been handled.');
   await screen.findByText('No open reports');
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { keys } from '@/lib/query-keys';
 import { accountStorage } from '@/services/account-storage';
 import { api } from '@/services/api';
@@ -20,13 +20,12 @@ import {
   goOffline,
   goOnline,
   idOf,
+  landsOn,
   openApp,
   pageOf,
   passTime,
   reopenApp,
 } from './support/app';
-
-const landsOn = (path) => waitFor(() => expect(screen).toHavePathname(path));
 
 async function cacheSomeContent() {
   const joined = aHang({ id: idOf(101), title: 'Joined dinner', relation: 'guest' });

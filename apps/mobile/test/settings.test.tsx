@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import {
   aMember,
@@ -9,12 +9,13 @@ import {
   fill,
   goOffline,
   idOf,
+  landsOn,
   openApp,
   pageOf,
   press,
+  pressInSheet,
 } from './support/app';
 
-const landsOn = (path) => waitFor(() => expect(screen).toHavePathname(path));
 const switchNamed = (name) => screen.getByRole('switch', { name });
 
 test('a switch moves at once, and moves back when its save fails', async () => {
@@ -50,9 +51,9 @@ test('a stored notice leads to its hang, and its switch is saved', async () => {
 
 test('a notice that comes in the background waits until it can be seen', async () => {
   await openApp('/safety');
-  const inBackground = jest.replaceProperty(AppState, 'currentState', 'background');
+  AppState.currentState = 'background';
   await act(async () => fakeSocket.emit({ type: 'notice', notice: aNotice() }));
-  inBackground.restore();
+  AppState.currentState = 'active';
   expect(fakeServer.calls('readNotices')).toEqual([]);
 
   fakeServer.reply('listNotices', pageOf([aNotice()]));
@@ -66,7 +67,7 @@ test('signing out offline warns a visible member, and still works', async () => 
   await goOffline();
   await press(/^Sign out/);
   await screen.findByText(/up to 90 minutes more/);
-  await press('Sign out');
+  await pressInSheet('Sign out');
   await landsOn('/welcome');
 });
 

@@ -27,6 +27,7 @@ export function CommentRow({ comment, now, onOpenAuthor, onReport }: CommentRowP
         {onReport && (
           <IconButton
             icon="flag"
+            iconSize={18}
             color="faint"
             label={t('community.post.reportComment', { name })}
             onPress={onReport}

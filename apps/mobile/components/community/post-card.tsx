@@ -26,7 +26,7 @@ export function PostCard({ post, now, onPress }: PostCardProps): ReactNode {
       <Column gap="xs">
         <Text preset="heading">{post.title}</Text>
         <Text preset="detail" color="muted" numberOfLines={3}>
-          {post.body}
+          {post.body.replace(/\s+/g, ' ')}
         </Text>
       </Column>
       <Row gap="xs">

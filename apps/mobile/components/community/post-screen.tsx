@@ -37,8 +37,8 @@ export function PostScreen(): ReactNode {
   const [reported, setReported] = useState<Reported | null>(null);
   const list = useRef<FlashListRef<PostComment>>(null);
   useEffect(() => {
-    if (comments.lastSent) list.current?.scrollToEnd();
-  }, [comments.lastSent]);
+    if (comments.sentIndex >= 0) list.current?.scrollToEnd({ animated: false });
+  }, [comments.sentIndex]);
 
   const post = query.data;
   if (!post) {

@@ -6,43 +6,30 @@ import { QueryState } from '@/components/data/query-state';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/flex';
+import { Introduction } from '@/components/ui/introduction';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState } from '@/components/ui/states';
 import { usePlanOffers, usePurchase, useRestore } from '@/hooks/useBilling';
 import { useLeave } from '@/components/navigation/use-leave';
 import { useMe } from '@/hooks/useMe';
 import { isCurrent } from '@/hooks/useMembership';
 import { useOnline } from '@/hooks/useOnline';
 import { longDate } from '@/lib/dates';
-import { space } from '@/theme';
 import { describeMembership } from './describe-membership';
 import { LocalBillingNote } from './local-billing-note';
 import { PlanCard } from './plan-card';
 
 function Standing({ entitlement }: { entitlement: Entitlement }): ReactNode {
   const { t } = useTranslation();
-  const snug = { paddingVertical: space.sm };
-  if (isCurrent(entitlement)) {
-    return (
-      <EmptyState
-        icon="checkCircle"
-        tone="good"
-        title={t('membership.activeTitle')}
-        message={`${describeMembership(entitlement)}\n${t('membership.activeBody')}`}
-        style={snug}
-      />
-    );
-  }
   const { expiresAt } = entitlement;
+  const isMember = isCurrent(entitlement);
   return (
     <>
-      <EmptyState
-        icon="star"
-        title={t('membership.headline')}
-        message={t('membership.pitch')}
-        style={snug}
+      <Introduction
+        title={t(isMember ? 'membership.activeTitle' : 'membership.headline')}
+        body={t(isMember ? 'membership.activeBody' : 'membership.pitch')}
       />
-      {expiresAt !== null && (
+      {isMember && <Banner tone="good" message={describeMembership(entitlement)} />}
+      {!isMember && expiresAt !== null && (
         <Banner tone="warning" message={t('membership.endedBody', { date: longDate(expiresAt) })} />
       )}
     </>

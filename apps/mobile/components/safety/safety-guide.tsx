@@ -1,11 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
-import { Column } from '@/components/ui/flex';
 import { Point } from '@/components/ui/point';
+import { Introduction } from '@/components/ui/introduction';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { Text } from '@/components/ui/text';
 
 const GUIDE = [
   {
@@ -37,12 +36,7 @@ export function SafetyGuide(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('safety.title')}>
-      <Column gap="sm">
-        <Text preset="hero" level={2}>
-          {t('safety.headline')}
-        </Text>
-        <Text color="muted">{t('safety.intro')}</Text>
-      </Column>
+      <Introduction title={t('safety.headline')} body={t('safety.intro')} />
       <Banner
         tone="warning"
         icon="phone"

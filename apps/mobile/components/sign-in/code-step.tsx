@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Introduction } from '@/components/ui/introduction';
 import { Screen } from '@/components/ui/screen';
 import { useNow } from '@/hooks/useNow';
 import { sendCode, signInWithCode, type SentCode } from '@/hooks/useSignIn';
@@ -14,7 +15,6 @@ import { useWrite } from '@/hooks/useWrite';
 import { describeFailure } from '@/lib/failure';
 import { showToast } from '@/stores/toasts';
 import { textPresets } from '@/theme';
-import { StepHeading } from './step-heading';
 
 const schema = z.object({ code: codeInput });
 const digits = { ...textPresets.figure, fontSize: 26, lineHeight: 32, letterSpacing: 8 };
@@ -62,7 +62,7 @@ export function CodeStep({ sent, onResent, onBack }: CodeStepProps): ReactNode {
       back={onBack}
       footer={<Button label={t('signIn.code.submit')} busy={signIn.isPending} onPress={submit} />}
     >
-      <StepHeading
+      <Introduction
         title={t('signIn.code.heading')}
         body={t('signIn.code.body', {
           address: to.email ?? to.phone ?? '',

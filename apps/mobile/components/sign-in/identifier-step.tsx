@@ -8,12 +8,12 @@ import { z } from 'zod';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Introduction } from '@/components/ui/introduction';
 import { Screen } from '@/components/ui/screen';
 import { useService } from '@/hooks/useService';
 import { sendCode, type SentCode, type SignInMethod } from '@/hooks/useSignIn';
 import { useWrite } from '@/hooks/useWrite';
 import { CountryField } from './country-field';
-import { StepHeading } from './step-heading';
 
 const schemas: Record<SignInMethod, z.ZodType<IdentifierInput, IdentifierInput>> = {
   email: z.object({ email: emailInput }),
@@ -63,7 +63,7 @@ export function IdentifierStep({ firstMethod, lastSent, onSent }: IdentifierStep
         )
       }
     >
-      <StepHeading title={t(`signIn.${method}.heading`)} body={t(`signIn.${method}.body`)} />
+      <Introduction title={t(`signIn.${method}.heading`)} body={t(`signIn.${method}.body`)} />
       {isAvailable ? (
         <>
           {method === 'phone' && <CountryField control={form.control} />}

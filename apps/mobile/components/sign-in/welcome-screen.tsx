@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { DemoEntry } from '@/components/demo/demo-entry';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
-import { Column, Row } from '@/components/ui/flex';
-import { IconTile } from '@/components/ui/icon-tile';
+import { Column } from '@/components/ui/flex';
+import { Point } from '@/components/ui/point';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useService } from '@/hooks/useService';
@@ -37,15 +37,12 @@ export function WelcomeScreen(): ReactNode {
         </Column>
         <Column gap="lg" style={styles.points}>
           {POINTS.map(([point, icon]) => (
-            <Row key={point} gap="md">
-              <IconTile icon={icon} />
-              <Column gap="xs" style={styles.words}>
-                <Text preset="strong">{t(`signIn.welcome.points.${point}.title`)}</Text>
-                <Text preset="detail" color="muted">
-                  {t(`signIn.welcome.points.${point}.body`)}
-                </Text>
-              </Column>
-            </Row>
+            <Point
+              key={point}
+              icon={icon}
+              title={t(`signIn.welcome.points.${point}.title`)}
+              body={t(`signIn.welcome.points.${point}.body`)}
+            />
           ))}
         </Column>
       </Column>
@@ -76,5 +73,4 @@ const styles = StyleSheet.create({
   pitch: { justifyContent: 'center', flexBasis: 'auto', flexShrink: 0, paddingVertical: space.sm },
   centred: { alignItems: 'center' },
   points: { alignSelf: 'center', maxWidth: '100%' },
-  words: { flexShrink: 1, gap: 0 },
 });

@@ -8,6 +8,7 @@ interface IconButtonProps extends Omit<TappableProps, 'children'> {
   /** What a screen reader says. */
   label: string;
   color?: ColorName;
+  iconSize?: number;
   variant?: 'plain' | 'tinted' | 'filled';
 }
 
@@ -18,6 +19,7 @@ export function IconButton({
   label,
   variant = 'plain',
   color = ICON_COLORS[variant],
+  iconSize = 24,
   style,
   ...rest
 }: IconButtonProps): ReactNode {
@@ -29,7 +31,7 @@ export function IconButton({
       {...rest}
       style={[styles.button, variant !== 'plain' && styles[inactive ? 'inactive' : variant], style]}
     >
-      <Icon name={icon} size={24} color={inactive ? 'outline' : color} />
+      <Icon name={icon} size={iconSize} color={inactive ? 'outline' : color} />
     </Tappable>
   );
 }

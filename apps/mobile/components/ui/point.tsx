@@ -15,7 +15,7 @@ export function Point({ icon, title, body }: PointProps): ReactNode {
   return (
     <Row gap="md" style={{ alignItems: 'flex-start' }}>
       <IconTile icon={icon} />
-      <Column grow gap="xs">
+      <Column gap="xs" style={{ flexShrink: 1 }}>
         <Text preset="strong">{title}</Text>
         <Text preset="detail" color="muted">
           {body}

@@ -25,7 +25,7 @@ export const community = {
       question: 'Where do you park for an early report?',
       trip_report: '48 hours in Osaka',
     },
-    privacy: 'Leave out crew hotels, rosters and other people’s names.',
+    privacy: 'Leave out crew hotels and rosters.',
     publish: 'Post',
     published: 'Posted to your base.',
   },

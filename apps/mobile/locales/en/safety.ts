@@ -50,7 +50,7 @@ export const safety = {
       post: 'Report this post',
       comment: 'Report this comment',
     },
-    intro: 'Staff read every report. Nobody is told who sent it.',
+    intro: 'Only staff read it, and your name isn’t shown.',
     reason: 'What’s wrong?',
     reasons: {
       harassment: 'Harassment',

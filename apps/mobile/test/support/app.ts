@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 import { credentials } from '@/services/credentials';
 import { queryClient } from '@/stores/query-client';
 import { endSession, useSessionStore } from '@/stores/session';
@@ -18,6 +19,13 @@ export const passTime = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms))
 
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+/** Presses the button in the topmost sheet, where one behind it has the same name. */
+export async function pressInSheet(name) {
+  const sheet = within(screen.UNSAFE_getAllByType(Modal).at(-1));
+  const control = await sheet.findByRole('button', { name });
   await act(async () => void fireEvent.press(control));
 }
 
@@ -51,6 +59,8 @@ export async function reopenApp(url = '/') {
   onlineManager.setOnline(true);
   await launch(url);
 }
+
+export const landsOn = (path) => waitFor(() => expect(screen).toHavePathname(path));
 
 export async function goOffline() {
   fakeServer.fail('*', 'offline');

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Column } from '@/components/ui/flex';
-import { Text } from '@/components/ui/text';
+import { Column } from './flex';
+import { Text } from './text';
 import { space } from '@/theme';
 
-export function StepHeading({ title, body }: { title: string; body: string }): ReactNode {
+/** The large title and few lines that a screen starts with. */
+export function Introduction({ title, body }: { title: string; body: string }): ReactNode {
   return (
     <Column gap="sm" style={{ paddingVertical: space.sm }}>
       <Text preset="hero" level={2}>

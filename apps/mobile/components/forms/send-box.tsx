@@ -1,0 +1,69 @@
+import { countCharacters, limits, type LengthName } from '@crew-meetup/shared';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import type { z } from 'zod';
+import { Counter } from '@/components/ui/counter';
+import { Row } from '@/components/ui/flex';
+import { IconButton } from '@/components/ui/icon-button';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { describeProblem } from '@/lib/failure';
+import { size } from '@/theme';
+
+const COUNTER_FROM = 0.8;
+
+// A phone's field grows with its text. A browser's has to be told to.
+const GROWS_IN_BROWSER = Platform.OS === 'web' ? ({ fieldSizing: 'content' } as object) : undefined;
+
+interface SendBoxProps extends TextFieldProps {
+  value: string;
+  schema: z.ZodString;
+  limit: LengthName;
+  sendLabel: string;
+  /** Greys the button. `onSend` still runs, so that it can say why. */
+  unavailable: boolean;
+  /** With the tidied text, and only if it passes the schema. */
+  onSend(body: string): void;
+}
+
+/** A growing text field with a send button, for a screen's footer. */
+export function SendBox(props: SendBoxProps): ReactNode {
+  const { schema, limit, sendLabel, unavailable, onSend, ...field } = props;
+  const { data: body, error } = schema.safeParse(field.value);
+  const problem = field.value.trim() ? error?.issues[0]?.message : undefined;
+  const used = countCharacters(field.value);
+  const { max } = limits.length[limit];
+  return (
+    <Row style={styles.row}>
+      <TextField
+        multiline
+        hideLabel
+        placeholder={field.label}
+        error={problem && describeProblem(problem)}
+        counter={used > max * COUNTER_FROM && <Counter used={used} limit={max} />}
+        fieldStyle={styles.field}
+        style={[styles.input, GROWS_IN_BROWSER]}
+        {...field}
+      />
+      <IconButton
+        icon="send"
+        variant="filled"
+        label={sendLabel}
+        unavailable={unavailable || !body}
+        onPress={() => body && onSend(body)}
+        style={styles.send}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  field: { flex: 1 },
+  input: {
+    minHeight: size.control - 2,
+    maxHeight: 140,
+    paddingVertical: 15,
+    textAlignVertical: 'center',
+  },
+  send: { width: size.control, height: size.control },
+});
