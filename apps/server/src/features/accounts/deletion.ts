@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { barredIdentifiers, hangs, reports, users } from '../../db/schema';
+import { barredIdentifiers, hangs, reports, users, verifications } from '../../db/schema';
 import { DONE, type Handler } from '../handler';
 import { transact } from '../transaction';
+import { NO_LEASE } from '../verification/records';
 import { lockAccount } from './rows';
 import { withdrawMember } from './withdrawal';
 
@@ -22,6 +23,7 @@ export const deleteAccount: Handler<'deleteAccount'> = (context, { viewer }) =>
       .set({ snapshot: null, note: null })
       .where(eq(reports.authorId, account.id));
     await tx.update(hangs).set({ note: '', areaText: '' }).where(eq(hangs.hostId, account.id));
+    await tx.update(verifications).set(NO_LEASE).where(eq(verifications.leasedBy, account.id));
     // The schema's references delete or anonymise all the rest.
     await tx.delete(users).where(eq(users.id, account.id));
     work.emit({ type: 'account', userId: account.id });

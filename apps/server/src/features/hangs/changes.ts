@@ -11,10 +11,13 @@ import { findHang, guestIds, type HangRecord } from './records';
 // Each lock is a statement of its own. One that also counted the seats would count them as they
 // were before it waited, and overbook.
 
-export async function lockHang({ tx }: Work, id: string): Promise<HangRecord> {
+export async function lockHangIfAny({ tx }: Work, id: string): Promise<HangRecord | undefined> {
   await tx.select({ id: hangs.id }).from(hangs).where(eq(hangs.id, id)).for('no key update');
-  return found(await findHang(tx, id));
+  return findHang(tx, id);
 }
+
+export const lockHang = async (work: Work, id: string): Promise<HangRecord> =>
+  found(await lockHangIfAny(work, id));
 
 /** Locks the member too, so that a suspension or a block can't pass a seat that is being taken. */
 export async function lockHangFor({ tx }: Work, id: string, userId: string): Promise<HangRecord> {

@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { DONE, type Handler } from '../handler';
 import { airportOf } from '../presence/whereabouts';
 import { transact, type Work } from '../transaction';
-import { announce, assertNotOver, letGo, lockHang, lockHangFor, setStanding } from './changes';
+import { announce, assertNotOver, letGo, lockHangFor, lockHangIfAny, setStanding } from './changes';
 import { getHang, showHang } from './reading';
 import { isSeated, type HangRecord } from './records';
 import { outlookOf, refusalFor, type Outlook } from './views';
@@ -67,17 +67,19 @@ export const waitForSpot: Handler<'waitForSpot'> = async (context, call) => {
   });
 };
 
+// These two succeed for any id, so that neither tells a hidden hang from one that never was.
+
 export const stopWaiting: Handler<'stopWaiting'> = (context, { viewer, params }) =>
   transact(context, async (work) => {
-    const hang = await lockHang(work, params.id);
-    if (hang.waitingIds.includes(viewer.id)) await letGo(work, hang, viewer.id);
+    const hang = await lockHangIfAny(work, params.id);
+    if (hang?.waitingIds.includes(viewer.id)) await letGo(work, hang, viewer.id);
     return DONE;
   });
 
 export const leaveHang: Handler<'leaveHang'> = (context, { viewer, params }) =>
   transact(context, async (work) => {
-    const hang = await lockHang(work, params.id);
-    if (!isSeated(hang, viewer.id)) return DONE;
+    const hang = await lockHangIfAny(work, params.id);
+    if (!hang || !isSeated(hang, viewer.id)) return DONE;
     if (hang.hostId === viewer.id) throw new Failure('host_cannot_leave');
     assertNotOver(hang, work.now);
     await letGo(work, hang, viewer.id);

@@ -1,0 +1,150 @@
+import { DAY_MS, limits, MINUTE_MS } from '@crew-meetup/shared';
+import { describe, expect, test } from 'vitest';
+import { about, on, outcomeOf } from './support/caller';
+import { profileWith, useWorld } from './support/world';
+
+const world = useWorld();
+const arrive = (person, airportIata) => person.reportPresence({ body: { airportIata } });
+const rows = () => world.sql('select airport_iata from presence');
+
+test('members at one airport see each other’s first name, airline, role and base, and no more', async () => {
+  const [ann, bea] = await world.members('Ann Smith', 'Bea Jones');
+  await world.member('Cat', { at: 'JFK' });
+  const home = await ann.getHome();
+  expect(home.crewCount).toBe(1);
+  expect(home.crew).toEqual([
+    { id: bea.id, firstName: 'Bea', airlineCode: 'BAW', role: 'cabin', homeBaseIata: 'LHR' },
+  ]);
+  expect(await world.crewSeenBy(bea)).toEqual(['Ann']);
+  await bea.putProfile({ body: profileWith({ displayName: 'Beatrice Jones' }) });
+  expect(await world.crewSeenBy(ann)).toEqual(['Beatrice']);
+});
+
+test('a new member is invisible until they choose', async () => {
+  const ann = await world.applicant();
+  await world.decide(ann.submission);
+  expect(await ann.getMe()).toMatchObject({ visible: false, visibilityChosen: false });
+  expect(await arrive(ann, 'LHR')).toEqual({ visible: false });
+  expect(await rows()).toEqual([]);
+});
+
+test('going invisible shows in the next read, whatever heartbeat is on its way', async () => {
+  const [ann, bea] = await world.members('Ann', 'Bea');
+  for (let round = 0; round < 10; round++) {
+    await ann.setVisibility({ body: { visible: true, airportIata: 'LHR' } });
+    expect(await world.crewSeenBy(bea)).toEqual(['Ann']);
+    await Promise.all([
+      arrive(ann, 'LHR'),
+      ann.setVisibility({ body: { visible: false } }),
+      arrive(ann, 'LHR'),
+    ]);
+    expect(await world.crewSeenBy(bea)).toEqual([]);
+  }
+});
+
+test('an invisible member browses, and the airport is stored nowhere', async () => {
+  const ann = await world.member('Ann', { at: 'NRT', visible: false });
+  await arrive(ann, 'NRT');
+  expect((await ann.getHome()).airport.iata).toBe('NRT');
+  expect(await world.dump()).not.toContain('NRT');
+});
+
+test('a visible member is where their presence says, whatever the header claims', async () => {
+  const ann = await world.member();
+  expect((await ann.getHome({ airport: 'JFK' })).airport.iata).toBe('LHR');
+  await ann.clearPresence();
+  expect(await outcomeOf(ann.getHome({ airport: 'JFK' }))).toBe('not_at_airport');
+});
+
+test('presence lapses after 90 minutes with no job, and the sweep forgets it', async () => {
+  const [ann, bea] = await world.members('Ann', 'Bea');
+  world.wait(89 * MINUTE_MS);
+  await arrive(bea, 'LHR');
+  expect(await world.crewSeenBy(bea)).toEqual(['Ann']);
+  world.wait(MINUTE_MS);
+  expect(await world.crewSeenBy(bea)).toEqual([]);
+  expect(await outcomeOf(ann.getHome())).toBe('not_at_airport');
+  await world.sweep();
+  expect(await rows()).toHaveLength(1);
+});
+
+describe('at a new airport', () => {
+  test('a member whose default is visible moves', async () => {
+    const [ann, bea] = await world.members('Ann', 'Bea');
+    const cat = await world.member('Cat', { at: 'JFK' });
+    expect(await arrive(ann, 'JFK')).toEqual({ visible: true });
+    expect([await world.crewSeenBy(bea), await world.crewSeenBy(cat)]).toEqual([[], ['Ann']]);
+  });
+
+  test('a member whose default is invisible starts invisible', async () => {
+    const ann = await world.member();
+    await ann.setVisibility({ body: { visibleByDefault: false } });
+    expect(await arrive(ann, 'LHR')).toEqual({ visible: true });
+    expect(await arrive(ann, 'JFK')).toEqual({ visible: false });
+    expect(await rows()).toEqual([]);
+  });
+
+  test('a member who went invisible stays so, since only their own tap shows them', async () => {
+    const ann = await world.member();
+    await ann.setVisibility({ body: { visible: false } });
+    expect(await arrive(ann, 'JFK')).toEqual({ visible: false });
+  });
+});
+
+test('blocked but listed: A and B each see only C, and C sees both', async () => {
+  const [a, b, c] = await world.members('A', 'B', 'C');
+  await a.getHome();
+  await a.block(about(b));
+  for (const person of [a, b]) {
+    expect(await person.getHome()).toMatchObject({ crewCount: 1, crew: [{ firstName: 'C' }] });
+  }
+  expect(await c.getHome()).toMatchObject({
+    crewCount: 2,
+    crew: [{ firstName: 'A' }, { firstName: 'B' }],
+  });
+  await a.unblock(about(b));
+  expect(await world.crewSeenBy(b)).toEqual(['A', 'C']);
+});
+
+test('nobody can sweep the airports for someone: 20 changes a day', async () => {
+  const ann = await world.member('Ann', { visible: false });
+  const look = (index) => outcomeOf(ann.getHome({ airport: index % 2 ? 'JFK' : 'LHR' }));
+  for (let change = 0; change <= limits.rate.airportChanges.count; change++) {
+    expect(await look(change)).toBe('ok');
+  }
+  expect([await look(1), await look(0)]).toEqual(['too_often', 'ok']);
+  world.wait(DAY_MS + 1);
+  expect(await look(1)).toBe('ok');
+});
+
+test('a long crew list pages by name, with the count of all', async () => {
+  const names = Array.from({ length: limits.page.size + 3 }, (_, index) => `Crew${100 + index}`);
+  await world.members(...names.toReversed());
+  const ann = await world.member('Ann');
+  const home = await ann.getHome();
+  const rest = await ann.listCrew({ query: { cursor: home.crewCursor } });
+  expect([home.crewCount, rest.nextCursor]).toEqual([names.length, null]);
+  expect([...home.crew, ...rest.items].map(({ firstName }) => firstName)).toEqual(names);
+});
+
+test('Home tells of a clock change within the next day', async () => {
+  world.goTo('2027-03-27T12:00:00Z');
+  expect((await (await world.member()).getHome()).airport.clock).toEqual({
+    utcOffsetMinutes: 0,
+    change: { at: '2027-03-28T01:00:00.000Z', utcOffsetMinutes: 60 },
+  });
+});
+
+test('a mini profile needs a context that is shared now', async () => {
+  const [ann, bea] = await world.members('Ann', 'Bea');
+  const look = (query) => outcomeOf(ann.getPerson(on(bea, { query })));
+  const post = await bea.createPost({ body: { type: 'tip', title: 'Tip', body: 'Text' } });
+  const own = await ann.createPost({ body: { type: 'tip', title: 'Tip', body: 'Text' } });
+  expect(await look({ via: 'airport' })).toBe('ok');
+  await bea.setVisibility({ body: { visible: false } });
+  expect(await look({ via: 'airport' })).toBe('not_found');
+  expect(await look({ via: 'post', viaId: own.id })).toBe('not_found');
+  expect(await look({ via: 'post', viaId: post.id })).toBe('ok');
+  await bea.block(about(ann));
+  expect(await look({ via: 'post', viaId: post.id })).toBe('not_found');
+});
