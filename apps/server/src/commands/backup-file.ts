@@ -65,17 +65,28 @@ export async function writeBackup(
   }
 }
 
-const damaged = (file: string): Error => new Error(`${file} is not a whole crew-meetup backup.`);
+const damaged = (file: string, cause: string): Error =>
+  new Error(`${file} is not a whole crew-meetup backup: ${cause}.`);
 
-async function* jsonLines(file: string): AsyncGenerator<unknown> {
+/** Each line that isn't blank: the header, then parts. */
+async function* linesOf(
+  file: string,
+): AsyncGenerator<z.output<typeof headerLine | typeof partLine>> {
   const input = createGunzip();
   // A failure on either side reaches the loop below through `input`.
   pipeline(createReadStream(file), input).catch(() => undefined);
+  let number = 0;
   try {
-    for await (const line of createInterface({ input })) yield JSON.parse(line);
+    for await (const line of createInterface({ input })) {
+      number++;
+      if (line.trim()) yield (number === 1 ? headerLine : partLine).parse(JSON.parse(line));
+    }
   } catch (error) {
-    const { path, code } = error as NodeJS.ErrnoException;
-    throw path ? new Error(`Can't read ${file} (${code}).`) : damaged(file);
+    const { path, code, message } = error as NodeJS.ErrnoException;
+    if (path) throw new Error(`Can't read ${file} (${code}).`);
+    if (!code) throw damaged(file, `line ${number} is malformed`);
+    const isPlain = message === 'incorrect header check';
+    throw damaged(file, isPlain ? 'it is not gzipped' : 'it is corrupt or cut short');
   }
 }
 
@@ -84,9 +95,9 @@ export async function readBackup(
   file: string,
   knownSchemas: number[],
 ): Promise<{ schemaVersion: number; parts: AsyncIterable<SnapshotPart> }> {
-  const lines = jsonLines(file);
+  const lines = linesOf(file);
   const header = headerLine.safeParse((await lines.next()).value).data;
-  if (!header) throw damaged(file);
+  if (!header) throw damaged(file, 'it has no header');
   const { version, schemaVersion = 0 } = header;
   if (version !== FORMAT_VERSION || !knownSchemas.includes(schemaVersion)) {
     throw new Error(`${file} is from a newer release. Upgrade crew-meetup.`);
@@ -95,12 +106,11 @@ export async function readBackup(
   async function* parts(): AsyncGenerator<SnapshotPart> {
     let ended = false;
     for await (const line of lines) {
-      const part = partLine.safeParse(line).data;
-      if (!part || ended) throw damaged(file);
-      if ('end' in part) ended = true;
-      else yield part;
+      if (ended) throw damaged(file, 'something follows its end');
+      if ('end' in line) ended = true;
+      else if (!('format' in line)) yield line;
     }
-    if (!ended) throw damaged(file);
+    if (!ended) throw damaged(file, 'its end is missing');
   }
   return { schemaVersion, parts: parts() };
 }

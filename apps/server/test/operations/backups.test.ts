@@ -87,13 +87,15 @@ test('restore refuses a bad file, another secret or a database in use, and chang
   const site = await createSiteOn('postgres');
   const bytes = readFileSync(file);
   const text = String(gunzipSync(bytes));
-  const notWhole = 'is not a whole crew-meetup backup';
+  const checksumAt = bytes.length - 8;
   const badFiles = [
-    ['', notWhole],
-    ['-- PostgreSQL database dump\n', notWhole],
-    [bytes.subarray(0, -4), notWhole],
-    [bytes.with(bytes.length >> 1, ~bytes[bytes.length >> 1]), notWhole],
-    [gzipSync(text.replace('{"end":true}\n', '')), notWhole],
+    ['', 'cut short'],
+    [text, 'it is not gzipped'],
+    [gzipSync('-- PostgreSQL database dump\n'), 'line 1 is malformed'],
+    [bytes.subarray(0, -4), 'cut short'],
+    [bytes.with(checksumAt, ~bytes[checksumAt]), 'corrupt'],
+    [gzipSync(text.replace('{"end":true}\n', '')), 'its end is missing'],
+    [gzipSync(text + text), 'is malformed'],
     [gzipSync(text.replace('"version":1', '"version":2')), 'from a newer release'],
     [gzipSync(text.replace('"schemaVersion":', '"schemaVersion":9')), 'from a newer release'],
   ];
