@@ -6,19 +6,27 @@ import { accountStorage } from '@/services/account-storage';
 import { socket } from '@/services/socket';
 import { currentMe } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
+import { savedDraft, useDraft } from './useDraft';
 import { useSocketFrames } from './useSocket';
 
 const entryFor = (hangId: string): string => `outbox/${hangId}`;
 const stored = (hangId: string): Unsent[] => accountStorage.read<Unsent[]>(entryFor(hangId)) ?? [];
 
+interface Outbox {
+  /** What is being typed. A message that the server turns down comes back here. */
+  text: string;
+  setText(text: string): void;
+  unsent: Unsent[];
+  send(body: string): void;
+}
+
 /**
  * Keeps each message on the device until the server has stored it, and sends it again over a new
- * link. Its `clientId` makes that safe. `onRefused` gets back the text of one that was turned down.
+ * link. Its `clientId` makes that safe.
  */
-export function useOutbox(
-  hangId: string,
-  onRefused: (body: string) => void,
-): { unsent: Unsent[]; send(body: string): void } {
+export function useOutbox(hangId: string): Outbox {
+  const draft = `message/${hangId}`;
+  const [{ text }, setDraft] = useDraft(draft, { text: '' });
   const [unsent, setUnsent] = useState(() => stored(hangId));
   const settledIds = useRef(new Set<string>());
 
@@ -53,13 +61,18 @@ export function useOutbox(
       const refused = take(({ clientId }) => clientId === frame.clientId);
       if (!refused) return;
       showToast(describeFailure(new Failure('refused', frame.error)), { tone: 'danger' });
-      onRefused(refused.body);
+      // Read afresh, since several refusals can arrive before the next render.
+      const typed = savedDraft<{ text: string }>(draft)?.text ?? '';
+      setDraft({ text: `${typed}\n${refused.body}`.trim() });
     }
   });
 
   return {
+    text,
+    setText: (next) => setDraft({ text: next }),
     unsent,
     send(body) {
+      setDraft(undefined);
       const message = { clientId: newRequestKey(), body };
       keep([...stored(hangId), message]);
       socket.send({ type: 'message', hangId, ...message });

@@ -8,7 +8,7 @@ import { ReportingSheet, type Reported } from '@/components/safety/reporting-she
 import { Banner } from '@/components/ui/banner';
 import { ListScreen } from '@/components/ui/list-screen';
 import { EmptyState } from '@/components/ui/states';
-import { useDraft } from '@/hooks/useDraft';
+
 import { useMe } from '@/hooks/useMe';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useThread } from '@/hooks/useThread';
@@ -24,8 +24,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
   const me = useMe();
   const list = useRef<FlashListRef<Message | Unsent>>(null);
   const { messages, history, isConnected } = useThread(hang.id);
-  const [text, setText] = useDraft(`message/${hang.id}`, '');
-  const { unsent, send } = useOutbox(hang.id, (body) => setText(`${body}\n${text}`.trim()));
+  const { text, setText, unsent, send } = useOutbox(hang.id);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [opened, setOpened] = useState<PersonInContext | null>(null);
   const [reported, setReported] = useState<Reported | null>(null);
@@ -99,7 +98,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
               onChange={setText}
               onSend={(body) => {
                 send(body);
-                setText(undefined);
+
                 showNewest();
               }}
             />

@@ -1,0 +1,110 @@
+import { HOUR_MS, limits, MINUTE_MS } from '@crew-meetup/shared';
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { checkPlace } from '@/stores/presence';
+import {
+  aHang,
+  aHome,
+  aMember,
+  aPerson,
+  fakeDevice,
+  fakeServer,
+  fakeSocket,
+  idOf,
+  openApp,
+  pageOf,
+  passTime,
+  press,
+} from '../support/app';
+
+const JOIN = 'Join: Flat whites in T5';
+
+test('one tap takes a seat, which shows before Home has been fetched again', async () => {
+  fakeServer.reply('getHome', aHome({ hangs: [aHang()] }));
+  fakeServer.reply('joinHang', aHang({ relation: 'guest', spotsLeft: 2 }));
+  await openApp();
+  await screen.findByRole('img', { name: '1 of 4 seats taken' });
+  fakeServer.delay('getHome');
+  const answer = fakeServer.delay('joinHang');
+  await press(JOIN);
+  await press(/^Joining/);
+  expect(screen.queryByText('You’re in')).toBeNull();
+
+  await act(async () => answer());
+  await press('Got it');
+  expect(screen.getByText('You’re in')).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: '2 of 4 seats taken' })).toBeOnTheScreen();
+  expect(fakeServer.calls('joinHang')).toMatchObject([{ headers: { 'airport-code': 'LHR' } }]);
+});
+
+test('a first join whose reply is lost still brings the safety advice', async () => {
+  fakeServer.reply('getHome', aHome({ hangs: [aHang()] }));
+  fakeServer.fail('joinHang', 'timeout');
+  await openApp();
+  await screen.findByRole('button', { name: JOIN });
+  fakeServer.reply('getHome', aHome({ hangs: [aHang({ relation: 'guest' })] }));
+  await press(JOIN);
+  expect(await screen.findByText('Before you go')).toBeOnTheScreen();
+});
+
+test('a hang leaves Home at its start, with no word from the server', async () => {
+  const startAt = new Date(Date.now() + 3 * MINUTE_MS).toISOString();
+  fakeServer.reply('getHome', aHome({ hangs: [aHang({ startAt })] }));
+  await openApp();
+  await screen.findByRole('button', { name: JOIN });
+  await passTime(4 * MINUTE_MS);
+  expect(screen.getByText('No hangs here yet')).toBeOnTheScreen();
+});
+
+test('crew arrive live, and See all lists them', async () => {
+  await openApp();
+  await screen.findByText('No crew visible here right now');
+  const crew = Array.from({ length: 50 }, (_, index) =>
+    aPerson({ id: idOf(index + 2), firstName: `Crew${index}` }),
+  );
+  fakeServer.reply('getHome', aHome({ crew, crewCount: 240, crewCursor: '50' }));
+  fakeServer.reply('listCrew', pageOf(crew.slice(20)));
+  await act(async () => fakeSocket.emit({ type: 'presence_changed' }));
+  await screen.findByText('240 crew here');
+  expect(screen.queryByText('Crew20')).toBeNull();
+
+  await press('See all');
+  expect(await screen.findByText('Crew20')).toBeOnTheScreen();
+});
+
+test('Open Settings opens the phone’s settings', async () => {
+  fakeDevice.permission = 'denied';
+  await openApp();
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('Home never shows another airport than the device is in', async () => {
+  const home = aHome({ crew: [aPerson()], crewCount: 1 });
+  fakeServer.reply('getHome', { ...home, airport: { ...home.airport, iata: 'JFK' } });
+  await openApp();
+  await screen.findByText('Can’t tell yet');
+  expect(screen.queryByText('Ben')).toBeNull();
+
+  fakeServer.reply('getHome', home);
+  await press('Check again');
+  expect(await screen.findByText('Ben')).toBeOnTheScreen();
+});
+
+test('after a flight, the last airport is gone before the new fix arrives', async () => {
+  await openApp('/', { me: aMember({ visible: false }) });
+  await screen.findByText('London Heathrow Airport');
+  jest.setSystemTime(Date.now() + limits.presence.lifetimeMs + HOUR_MS);
+  act(() => void checkPlace());
+  expect(screen.getByText('Finding your airport…')).toBeOnTheScreen();
+  await passTime();
+});
+
+test('a Home that fails to load offers Retry', async () => {
+  fakeServer.fail('getHome', 'internal');
+  await openApp();
+  await screen.findByText('This didn’t load');
+  fakeServer.recover();
+  await press('Retry');
+  await waitFor(() => expect(screen.getByText('London Heathrow Airport')).toBeOnTheScreen());
+});

@@ -1,0 +1,87 @@
+import { act, screen } from 'expo-router/testing-library';
+import {
+  aHang,
+  fakeServer,
+  fakeSocket,
+  fill,
+  idOf,
+  openApp,
+  pageOf,
+  passTime,
+  press,
+} from '../support/app';
+
+const hangId = idOf(100);
+const emit = (frame) => act(async () => fakeSocket.emit(frame));
+
+const aMessage = (seq, changes = {}) => ({
+  id: idOf(1000 + seq),
+  hangId,
+  seq,
+  kind: 'text',
+  body: `Line ${seq}`,
+  userId: idOf(2),
+  author: { id: idOf(2), firstName: 'Ben' },
+  sentAt: new Date().toISOString(),
+  ...changes,
+});
+
+async function openThread(messages = []) {
+  fakeServer.reply('getHang', aHang({ relation: 'guest' }));
+  fakeServer.reply('listMessages', pageOf(messages));
+  await openApp(`/hangs/${hangId}/thread`);
+  await screen.findByText(messages.at(-1)?.body ?? 'No messages yet');
+}
+
+test('what came between the history and the subscription is fetched, and nothing shows twice', async () => {
+  await openThread([aMessage(1)]);
+  expect(fakeSocket.sent('join_hang')).toEqual([{ type: 'join_hang', hangId }]);
+  fakeServer.reply('listMessages', pageOf([1, 2, 3].map((seq) => aMessage(seq))));
+  await emit({ type: 'subscribed', hangId, lastSeq: 2 });
+  await emit({ type: 'message', ...aMessage(3) });
+  await emit({ type: 'message', ...aMessage(4, { hangId: idOf(101) }) });
+  await screen.findByText('Line 2');
+  expect(screen.getAllByText(/^Line/)).toHaveLength(3);
+});
+
+test('a message heard live goes once the history no longer has it', async () => {
+  await openThread();
+  await emit({ type: 'message', ...aMessage(1) });
+  await screen.findByText('Line 1');
+  await passTime(1000);
+  await emit({ type: 'resync' });
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+});
+
+test('an unsent message is sent again over a new link, under the same id', async () => {
+  await openThread();
+  await fill('Message', '  On my way ');
+  await press('Send');
+  await screen.findByText('Sending…');
+  await act(async () => fakeSocket.drop());
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  await act(async () => fakeSocket.restore());
+  const [first, second] = fakeSocket.sent('message');
+  expect(second).toEqual({ ...first, body: 'On my way' });
+
+  const message = aMessage(1, { body: 'On my way', userId: idOf(1) });
+  await emit({ type: 'sent', clientId: first.clientId, message });
+  await emit({ type: 'message', ...message });
+  expect(screen.queryByText('Sending…')).toBeNull();
+  expect(screen.getAllByText('On my way')).toHaveLength(1);
+});
+
+test('refused messages all go back into the field, with the reason', async () => {
+  await openThread();
+  for (const text of ['One', 'Two']) {
+    await fill('Message', text);
+    await press('Send');
+  }
+  const error = { code: 'too_often', message: '', retryAfterSeconds: 20 };
+  await act(async () => {
+    for (const { clientId } of fakeSocket.sent('message'))
+      fakeSocket.emit({ type: 'error', error, hangId, clientId });
+  });
+  await screen.findByText('Too many tries. Try again in 20 seconds.');
+  expect(screen.getByLabelText('Message')).toHaveProp('value', 'One\nTwo');
+});

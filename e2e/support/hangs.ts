@@ -1,0 +1,77 @@
+import { once } from 'node:events';
+import { SOCKET_PATH } from '@crew-meetup/shared';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { WebSocket } from 'ws';
+import type { Account } from './accounts';
+import type { Server } from './server';
+
+export const BEN = {
+  displayName: 'Ben Ode',
+  gender: 'man',
+  airlineCode: 'DLH',
+  role: 'pilot',
+  homeBaseIata: 'FRA',
+} as const;
+export const CLEO = { displayName: 'Cleo Park' } as const;
+
+/** The title that a member's `host()` gives by default. */
+export const TITLE = 'Flat whites before the shuttle';
+
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
+
+/** Screens behind the current one stay in the page, unseen. */
+export const words = (within: Page | Locator, text: string | RegExp) =>
+  within.getByText(text, { exact: true }).filter({ visible: true });
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const card = (page: Page, title = TITLE) =>
+  page.getByRole('group', { name: title, exact: true });
+export const joinButton = (within: Page | Locator) => button(within, /^Join: /);
+export const seats = (within: Page | Locator, taken: number, size: number) =>
+  within.getByRole('img', { name: `${taken} of ${size} seats taken` });
+
+export async function dismissAdvice(page: Page) {
+  await button(page.getByRole('dialog', { name: 'Before you go' }), 'Got it').click();
+}
+
+/** As when the app goes to the background, or comes back. */
+export const setInForeground = (page: Page, inForeground: boolean) =>
+  page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    inForeground ? 'visible' : 'hidden',
+  );
+
+export async function resume(page: Page) {
+  await setInForeground(page, false);
+  await setInForeground(page, true);
+}
+
+/** The first matching request reaches the server, and its reply is lost on the way back. */
+export const loseReply = (page: Page, url: string) =>
+  page.route(
+    url,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+/** Writes in a thread from outside the browser, and returns once all of it is stored. */
+export async function say(server: Server, { token }: Account, hangId: string, bodies: string[]) {
+  const socket = new WebSocket(server.url.replace('http', 'ws') + SOCKET_PATH, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  const replies: string[] = [];
+  socket.on('message', (text) => replies.push(JSON.parse(String(text)).type));
+  await once(socket, 'open');
+  for (const body of bodies) {
+    socket.send(JSON.stringify({ type: 'message', hangId, body, clientId: crypto.randomUUID() }));
+  }
+  await expect.poll(() => replies.filter((type) => type === 'sent')).toHaveLength(bodies.length);
+  socket.close();
+}
