@@ -1,5 +1,5 @@
-import { expect, expectAccessible, test } from './support';
-import { BEN, button, card, field, loseReply, seats, TITLE, words } from './support/hangs';
+import { button, expect, expectAccessible, test } from './support';
+import { BEN, card, field, loseReply, seats, TITLE, words } from './support/hangs';
 
 const hangsOf = async ({ api }) => (await api.listMyHangs()).items;
 const published = (page) => expect(words(page, 'You’re hosting')).toBeVisible();

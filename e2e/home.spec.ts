@@ -1,5 +1,5 @@
-import { expect, expectAccessible, positionAt, test } from './support';
-import { BEN, button, card, CLEO, joinButton, resume, seats, TITLE, words } from './support/hangs';
+import { button, expect, expectAccessible, positionAt, test } from './support';
+import { BEN, card, CLEO, joinButton, resume, seats, TITLE, words } from './support/hangs';
 
 const NOBODY = 'No crew visible here right now';
 const visibility = (page) => page.getByRole('switch', { name: /^Visible to crew/ });

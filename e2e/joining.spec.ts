@@ -1,7 +1,6 @@
-import { expect, expectAccessible, test } from './support';
+import { button, expect, expectAccessible, test } from './support';
 import {
   BEN,
-  button,
   card,
   CLEO,
   dismissAdvice,

@@ -1,5 +1,5 @@
-import { expect, expectAccessible, test } from './support';
-import { BEN, button, CLEO, field, say, setInForeground, words } from './support/hangs';
+import { button, expect, expectAccessible, test } from './support';
+import { BEN, CLEO, field, say, setInForeground, words } from './support/hangs';
 
 async function hostAndGuest(accounts) {
   const [ana, ben] = [await accounts.member(), await accounts.member(BEN)];
@@ -157,11 +157,23 @@ test('a long thread opens at its end, follows new messages and pages back to its
   await say(server, ana, id, ['Line 110']);
   await expect(words(page, 'Line 110')).toBeInViewport();
 
-  await page.mouse.move(195, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, -1500);
-    await expect(words(page, 'Line 0')).toBeInViewport({ timeout: 250 });
-  }).toPass();
+  const scrollUpTo = (line) =>
+    expect(async () => {
+      await page.mouse.move(195, 400);
+      await page.mouse.wheel(0, -1500);
+      await expect(words(page, line)).toBeInViewport({ timeout: 250 });
+    }).toPass();
+
+  // An older page arrives above the reader, and leaves them where they were.
+  const older = new Promise((resolve) => page.route(/cursor=/, resolve, { times: 1 }));
+  await page.reload();
+  await expect(words(page, 'Line 110')).toBeInViewport();
+  await scrollUpTo('Line 61');
+  await (await older).continue();
+  await expect(words(page, 'Line 60')).toBeAttached();
+  await expect(words(page, 'Line 62')).toBeInViewport();
+
+  await scrollUpTo('Line 0');
   expect(await words(page, /^Line \d+$/).count()).toBeLessThan(70);
 
   await write(page, 'Back down');

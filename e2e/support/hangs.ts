@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { SOCKET_PATH } from '@crew-meetup/shared';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { WebSocket } from 'ws';
+import { button } from '.';
 import type { Account } from './accounts';
 import type { Server } from './server';
 
@@ -16,9 +17,6 @@ export const CLEO = { displayName: 'Cleo Park' } as const;
 
 /** The title that a member's `host()` gives by default. */
 export const TITLE = 'Flat whites before the shuttle';
-
-export const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
 
 /** Screens behind the current one stay in the page, unseen. */
 export const words = (within: Page | Locator, text: string | RegExp) =>

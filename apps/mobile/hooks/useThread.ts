@@ -6,13 +6,11 @@ import { api } from '@/services/api';
 import { socket } from '@/services/socket';
 import { refresh } from '@/stores/query-client';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
-import { useSocketFrames, useSocketOpen } from './useSocket';
+import { useSocketFrames } from './useSocket';
 
 interface Thread {
   messages: Message[];
   history: PagedQuery<HistoryPage>;
-  /** The socket is up, so a message can be sent. */
-  isConnected: boolean;
 }
 
 async function fetchHistory(id: string, cursor: string | undefined): Promise<HistoryPage> {
@@ -22,7 +20,6 @@ async function fetchHistory(id: string, cursor: string | undefined): Promise<His
 
 /** A participant's view of a thread: its history over REST, and what follows over the socket. */
 export function useThread(hangId: string): Thread {
-  const isConnected = useSocketOpen();
   const [heard, setHeard] = useState<Heard[]>([]);
   const history = usePagedQuery(keys.messages(hangId), (cursor) => fetchHistory(hangId, cursor));
   const askedAt = history.firstPage?.askedAt;
@@ -52,5 +49,5 @@ export function useThread(hangId: string): Thread {
     }
   });
 
-  return { messages, history, isConnected };
+  return { messages, history };
 }

@@ -2,9 +2,8 @@ import type { HangCard } from '@crew-meetup/shared';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { ItemRow } from '@/components/ui/item-row';
+import { Point } from '@/components/ui/point';
 import { Sheet } from '@/components/ui/sheet';
 import { markAdviceSeen, useFirstJoin } from '@/stores/first-join';
 
@@ -38,16 +37,14 @@ export function FirstJoinAdvice({ hangs }: { hangs: HangCard[] }): ReactNode {
         </>
       }
     >
-      <View>
-        {TIPS.map(({ name, icon }) => (
-          <ItemRow
-            key={name}
-            icon={icon}
-            title={t(`hangs.advice.${name}.title`)}
-            subtitle={t(`hangs.advice.${name}.body`)}
-          />
-        ))}
-      </View>
+      {TIPS.map(({ name, icon }) => (
+        <Point
+          key={name}
+          icon={icon}
+          title={t(`hangs.advice.${name}.title`)}
+          body={t(`hangs.advice.${name}.body`)}
+        />
+      ))}
     </Sheet>
   );
 }

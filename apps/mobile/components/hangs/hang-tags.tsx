@@ -26,8 +26,6 @@ export function RelationTag({ hang: { relation, state } }: { hang: HangCard }): 
   if (!relation || isOver(state)) return null;
   return (
     <Tag
-      role="status"
-      aria-live="polite"
       tone={relation === 'host' ? 'accent' : 'good'}
       icon={relation === 'host' ? 'star' : 'checkCircle'}
       label={t(`hangs.relations.${relation}`)}

@@ -10,7 +10,7 @@ import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
 import { hangAsOf } from '@/lib/hang-time';
 import { keys } from '@/lib/query-keys';
 import { HangListCard } from './hang-list-card';
-import { HostButton } from './host-button';
+import { HostAction } from './host-button';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -26,7 +26,7 @@ export function MyHangsScreen(): ReactNode {
       tab
       spaced
       title={t('common.tabs.myHangs')}
-      action={<HostButton compact variant="secondary" icon="plus" label={t('hangs.createHang')} />}
+      action={<HostAction />}
       header={
         <PillChoice
           hideLabel

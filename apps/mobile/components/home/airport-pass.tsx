@@ -18,7 +18,7 @@ export function AirportPass({ airport, now }: { airport: Home['airport']; now: D
   return (
     <View>
       <View style={styles.face}>
-        <Row wrap style={styles.spread}>
+        <Row style={styles.spread}>
           <Text preset="overline" color="onFill">
             {t('home.youAreAt')}
           </Text>
@@ -63,7 +63,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   spread: { justifyContent: 'space-between' },
-  pretend: { marginVertical: -14 },
+  pretend: { marginTop: -14, marginBottom: -10 },
   code: { fontSize: 40, lineHeight: 50, letterSpacing: 0.5 },
   route: { flex: 1, height: 1, opacity: 0.4, backgroundColor: colors.onFill },
   plane: { transform: [{ rotate: '90deg' }] },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MiniProfile, type PersonInContext } from '@/components/people/mini-profile';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
@@ -28,6 +28,7 @@ export function CrewStrip({
 }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const line = { maxWidth: 160 * useWindowDimensions().fontScale };
   const factsOf = useCrewFacts();
   const [opened, setOpened] = useState<PersonInContext | null>(null);
   const { crew, crewCount, crewOmitted } = home;
@@ -69,17 +70,11 @@ export function CrewStrip({
               onPress={() => setOpened({ ...person, via: 'airport' })}
             >
               <Avatar name={person.firstName} size={48} />
-              <Text preset="label" numberOfLines={1} style={[styles.line, styles.name]}>
+              <Text preset="label" numberOfLines={1} style={[line, styles.name]}>
                 {person.firstName}
               </Text>
               {factsOf(person).map((fact) => (
-                <Text
-                  key={fact}
-                  preset="caption"
-                  color="muted"
-                  numberOfLines={1}
-                  style={styles.line}
-                >
+                <Text key={fact} preset="caption" color="muted" numberOfLines={1} style={line}>
                   {fact}
                 </Text>
               ))}
@@ -101,6 +96,6 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.lg },
   people: { gap: space.md, paddingHorizontal: space.lg },
   person: { minWidth: 92, alignItems: 'center' },
-  line: { maxWidth: 160 },
+
   name: { marginTop: space.xs },
 });

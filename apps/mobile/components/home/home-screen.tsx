@@ -7,7 +7,7 @@ import { QueryState } from '@/components/data/query-state';
 import { PretendLocation } from '@/components/demo/pretend-location';
 import { FirstJoinAdvice } from '@/components/hangs/first-join-advice';
 import { HangListCard } from '@/components/hangs/hang-list-card';
-import { HostButton } from '@/components/hangs/host-button';
+import { HostAction, HostButton } from '@/components/hangs/host-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/flex';
@@ -65,9 +65,7 @@ export function HomeScreen(): ReactNode {
         tab
         spaced
         title={airport.city || airport.iata}
-        action={
-          <HostButton compact variant="secondary" icon="plus" label={t('hangs.createHang')} />
-        }
+        action={<HostAction />}
         banner={<LastUpdated query={query} />}
         header={
           <>

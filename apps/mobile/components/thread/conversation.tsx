@@ -1,7 +1,8 @@
 import { isOver, type Hang, type Message } from '@crew-meetup/shared';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { QueryState } from '@/components/data/query-state';
 import { MiniProfile, type PersonInContext } from '@/components/people/mini-profile';
 import { ReportingSheet, type Reported } from '@/components/safety/reporting-sheet';
@@ -17,13 +18,17 @@ import { continuesRun, followsPause, type Unsent } from '@/lib/thread';
 import { Composer } from './composer';
 import { OthersMessage, OwnMessage, ThreadLine } from './message-rows';
 
-const FOLLOW_NEWEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+const FOLLOW_NEWEST = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.25,
+  animateAutoScrollToBottom: false,
+};
 
 export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
   const list = useRef<FlashListRef<Message | Unsent>>(null);
-  const { messages, history, isConnected } = useThread(hang.id);
+  const { messages, history } = useThread(hang.id);
   const { text, setText, unsent, send } = useOutbox(hang.id);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [opened, setOpened] = useState<PersonInContext | null>(null);
@@ -31,7 +36,15 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
   const { state } = hang;
   const timeOf = (instant: string): string =>
     describeMoment(new Date(instant), hang.utcOffsetMinutes, now);
-  const showNewest = (): void => list.current?.scrollToEnd({ animated: false });
+  const showNewest = useCallback(() => list.current?.scrollToEnd({ animated: false }), []);
+
+  const rows = useMemo(() => [...messages, ...unsent], [messages, unsent]);
+
+  // The keyboard takes its room from the end of the list.
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', showNewest);
+    return () => listener.remove();
+  }, [showNewest]);
 
   function renderMessage(message: Message, previous: Message | undefined): ReactNode {
     const { id, kind, body, author } = message;
@@ -56,12 +69,14 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
     );
   }
 
-  const rows = [...messages, ...unsent];
   return (
     <>
       <ListScreen
         title={hang.title}
-        subtitle={[timeOf(hang.startAt), hang.areaText].join(' · ')}
+        subtitle={t('hangs.time.atAirport', {
+          when: timeOf(hang.startAt),
+          airport: hang.airportIata,
+        })}
         listRef={list}
         data={rows}
         keyExtractor={(row) => ('clientId' in row ? row.clientId : row.id)}
@@ -77,8 +92,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
         maintainVisibleContentPosition={rows.length > 0 ? FOLLOW_NEWEST : { disabled: true }}
         onStartReached={history.loadMore}
         onStartReachedThreshold={1}
-        // The keyboard and a growing draft take their room from the list.
-        onLayout={showNewest}
+
         empty={
           <QueryState query={history.query}>
             <EmptyState
@@ -94,7 +108,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
           ) : (
             <Composer
               text={text}
-              isConnected={isConnected}
+
               onChange={setText}
               onSend={(body) => {
                 send(body);

@@ -1,13 +1,14 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView } from 'react-native';
 import { space } from '@/theme';
 import { Frame, useFrameScroll, type FrameProps } from './frame';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 import { usePullToRefresh } from './use-pull-to-refresh';
+import { useRevealFocus } from './use-reveal-focus';
 
 interface ScreenProps extends FrameProps {
   onRefresh?: () => unknown;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children?: ReactNode;
 }
 
@@ -15,10 +16,13 @@ interface ScreenProps extends FrameProps {
 export function Screen({ onRefresh, scrollRef, children, ...frame }: ScreenProps): ReactNode {
   const scroll = useFrameScroll(frame);
   const refreshControl = usePullToRefresh(onRefresh);
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
+  useRevealFocus(ref);
   return (
     <Frame {...frame}>
       <ScrollView
-        ref={scrollRef}
+        ref={ref}
         {...scroll}
         {...KEYBOARD_SCROLLABLE}
         refreshControl={refreshControl}

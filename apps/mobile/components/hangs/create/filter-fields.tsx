@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Card } from '@/components/ui/card';
 import { Divider, Row } from '@/components/ui/flex';
@@ -16,6 +16,7 @@ import { space } from '@/theme';
 /** Folded away behind a line that always says what is set. */
 export function FilterFields({ control }: { control: Control<HangDraft> }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isWoman = useMe().profile?.gender === 'woman';
   const sameAirline = useController({ control, name: 'sameAirline' }).field;
   const womenOnly = useController({ control, name: 'womenOnly' }).field;
@@ -64,7 +65,7 @@ export function FilterFields({ control }: { control: Control<HangDraft> }): Reac
                 label={t(`hangs.form.${name}`)}
                 placeholder={t('hangs.form.anyAge')}
                 inputMode="numeric"
-                fieldStyle={styles.age}
+                fieldStyle={{ flexGrow: 1, flexBasis: 110 * fontScale }}
               />
             ))}
           </Row>
@@ -76,5 +77,4 @@ export function FilterFields({ control }: { control: Control<HangDraft> }): Reac
 
 const styles = StyleSheet.create({
   ages: { alignItems: 'flex-start', paddingVertical: space.md },
-  age: { flexGrow: 1, flexBasis: 110 },
 });

@@ -1,0 +1,31 @@
+import { useEffect, type RefObject } from 'react';
+import { Keyboard, Platform, TextInput, type ScrollView, type View } from 'react-native';
+import { space } from '@/theme';
+
+/** Room for a field's hint or error. */
+const MARGIN = space.xxxl;
+
+/**
+ * Scrolls the focused field back into sight when the keyboard has shrunk its scroll view over it.
+ * Android's scroll view does that by itself.
+ */
+export function useRevealFocus(scroll: RefObject<ScrollView | null>): void {
+  useEffect(() => {
+    if (Platform.OS !== 'ios') return;
+    const listener = Keyboard.addListener('keyboardDidShow', () => {
+      const field = TextInput.State.currentlyFocusedInput();
+      const view = scroll.current as (ScrollView & { getInnerViewRef(): View }) | null;
+      if (!field || !view) return;
+      view.getNativeScrollRef()?.measureInWindow((_x, viewTop, _width, viewHeight) =>
+        field.measureInWindow((_x, top, _width, height) => {
+          if (top + height + MARGIN <= viewTop + viewHeight) return;
+          // This never answers for a field on another screen, or in the footer.
+          field.measureLayout(view.getInnerViewRef(), (_x, y) =>
+            view.scrollTo({ y: Math.min(y, y + height + MARGIN - viewHeight) }),
+          );
+        }),
+      );
+    });
+    return () => listener.remove();
+  }, [scroll]);
+}
