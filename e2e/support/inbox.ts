@@ -13,6 +13,7 @@ export async function startInbox() {
 
   const mail = new SMTPServer({
     authOptional: true,
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onData: (stream, { envelope }, done) =>
