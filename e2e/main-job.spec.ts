@@ -52,23 +52,27 @@ test('the main job: get verified, see crew at the airport, host a hang and join 
     await expect(crew(ben, 'Ana')).toBeVisible();
   });
 
-  await test.step('one buys a membership and hosts a hang for two', async () => {
+  await test.step('both take out a membership', async () => {
+    for (const page of [ana, ben]) {
+      await page.getByRole('tab', { name: 'Settings' }).click();
+      await page.getByRole('button', { name: /^Membership/ }).click();
+      await page.getByRole('button', { name: /^Buy/ }).click();
+      await expect(page.getByText('Your membership is active.')).toBeVisible();
+      await page.goto('/app/');
+    }
+  });
+
+  await test.step('one hosts a hang for two', async () => {
     await button(ana, 'Create Hang').click();
-    await ana.getByRole('button', { name: /^Buy/ }).click();
     await ana.getByRole('textbox', { name: 'Title' }).fill(TITLE);
     await ana.getByRole('textbox', { name: 'Meeting area' }).fill('Arrivals café');
-    await button(ana, 'Decrease Group size').click({ clickCount: 2 });
+    for (let size = 4; size > 2; size -= 1) await button(ana, 'Decrease Group size').click();
     await button(ana, 'Publish').click();
     await expect(ana.getByText(/1 spot/).last()).toBeVisible();
   });
 
   const card = ben.getByRole('group', { name: TITLE });
-  await test.step('the other, once a member, joins with one tap', async () => {
-    await ben.getByRole('tab', { name: 'Settings' }).click();
-    await ben.getByRole('button', { name: /^Membership/ }).click();
-    await ben.getByRole('button', { name: /^Buy/ }).click();
-    await expect(ben.getByText('Your membership is active.')).toBeVisible();
-    await ben.goto('/app/');
+  await test.step('the other joins with one tap', async () => {
     await card.getByRole('button', { name: /^Join/ }).click();
     await button(ben, 'Got it').click();
     await expect(card.getByText('You’re in')).toBeVisible();

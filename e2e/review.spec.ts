@@ -39,7 +39,7 @@ test('20 submissions are cleared by keyboard alone', async ({ open, accounts }) 
       await page.keyboard.press('1');
     }
   }
-  await expect(page.getByRole('heading', { name: 'The queue is clear' }).last()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'The queue is clear' })).toBeVisible();
   expect(await Promise.all(people.map(noticesOf))).toEqual(
     names.map((_, index) => [index % 4 > 0 ? 'verification_approved' : 'verification_rejected']),
   );

@@ -55,7 +55,7 @@ test('acceptance 3: a rejected applicant reopens the app to the reason and Resub
   await button(desk, 'Add a message or note first').click();
   await desk.getByRole('textbox', { name: 'Internal note' }).fill('Could be a hotel key');
   await button(desk, 'Badge unreadable').click();
-  await expect(desk.getByText('The queue is clear')).toBeVisible();
+  await expect(desk.getByRole('heading', { name: 'The queue is clear' })).toBeVisible();
 
   const page = await open(applicant);
   await expect(page.getByText('Badge unreadable')).toBeVisible();

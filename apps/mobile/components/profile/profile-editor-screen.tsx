@@ -20,54 +20,57 @@ import { showToast } from '@/stores/toasts';
 import { ProfileChanges } from './profile-changes';
 import { ProfileFields } from './profile-fields';
 
+const DRAFT = 'profile';
+
 export function ProfileEditorScreen(): ReactNode {
-  const { profile, status, verification } = useMe();
+  const { profile, status } = useMe();
   const [wasVerified] = useState(status === 'verified');
   if (!profile) return <Redirect href="/profile-setup" />;
   // Sending a change closes the screens around this one, but applicants may be here too.
   if (wasVerified && status !== 'verified') return <Redirect href="/verification" />;
-  // A draft belongs to one submission, so a change that was sent doesn't come back as unsaved.
-  const draft = `profile/${verification?.submittedAt}`;
-  return <ProfileEditor {...{ profile, status, draft }} />;
+  return <ProfileEditor profile={profile} status={status} />;
 }
 
-interface ProfileEditorProps {
-  profile: Profile;
-  status: Me['status'];
-  draft: string;
-}
-
-function ProfileEditor({ profile, status, draft }: ProfileEditorProps): ReactNode {
+function ProfileEditor({ profile, status }: { profile: Profile; status: Me['status'] }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const [unsaved, setUnsaved] = useState(() => savedDraft<Profile>(draft));
+  const isVerified = status === 'verified';
+  const [unsaved, setUnsaved] = useState(
+    () => savedDraft<Profile>(DRAFT) ?? (isVerified ? photoDraft.read('profile') : undefined),
+  );
   const [toReview, setToReview] = useState<Profile>();
   const form = useProfileForm({ ...profile, ...unsaved });
-  useFormDraft(draft, form);
+  useFormDraft(DRAFT, form);
+
+  function forgetUnsaved(): void {
+    discardDraft(DRAFT);
+    if (isVerified) photoDraft.discard();
+    setUnsaved(undefined);
+  }
 
   const save = useWrite((body: Profile) => api.putProfile({ body }), {
     form,
     refresh: [keys.me, keys.content],
     onSuccess(me) {
-      discardDraft(draft);
+      forgetUnsaved();
       setMe(me);
       showToast(t('profile.edit.saved'), { tone: 'good' });
       goBack();
     },
   });
   const submit = form.handleSubmit((next) =>
-    status === 'verified' && needsReview(profile, next) ? setToReview(next) : save.run(next),
+    isVerified && needsReview(profile, next) ? setToReview(next) : save.run(next),
   );
 
   function discard(): void {
     form.reset(profile);
-    discardDraft(draft);
-    if (status === 'verified') photoDraft.discard();
-    setUnsaved(undefined);
+    forgetUnsaved();
   }
 
   function takePhotos(): void {
+    // From here on the change is kept with its photos, and goes when they are sent.
     photoDraft.write('profile', toReview);
+    discardDraft(DRAFT);
     setToReview(undefined);
     router.push('/reverify');
   }
@@ -92,7 +95,7 @@ function ProfileEditor({ profile, status, draft }: ProfileEditorProps): ReactNod
           action={{ label: t('profile.edit.discard'), onPress: discard }}
         />
       )}
-      {status === 'verified' && <Banner icon="shieldCheck" message={t('profile.edit.reviewed')} />}
+      {isVerified && <Banner icon="shieldCheck" message={t('profile.edit.reviewed')} />}
       {status === 'pending' && <Banner icon="hourglass" message={t('profile.edit.pending')} />}
       <ProfileFields form={form} />
       <ConfirmSheet
