@@ -16,7 +16,7 @@ export function useProfileWords(): (profile: Profile) => Record<keyof Profile, s
       gender: t(`profile.genders.${gender}`),
       airlineCode: airlines?.airlineByCode(airlineCode)?.name ?? airlineCode,
       role: t(`profile.roles.${role}`),
-      homeBaseIata: base ? `${homeBaseIata} · ${base.city || base.name}` : homeBaseIata,
+      homeBaseIata: base ? `${homeBaseIata} (${base.city || base.name})` : homeBaseIata,
     };
   };
 }

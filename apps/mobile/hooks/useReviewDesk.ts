@@ -7,6 +7,8 @@ import { useSocketFrames } from './useSocket';
 
 /** Long enough that a double tap can't decide the next applicant unseen. */
 const SETTLE_MS = 300;
+/** Nothing announces that another reviewer's lease has run out. */
+const LOOK_AGAIN_MS = 30_000;
 
 export interface DeskView extends DeskState {
   desk: ReviewDesk;
@@ -34,6 +36,11 @@ export function useReviewDesk(firstId: string | undefined): DeskView {
   });
 
   const id = current?.item.id;
+  useEffect(() => {
+    const timer = id ? undefined : setInterval(() => desk.refill(), LOOK_AGAIN_MS);
+    return () => clearInterval(timer);
+  }, [desk, id]);
+
   const [settledId, setSettledId] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setSettledId(id), SETTLE_MS);

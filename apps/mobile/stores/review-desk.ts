@@ -41,6 +41,7 @@ function explain(error: unknown, name: string = t('review.lost.someone')): void 
   if (failureKind(error) === 'abandoned') return;
   const { code, reviewer } = (error instanceof Failure && error.detail) || {};
   let message = describeFailure(error);
+  if (code === 'submission_replaced') message = t('review.lost.replaced', { name });
   if (reviewer) {
     const decided = reviewer.isYou ? 'decidedByYou' : 'decided';
     const how = code === 'held_by_other' ? 'held' : decided;

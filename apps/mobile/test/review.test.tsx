@@ -8,7 +8,6 @@ import {
   fill,
   idOf,
   openApp,
-  pageOf,
   passTime,
   press,
 } from './support/app';
@@ -40,7 +39,6 @@ const decisions = () => fakeServer.calls('decide').map(({ params, body }) => [pa
 /** The server hands out `items` in order, once each. */
 async function openDesk(...items) {
   const byId = ({ params }) => [kim, lee, max].find(({ id }) => id === params.id);
-  fakeServer.reply('listQueue', { ...pageOf([]), total: 0, oldestSubmittedAt: null });
   fakeServer.reply('leaseNext', () => ({ item: items.shift() ?? null }));
   fakeServer.reply('leaseSubmission', byId);
   fakeServer.reply('undoDecision', byId);

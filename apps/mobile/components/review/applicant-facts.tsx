@@ -9,7 +9,13 @@ import { Text } from '@/components/ui/text';
 import { useProfileWords } from '@/hooks/useProfileWords';
 import { dateAndTime } from '@/lib/dates';
 
-const CHECKS = ['face', 'name', 'role'] as const;
+// No ticks, which would read as checks that were already made.
+const CHECKS = [
+  ['face', 'user'],
+  ['name', 'badge'],
+  ['role', 'calendar'],
+  ['gender', 'ban'],
+] as const;
 const STATE_TONES = { approved: 'good', rejected: 'danger' } as Record<string, 'good' | 'danger'>;
 
 function Fact({ label, value }: { label: string; value: string }): ReactNode {
@@ -73,12 +79,11 @@ export function ApplicantFacts({ item }: { item: ReviewItem }): ReactNode {
       )}
       <Column gap="sm">
         <SectionHeading title={t('review.checks.title')} />
-        {CHECKS.map((check) => (
-          <Bullet key={check} icon="checkCircle" color="good">
+        {CHECKS.map(([check, icon]) => (
+          <Bullet key={check} icon={icon}>
             {t(`review.checks.${check}`)}
           </Bullet>
         ))}
-        <Bullet icon="ban">{t('review.checks.gender')}</Bullet>
       </Column>
     </Column>
   );

@@ -8,6 +8,8 @@ import { Divider } from '@/components/ui/flex';
 import { ItemRow } from '@/components/ui/item-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
+import { Tag } from '@/components/ui/tag';
+import { useReportQueue } from '@/hooks/useModeration';
 import { useReviewQueue } from '@/hooks/useReviewLists';
 import { QueueSummary } from './queue-summary';
 
@@ -32,6 +34,10 @@ const SECTIONS = [
 export function ConsoleScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, firstPage } = useReviewQueue();
+  const reports = useReportQueue().firstPage?.total;
+  const openReports = reports ? (
+    <Tag tone="danger" label={t('review.console.openReports', { count: reports })} />
+  ) : undefined;
   return (
     <Screen title={t('review.console.title')} banner={<LastUpdated query={query} />}>
       <QueryState query={query}>{firstPage && <QueueSummary {...firstPage} />}</QueryState>
@@ -46,6 +52,7 @@ export function ConsoleScreen(): ReactNode {
                   icon={icon}
                   title={t(`review.console.${page}`)}
                   subtitle={t(`review.console.${page}Note`)}
+                  trailing={page === 'reports' ? openReports : undefined}
                   onPress={() => router.push(`/staff/${page}`)}
                 />
               </Fragment>

@@ -10,7 +10,6 @@ export const useShowsKeys = (): boolean => useWideWindow() && HAS_HOTKEYS;
 
 export function KeyCap({ label }: { label: string }): ReactNode {
   const styles = useStyles();
-  if (!useShowsKeys()) return null;
   return (
     <View style={styles.cap}>
       <Text preset="tag" color="muted" center>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { moved, zoomed, type Point, type Pose } from '@/lib/photo-pose';
 
 const TAP_ZOOM = 3;
@@ -56,27 +56,25 @@ export function PhotoFrame({ uri, alt, pose, onPose }: PhotoFrameProps): ReactNo
   } as const;
 
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
-        <View
-          collapsable={false}
-          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-          style={StyleSheet.absoluteFill}
-        >
-          <View style={[placement, { pointerEvents: 'none' }]}>
-            <Image
-              source={{ uri }}
-              alt={alt}
-              aria-label={alt}
-              resizeMode="contain"
-              // Keeps every pixel for zooming: Android would shrink the photo to its frame.
-              resizeMethod="scale"
-              fadeDuration={0}
-              style={{ flex: 1 }}
-            />
-          </View>
+    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={StyleSheet.absoluteFill}
+      >
+        <View style={[placement, { pointerEvents: 'none' }]}>
+          <Image
+            source={{ uri }}
+            alt={alt}
+            aria-label={alt}
+            resizeMode="contain"
+            // Keeps every pixel for zooming: Android would shrink the photo to its frame.
+            resizeMethod="scale"
+            fadeDuration={0}
+            style={{ flex: 1 }}
+          />
         </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+      </View>
+    </GestureDetector>
   );
 }

@@ -1,4 +1,4 @@
-import { rejectionInput, type Decision, type ReviewItem } from '@crew-meetup/shared';
+import { firstNameOf, rejectionInput, type Decision, type ReviewItem } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { useHotkeys } from '@/hooks/useHotkeys';
 import { requireOnline } from '@/hooks/useOnline';
 import { composeReason, presetReasons, presetTitle, type PresetReason } from '@/lib/rejection';
 import { size } from '@/theme';
-import { KeyCap } from './key-cap';
+import { KeyCap, useShowsKeys } from './key-cap';
 
 interface Words {
   reason: string;
@@ -29,6 +29,7 @@ interface RejectSheetProps {
 /** One tap on a reason sends it, with whatever was typed above. */
 export function RejectSheet({ item, onReject, onClose }: RejectSheetProps): ReactNode {
   const { t } = useTranslation();
+  const showsKeys = useShowsKeys();
   const draft = `rejection/${item.id}`;
   const [isWriting, setIsWriting] = useState(() => savedDraft(draft) !== undefined);
   const form = useForm<Words>({ defaultValues: { reason: '', note: '', ...savedDraft(draft) } });
@@ -57,7 +58,7 @@ export function RejectSheet({ item, onReject, onClose }: RejectSheetProps): Reac
     <Sheet
       open
       onClose={onClose}
-      title={t('review.reject.title', { name: item.profile.displayName })}
+      title={t('review.reject.title', { name: firstNameOf(item.profile.displayName) })}
     >
       {isWriting ? (
         <>
@@ -95,7 +96,7 @@ export function RejectSheet({ item, onReject, onClose }: RejectSheetProps): Reac
             <ItemRow
               title={presetTitle(preset)}
               aria-label={presetTitle(preset)}
-              trailing={<KeyCap label={String(index + 1)} />}
+              trailing={showsKeys ? <KeyCap label={String(index + 1)} /> : undefined}
               onPress={() => send(preset)}
               style={{ minHeight: size.control }}
             />

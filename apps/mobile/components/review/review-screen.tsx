@@ -2,6 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { OfflineNote } from '@/components/data/offline-note';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
@@ -55,38 +57,42 @@ export function ReviewScreen(): ReactNode {
     [last, params.id],
   );
 
+  // The gestures' root is outside the scroll view, which on Android would otherwise take over a drag.
   return (
-    <Screen
-      wide
-      title={t('review.desk.title')}
-      subtitle={waiting === undefined ? undefined : t('review.queue.waiting', { count: waiting })}
-      action={
-        current && (
-          <Button compact variant="ghost" label={t('review.desk.skip')} onPress={desk.skip} />
-        )
-      }
-      scrollRef={scroll}
-      footer={
-        (current ?? last) && (
-          <DecisionBar view={view} hotkeys={!isRejecting} onReject={() => setRejectingId(id)} />
-        )
-      }
-    >
-      {current ? (
-        <SubmissionView key={id} leased={current} desk={desk} hotkeys={!isRejecting} />
-      ) : (
-        <EmptyDesk view={view} waiting={waiting} />
-      )}
-      {isRejecting && (
-        <RejectSheet
-          item={current.item}
-          onClose={() => setRejectingId(undefined)}
-          onReject={(decision) => {
-            setRejectingId(undefined);
-            desk.decide(decision);
-          }}
-        />
-      )}
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen
+        wide
+        title={t('review.desk.title')}
+        subtitle={waiting === undefined ? undefined : t('review.queue.waiting', { count: waiting })}
+        action={
+          current && (
+            <Button compact variant="ghost" label={t('review.desk.skip')} onPress={desk.skip} />
+          )
+        }
+        banner={current && <OfflineNote message={t('review.desk.offline')} />}
+        scrollRef={scroll}
+        footer={
+          (current ?? last) && (
+            <DecisionBar view={view} hotkeys={!isRejecting} onReject={() => setRejectingId(id)} />
+          )
+        }
+      >
+        {current ? (
+          <SubmissionView key={id} leased={current} desk={desk} hotkeys={!isRejecting} />
+        ) : (
+          <EmptyDesk view={view} waiting={waiting} />
+        )}
+        {isRejecting && (
+          <RejectSheet
+            item={current.item}
+            onClose={() => setRejectingId(undefined)}
+            onReject={(decision) => {
+              setRejectingId(undefined);
+              desk.decide(decision);
+            }}
+          />
+        )}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

@@ -119,7 +119,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
-  title: { flex: 1, paddingVertical: 9 },
+  title: { flex: 1, minWidth: 0, paddingVertical: 9 },
   fixed: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   content: {
     gap: space.lg,

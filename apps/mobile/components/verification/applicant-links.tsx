@@ -18,7 +18,7 @@ export function ApplicantLinks(): ReactNode {
       <ItemRow
         icon="user"
         title={t('verification.links.profile')}
-        subtitle={words ? [words.displayName, words.airlineCode].join(' · ') : undefined}
+        subtitle={words ? [words.airlineCode, words.role].join(' · ') : undefined}
         onPress={() => router.push('/account/profile')}
       />
       <Divider />

@@ -3,20 +3,26 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Rect, Svg } from '@/components/ui/svg';
 import { radius, useTheme } from '@/theme';
+import { palettes } from '@/theme/palette';
 
 const CORNERS =
   'M62 36V22a8 8 0 0 1 8-8h14M236 14h14a8 8 0 0 1 8 8v14M258 132v14a8 8 0 0 1-8 8h-14M84 154H70a8 8 0 0 1-8-8v-14';
 const ROUND = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
+// A face and a badge aren't dark at night, so only the backdrop follows the theme.
+const { accent, accentDown, accentTint, card, ink, rim, warning, warningTint } = palettes.light;
+
 function Selfie(): ReactNode {
-  const { accent, card, ink, rim } = useTheme().colors;
   const outlined = { ...ROUND, fill: card, stroke: ink, strokeWidth: 2 };
   return (
     <>
       <Path d="M84 168v-18c0-22 18-34 48-34s48 12 48 34v18z" fill={accent} />
       <Path d="M122 100v17l10 15 10-15v-17z" {...outlined} />
       <Rect x={104} y={36} width={56} height={68} rx={28} {...outlined} />
-      <Path d="M103 70c-4-24 9-39 29-39s33 15 29 39c-6-4-12-12-14-19-9 9-27 13-44 19z" fill={ink} />
+      <Path
+        d="M103 70c-4-24 9-39 29-39s33 15 29 39c-6-4-12-12-14-19-9 9-27 13-44 19z"
+        fill={accentDown}
+      />
       <Path d="M121 73v3M143 73v3M124 87q8 7 16 0" {...ROUND} stroke={ink} strokeWidth={2.5} />
       <Path d="M200 168l4-44h20l6 44z" fill={accent} />
       <Rect x={197} y={94} width={32} height={34} rx={14} {...outlined} />
@@ -30,12 +36,11 @@ function Selfie(): ReactNode {
 }
 
 function Badge(): ReactNode {
-  const { accent, accentTint, card, ink, onFill, rim, warning, warningTint } = useTheme().colors;
   return (
     <>
       <Rect x={78} y={30} width={164} height={108} rx={10} fill={card} />
       <Path d="M78 56V40a10 10 0 0 1 10-10h144a10 10 0 0 1 10 10v16z" fill={accent} />
-      <Path d="M92 44h52M212 44h16" {...ROUND} stroke={onFill} strokeWidth={5} />
+      <Path d="M92 44h52M212 44h16" {...ROUND} stroke={card} strokeWidth={5} />
       <Rect x={90} y={67} width={46} height={59} rx={6} fill={accentTint} />
       <Rect x={103} y={78} width={20} height={23} rx={10} fill={accent} />
       <Path d="M96 126v-6c0-10 7-15 17-15s17 5 17 15v6z" fill={accent} />
@@ -65,12 +70,12 @@ function Badge(): ReactNode {
 
 /** How the shot should be framed. The words beside it say the same. */
 export function ShotGuide({ kind }: { kind: PhotoKind }): ReactNode {
-  const { accent, accentTint } = useTheme().colors;
+  const { colors } = useTheme();
   return (
-    <View aria-hidden style={{ borderRadius: radius.input, backgroundColor: accentTint }}>
+    <View aria-hidden style={{ borderRadius: radius.input, backgroundColor: colors.accentTint }}>
       <Svg width="100%" height={168} viewBox="0 0 320 168" preserveAspectRatio="xMidYMax">
         {kind === 'selfie' ? <Selfie /> : <Badge />}
-        <Path d={CORNERS} {...ROUND} stroke={accent} strokeWidth={3} />
+        <Path d={CORNERS} {...ROUND} stroke={colors.accent} strokeWidth={3} />
       </Svg>
     </View>
   );

@@ -2,6 +2,7 @@ import type { Me } from '@crew-meetup/shared';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineNote } from '@/components/data/offline-note';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useMe } from '@/hooks/useMe';
+import { requireOnline } from '@/hooks/useOnline';
 import { keys } from '@/lib/query-keys';
 import { photoDraft } from '@/stores/photo-draft';
 import { refresh } from '@/stores/query-client';
@@ -68,7 +70,8 @@ function Application({ me: { verification, canRestoreProfile } }: { me: Me }): R
       title={t('verification.title')}
       back={false}
       action={settings}
-      onRefresh={() => refresh(keys.me)}
+      banner={<OfflineNote message={t('verification.offline')} />}
+      onRefresh={() => requireOnline() && refresh(keys.me)}
       footer={
         needsPhotos && (
           <Button icon="camera" label={t('verification.rejected.resubmit')} onPress={retake} />

@@ -5,6 +5,7 @@ export const review = {
     moderation: 'Moderation and membership',
     reports: 'Reports',
     reportsNote: 'Hide, dismiss or suspend',
+    openReports: '{{count}} open',
     suspensions: 'Suspensions',
     suspensionsNote: 'See or lift them',
     founding: 'Founding cap',
@@ -37,6 +38,7 @@ export const review = {
     approved: 'Approved {{name}}',
     rejected: 'Rejected {{name}}',
     waitForPhotos: 'Both photos must be on screen before you can approve.',
+    offline: 'Decisions can be sent once you’re connected.',
     nothingFree: 'Nothing for you right now',
     nothingFreeNote: 'What is still waiting is with other reviewers, skipped by you, or your own.',
     showSkipped: 'Show the ones I skipped',
@@ -84,6 +86,7 @@ export const review = {
     someone: 'this applicant',
     decided: '{{reviewer}} already decided {{name}}. That decision stands.',
     decidedByYou: 'You had already decided {{name}}. That decision stands.',
+    replaced: 'The submission from {{name}} was replaced or has expired, so it needs no decision.',
     held: '{{reviewer}} is reviewing {{name}}.',
   },
   reject: {

@@ -1,5 +1,6 @@
 export const verification = {
   title: 'Verification',
+  offline: 'This updates by itself once you’re connected.',
   capture: {
     title: 'Verify you’re crew',
     firstStep: 'Step 2 of 2 · Two photos',
@@ -11,7 +12,7 @@ export const verification = {
     sending: 'Sending {{percent}}%',
     progress: 'Upload',
     failed: 'Your photos weren’t sent',
-    kept: '{{cause}} They’re still on this phone.',
+    kept: 'They’re still on this phone. {{cause}}',
     lastReason: 'Why the last try was declined',
   },
   selfie: {
@@ -53,7 +54,7 @@ export const verification = {
     body: 'A person is checking your badge. You can close the app: Home opens once you’re approved.',
     sent: 'Photos sent',
     review: 'Staff review',
-    reviewNote: 'Oldest first',
+    reviewNote: 'In the order they arrive',
     home: 'Home, hangs and your base',
     homeNote: 'Locked until you’re verified',
     replace: 'Send new photos instead',

@@ -135,6 +135,8 @@ export const cannedReplies = {
   listMessages: pageOf([]),
   listPosts: pageOf([]),
   listComments: pageOf([]),
+  listQueue: { ...pageOf([]), total: 0, oldestSubmittedAt: null },
+  listReports: { ...pageOf([]), total: 0 },
   listBlocks: pageOf([]),
   getPlans: { plans: ['monthly', 'annual', 'founding'], foundingLeft: 500 },
 };
