@@ -1,7 +1,6 @@
-import { expect, fillProfile, positionAt, signIn, STAFF_EMAILS, test } from './support';
+import { button, expect, fillProfile, positionAt, signIn, STAFF_EMAILS, test } from './support';
 import { sendPhotos } from './support/camera';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const crew = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 const TITLE = 'Flat whites before the shuttle';
 
@@ -101,11 +100,11 @@ test('the main job: get verified, see crew at the airport, host a hang and join 
   expect(everything).toContain('"airportIata":"LHR"');
   const { latitude, longitude } = positionAt('LHR');
   for (const degrees of [latitude, longitude]) {
-    // Not after a colon and two digits, where it would be the seconds of a time.
+    // Not where it would be part of a version number, or the seconds of a time.
     const digits = String(Math.abs(degrees))
       .replace(/(\.\d\d).*/, '$1')
       .replace('.', '\\.');
-    expect(everything).not.toMatch(new RegExp(`(?<!\\d|\\d\\d:)${digits}`));
+    expect(everything).not.toMatch(new RegExp(`(?<![\\d.]|\\d\\d:)${digits}`));
   }
   expect(everything).not.toMatch(/"(lat|lon|lng|latitude|longitude)"/);
 });

@@ -1,9 +1,8 @@
-import { aPhoto, expect, expectAccessible, STAFF_EMAILS, test } from './support';
+import { aPhoto, button, expect, expectAccessible, STAFF_EMAILS, test } from './support';
 import { sendPhotos } from './support/camera';
 
 const DESK = { path: '/staff/review', viewport: { width: 1280, height: 800 } };
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const statusOf = async ({ api }) => (await api.getMe()).status;
 const noticesOf = async ({ api }) => (await api.listNotices()).items.map(({ kind }) => kind);
 

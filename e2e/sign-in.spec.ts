@@ -1,4 +1,5 @@
 import {
+  button,
   expect,
   expectAccessible,
   fillBirthDate,
@@ -8,7 +9,6 @@ import {
   test,
 } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const profileSetup = (page) => page.getByRole('heading', { name: 'Your crew profile' });
 
 /** The birth date of someone who turns 18 this many days from now, by the UTC date. */

@@ -1,8 +1,7 @@
 import sharp from 'sharp';
-import { aPhoto, expect, expectAccessible, pick, test } from './support';
+import { aPhoto, button, expect, expectAccessible, pick, test } from './support';
 import { sendPhotos, shoot, takePhotos } from './support/camera';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const pending = (page) => page.getByRole('heading', { name: 'Pending review' });
 const homeTab = (page) => page.getByRole('tab', { name: 'Home' });
 const keptPhotos = (page) =>

@@ -1,12 +1,13 @@
 import { expect, type Page } from '@playwright/test';
+import { button } from '.';
 import { aPhoto } from './photos';
 
 type Photo = Awaited<ReturnType<typeof aPhoto>>;
 
 /** Presses a button that opens the camera, which in a browser is a file chooser. */
-export async function shoot(page: Page, button: string, photo?: Photo) {
+export async function shoot(page: Page, name: string, photo?: Photo) {
   const camera = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button, exact: true }).click();
+  await button(page, name).click();
   await (await camera).setFiles(photo ?? (await aPhoto()));
 }
 
@@ -18,6 +19,6 @@ export async function takePhotos(page: Page, photos: { selfie?: Photo; badge?: P
 
 export async function sendPhotos(page: Page, photos: { selfie?: Photo; badge?: Photo } = {}) {
   await takePhotos(page, photos);
-  await page.getByRole('button', { name: 'Submit for review' }).click();
+  await button(page, 'Submit for review').click();
   await expect(page.getByRole('heading', { name: 'Pending review' })).toBeVisible();
 }

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
+import { stopAll } from '@/lib/emitter';
+import { isInForeground, onResume } from '@/services/foreground';
 import { onReconnect } from '@/stores/connectivity';
 import { createReviewDesk, type DeskState, type ReviewDesk } from '@/stores/review-desk';
 import type { Leased } from '@/stores/review-line';
@@ -29,18 +31,18 @@ export function useReviewDesk(firstId: string | undefined): DeskView {
     return desk.close;
   }, [desk]);
 
-  useEffect(() => onReconnect(() => desk.refill()), [desk]);
-  useSocketFrames(({ type }) => {
-    // Renewing a lease changes the queue too, so only an empty desk may answer by leasing.
-    if (!current && (type === 'queue_changed' || type === 'resync')) desk.refill();
-  });
+  // Only an empty desk looks for work by itself: renewing a lease changes the queue too, and a
+  // desk that nobody is looking at shouldn't keep an applicant from other reviewers.
+  const lookForWork = (): void => void (!current && isInForeground() && desk.refill());
+  useSocketFrames(({ type }) => ['queue_changed', 'resync'].includes(type) && lookForWork());
+  const lookAgain = useEffectEvent(lookForWork);
+  useEffect(() => {
+    const look = (): void => lookAgain();
+    const timer = setInterval(look, LOOK_AGAIN_MS);
+    return stopAll(() => clearInterval(timer), onReconnect(look), onResume(look));
+  }, []);
 
   const id = current?.item.id;
-  useEffect(() => {
-    const timer = id ? undefined : setInterval(() => desk.refill(), LOOK_AGAIN_MS);
-    return () => clearInterval(timer);
-  }, [desk, id]);
-
   const [settledId, setSettledId] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setSettledId(id), SETTLE_MS);
