@@ -9,6 +9,8 @@ export default {
         // Run by name from scripts/test.js and .ci/run.
         'prettier',
         'tsx',
+        // Fastify's, held at the last release whose dependencies support Node 20.
+        'light-my-request',
         // A workspace, which is bundled into the command.
         '@crew-meetup/shared',
         // packages/shared imports it, and the bundle leaves it to be installed.

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { mobile, root, run, withTools } from './lib/run.js';
 
-run('node', ['scripts/build.js', 'server']);
+run('node', ['scripts/build.js']);
 
 const children = [];
 function stopAll(exitCode) {

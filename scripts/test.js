@@ -7,6 +7,8 @@ const steps = {
   format: () => succeeds('prettier', ['--check', '.']),
   lint: () => succeeds('eslint', ['--max-warnings', '0', '.']),
   types: () =>
+    // Generates the routes' types, without which any link passes.
+    succeeds('expo', ['customize', 'tsconfig.json'], { cwd: mobile, env: { EXPO_OFFLINE: '1' } }) &&
     ['.', 'apps/mobile']
       .map((project) => succeeds('tsc', ['--noEmit', '-p', project]))
       .every(Boolean),
