@@ -19,7 +19,7 @@ export default {
     },
     'apps/mobile': {
       // Metro picks a module's twin for the platform, which no import names.
-      entry: ['**/*.{web,ios,android}.{ts,tsx}', '{babel,metro}.config.js'],
+      entry: ['**/*.{web,ios,android}.{ts,tsx}', 'index.ts', '{babel,metro}.config.js'],
       ignoreDependencies: [
         // Peers of Bugsnag's plugins and of Reanimated, held at the versions that Expo wants.
         'expo-application',

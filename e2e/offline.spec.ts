@@ -123,3 +123,16 @@ test('the last person’s data: nothing of A’s shows for B, offline', async ({
   expect(await page.locator('body').textContent()).not.toMatch(ofA);
   expect(await disk()).not.toMatch(ofA);
 });
+
+test('the web app’s second download is tried again, and then every screen opens offline', async ({
+  open,
+  accounts,
+}) => {
+  const page = await open(await accounts.member(), { path: '/settings' });
+  await page.route('**/all-routes-*.js', (route) => route.abort(), { times: 1 });
+  await page.reload();
+  await expect(button(page, 'Safety guide')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Safety guide').click();
+  await expect(page.getByText('Meeting in person')).toBeVisible();
+});

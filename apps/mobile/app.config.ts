@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   // The router strips this prefix from any path, so no route's name may start with "app".
   experiments: { typedRoutes: true, baseUrl: '/app' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-image-picker',
       {

@@ -9,7 +9,7 @@ import { useAppServices } from '@/hooks/useAppServices';
 import { startCrashReports } from '@/services/crash-reports';
 import { queryClient } from '@/stores/query-client';
 import { useSessionStore } from '@/stores/session';
-import { useFontsReady } from '@/theme/fonts';
+import { useFontsReady } from '@/theme/use-fonts-ready';
 
 export { CrashScreen as ErrorBoundary } from '@/components/root/crash-screen';
 

@@ -1,4 +1,4 @@
-import { getRandomValues } from 'expo-crypto';
+import { getRandomValues } from './random';
 
 /** For idempotency keys and the like. `randomUUID` is missing on a page served without TLS. */
 export const newRequestKey = (): string =>

@@ -1,8 +1,7 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { space } from '@/theme';
-import { FlashList } from './flash-list';
 import { Column } from './flex';
 import { Frame, useFrameScroll, type FrameProps } from './frame';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ProfileChanges } from '@/components/profile/profile-changes';
 import { useMe } from '@/hooks/useMe';
 import { photoDraft } from '@/stores/photo-draft';
-import { CaptureScreen } from './capture-screen';
+import { CaptureSteps } from './capture-steps';
 
 /** New photos for the change that Edit Profile has put in the draft. */
 export function ReverifyScreen(): ReactNode {
@@ -13,7 +13,7 @@ export function ReverifyScreen(): ReactNode {
   const [changed] = useState(() => photoDraft.read('profile'));
   if (!approved || !changed) return <Redirect href="/account/profile" />;
   return (
-    <CaptureScreen
+    <CaptureSteps
       title={t('verification.capture.changeTitle')}
       profile={changed}
       intro={<ProfileChanges before={approved} after={changed} />}

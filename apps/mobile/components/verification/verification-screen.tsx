@@ -15,7 +15,7 @@ import { keys } from '@/lib/query-keys';
 import { photoDraft } from '@/stores/photo-draft';
 import { refresh } from '@/stores/query-client';
 import { ApplicantLinks } from './applicant-links';
-import { CaptureScreen } from './capture-screen';
+import { CaptureSteps } from './capture-steps';
 import { PendingStatus } from './pending-status';
 import { RejectedStatus, RestoreProfileButton } from './rejected-status';
 
@@ -42,7 +42,7 @@ function Application({ me: { verification, canRestoreProfile } }: { me: Me }): R
 
   if (!verification || isRetaking) {
     return (
-      <CaptureScreen
+      <CaptureSteps
         title={t('verification.capture.title')}
         subtitle={verification ? undefined : t('verification.capture.firstStep')}
         back={leave ?? false}
@@ -58,7 +58,7 @@ function Application({ me: { verification, canRestoreProfile } }: { me: Me }): R
         }
       >
         <ApplicantLinks />
-      </CaptureScreen>
+      </CaptureSteps>
     );
   }
 

@@ -1,1 +1,0 @@
-export { CaptureSteps as CaptureScreen } from './capture-steps';
