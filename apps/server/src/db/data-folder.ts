@@ -1,4 +1,12 @@
-import { chmodSync, closeSync, fsyncSync, mkdirSync, openSync, readdirSync } from 'node:fs';
+import {
+  chmodSync,
+  closeSync,
+  fstatSync,
+  fsyncSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+} from 'node:fs';
 import { join, resolve } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 
@@ -19,12 +27,15 @@ export function lockDataFolder(dataDir: string): () => void {
       `Can't write to the data folder ${resolve(dataDir)} (${code}). Check DATA_DIR.`,
     );
   }
-  if (!tryLock(lockFile)) {
+  const refuse = (why: string): never => {
     closeSync(lockFile);
-    throw new Error(
-      `The data folder ${resolve(dataDir)} is in use by another crew-meetup. Stop that one first.`,
-    );
+    throw new Error(`The data folder ${resolve(dataDir)} ${why}`);
+  };
+  // Even a backup writes files here, and the service could not open those that root left.
+  if (process.getuid?.() === 0 && fstatSync(lockFile).uid !== 0) {
+    refuse('belongs to another user. Run this as that user, not as root.');
   }
+  if (!tryLock(lockFile)) refuse('is in use by another crew-meetup. Stop that one first.');
   return () => closeSync(lockFile);
 }
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { createCluster, STAFF } from './support/site';
+import { createCluster, numberedNames, STAFF } from './support/site';
 
-const CROWD = Array.from({ length: 200 }, (_, n) => `Crew${n}`);
+const CROWD = numberedNames(200);
 
 const outcomeOf = ({ body }) => body.error?.code ?? 'done';
 const sortedIds = (people) => people.map(({ id }) => id).sort();

@@ -1,10 +1,12 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
+import { pino } from 'pino';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { keepUp } from '../../src/db/embedded';
+import { openDatabase } from '../../src/db/open';
 import { createTestDatabase } from '../support/database';
-import { openAt, runSql, temporaryFolder } from '../support/locations';
+import { migrationsDir, openAt, runSql, temporaryFolder } from '../support/locations';
 
 async function freshDatabase(engine) {
   const store = await createTestDatabase(engine);
@@ -34,6 +36,31 @@ describe.each(['embedded', 'postgres'])('%s', (engine) => {
       { random_page_cost: '1.1' },
     ]);
   });
+
+  test('an upgrade applies all its migrations or none', async () => {
+    const { database, location } = await freshDatabase(engine);
+    await database.query('insert into marks values (1)');
+    await database.close();
+
+    const later = temporaryFolder();
+    onTestFinished(() => fs.rmSync(later, { recursive: true }));
+    fs.cpSync(migrationsDir, later, { recursive: true });
+    const journalFile = join(later, 'meta/_journal.json');
+    const journal = JSON.parse(fs.readFileSync(journalFile));
+    journal.entries.push({ tag: 'first', when: 4e12 }, { tag: 'second', when: 5e12 });
+    fs.writeFileSync(journalFile, JSON.stringify(journal));
+    fs.writeFileSync(join(later, 'first.sql'), 'update marks set n = n + 10');
+    const upgradeWith = (second) => {
+      fs.writeFileSync(join(later, 'second.sql'), second);
+      return openDatabase(location, { migrationsDir: later, log: pino({ level: 'silent' }) });
+    };
+
+    await expect(upgradeWith('select 1 / 0')).rejects.toThrow();
+    await (await openAt(location)).close();
+    const upgraded = await upgradeWith('update marks set n = n * 2');
+    const { rows } = await upgraded.query('select n from marks').finally(upgraded.close);
+    expect(rows).toEqual([{ n: 22 }]);
+  });
 });
 
 describe('embedded', () => {
@@ -56,6 +83,15 @@ describe('embedded', () => {
     await expect(open()).rejects.toThrow('in use by another crew-meetup');
     await database.close();
     expect((await (await open()).query('select * from marks')).rows).toEqual([]);
+  });
+
+  test('root is kept out of a folder that the service owns', async () => {
+    const { location, open, drop } = await createTestDatabase('embedded');
+    onTestFinished(drop);
+    if (process.getuid() === 0) fs.chownSync(join(location.dataDir, 'lock'), 1, 1);
+    const getuid = vi.spyOn(process, 'getuid').mockReturnValue(0);
+    onTestFinished(() => getuid.mockRestore());
+    await expect(open()).rejects.toThrow('Run this as that user');
   });
 
   test('other work gets a turn between queued queries', async () => {

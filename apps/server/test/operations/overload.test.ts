@@ -5,7 +5,7 @@ import { closeCodes, limits } from '@crew-meetup/shared';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { photoForm } from './support/client';
-import { createSiteOn } from './support/site';
+import { createSiteOn, numberedNames } from './support/site';
 
 const MB = 2 ** 20;
 const HEAP_CAP_MB = 96;
@@ -36,6 +36,7 @@ async function cappedServer() {
 /** Sends `start`, then `bytes` of filler, and never ends the body: only an early refusal answers. */
 async function postUnfinished(url, headers, start, bytes) {
   const sending = request(url, { method: 'POST', headers, agent: false });
+  sending.on('error', () => {}); // The server may hang up once it has answered.
   const refusal = once(sending, 'response').then(async ([response]) => ({
     status: response.statusCode,
     code: (await json(response)).error.code,
@@ -61,6 +62,7 @@ test('an oversized request is refused before it has all arrived', async () => {
   const { token } = await site.signIn(server, 'ada@crew.example');
   const multipart = {
     authorization: `Bearer ${token}`,
+    connection: 'keep-alive',
     'content-type': 'multipart/form-data; boundary=B',
   };
   const part = '--B\r\nContent-Disposition: form-data; name="selfie"; filename="a.jpg"\r\n\r\n';
@@ -72,10 +74,7 @@ test('an oversized request is refused before it has all arrived', async () => {
 
 test('photos at and past the limits, many at once, fit in memory', async () => {
   const { site, server, expectUnharmed } = await cappedServer();
-  const applicants = await site.admitApplicants(
-    server,
-    Array.from({ length: 40 }, (_, n) => `Crew${n}`),
-  );
+  const applicants = await site.admitApplicants(server, numberedNames(40));
   const outcomeFor = async (applicant, form) =>
     (await applicant.ask('submitPhotos', { form })).body.error?.code ?? 'taken';
   const blank = (width, height) =>
@@ -122,7 +121,7 @@ test('a socket is refused or closed past each of its limits', async () => {
 
 test('a reader that has stalled is dropped, and the others hear everything', async () => {
   const { site, server, expectUnharmed } = await cappedServer();
-  const names = Array.from({ length: limits.hang.size.max }, (_, n) => `Crew${n}`);
+  const names = numberedNames(limits.hang.size.max);
   const [host, ...guests] = (await site.enrol(server, names)).members;
   const { id } = await host.host(names.length);
   for (const guest of guests) await guest.must('joinHang', { params: { id } });

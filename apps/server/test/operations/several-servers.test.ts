@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { closeCodes } from '@crew-meetup/shared';
 import { expect, test } from 'vitest';
 import { Client } from './support/client';
-import { createBlankSiteOn, createCluster, STAFF } from './support/site';
+import {
+  createBlankSiteOn,
+  createCluster,
+  createSiteOn,
+  numberedNames,
+  STAFF,
+} from './support/site';
 
 test('four servers start at once on a blank database, and share its limits and leases', async () => {
   const site = await createBlankSiteOn('postgres');
@@ -23,6 +29,22 @@ test('four servers start at once on a blank database, and share its limits and l
   const reviewers = await Promise.all(STAFF.map((one, index) => site.signIn(servers[index], one)));
   const leases = await Promise.all(reviewers.map((reviewer) => reviewer.must('leaseNext')));
   expect(leases.filter(({ item }) => item)).toHaveLength(1);
+});
+
+test('servers that sweep at once send each expired applicant one notice', async () => {
+  const site = await createSiteOn('postgres');
+  const first = await site.serve();
+  const applicants = await site.admitApplicants(first, numberedNames(60));
+  await site.sql(`update photos set delete_at = now() - interval '1 hour'`);
+
+  // Each sweeps as it starts.
+  await Promise.all([1, 2, 3].map(() => site.serve()));
+  expect(await site.sql('select from photos')).toEqual([]);
+  for (const applicant of applicants) {
+    expect(await applicant.allPages('listNotices')).toMatchObject([
+      { kind: 'verification_expired' },
+    ]);
+  }
 });
 
 test('when one of two servers is killed during a chat, its client catches up on the other', async () => {

@@ -12,6 +12,7 @@ import { startPostOffice } from './post-office';
 export const SECRET = 'a secret for tests, long enough to be taken';
 export const STAFF = [1, 2, 3, 4].map((n) => `reviewer${n}@staff.example`);
 
+export const numberedNames = (length) => Array.from({ length }, (_, n) => `Crew${n}`);
 export const emailOf = (name) => `${name.toLowerCase()}@crew.example`;
 
 /**
