@@ -23,7 +23,7 @@ function unprivilegedUser() {
 }
 
 /** A throw-away PostgreSQL on loopback. `url` is that of its maintenance database. */
-export async function startPostgres() {
+export async function startPostgres(overrides: string[] = []) {
   const programs = postgresFolder();
   if (!programs) throw new Error('PostgreSQL is not installed. `npm test` says how to get it.');
   const folder = mkdtempSync(join(tmpdir(), 'crew-meetup-postgres-'));
@@ -44,6 +44,7 @@ export async function startPostgres() {
     'listen_addresses=127.0.0.1',
     'unix_socket_directories=',
     'max_connections=300',
+    ...overrides,
   ];
   const launch = () =>
     new Promise<void>((resolve, reject) => {
