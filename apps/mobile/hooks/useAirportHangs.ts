@@ -1,4 +1,5 @@
 import { isLive, type HangCard, type Home } from '@crew-meetup/shared';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { hangAsOf } from '@/lib/hang-time';
 import { keys } from '@/lib/query-keys';
@@ -17,10 +18,11 @@ export function useAirportHangs(home: Home | undefined, now: Date): AirportHangs
   const from = home?.hangsCursor ?? undefined;
   const [scrolledAt, setScrolledAt] = useState<string | null>(null);
   const enabled = from !== undefined && scrolledAt === airport;
+  const isFocused = useIsFocused();
   const more = usePagedQuery(
     keys.moreHangs(airport),
     (cursor) => api.listAirportHangs({ airport, query: { cursor } }),
-    { enabled, from },
+    { enabled: enabled && isFocused, from },
   );
   const hangs = useMemo(() => {
     const first = home?.hangs ?? [];

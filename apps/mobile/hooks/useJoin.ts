@@ -25,6 +25,14 @@ export function useJoin(
 ): { join(): void; isJoining: boolean } {
   const { id } = hang;
   const wait = useWaitForSpot(id);
+  const offerToWait = hang.waiting
+    ? {}
+    : {
+        action: {
+          label: t('hangs.waiting.askShort'),
+          onPress: () => requireMembership() && void wait.run(),
+        },
+      };
   const seat = useWrite(() => api.joinHang({ params: { id }, airport: currentAirport() }), {
     async onSuccess(joined) {
       await showHang(joined);
@@ -35,17 +43,15 @@ export function useJoin(
     onFailure({ detail }) {
       if (detail?.code === 'membership_required') router.push('/membership');
       else if (detail?.code === 'not_found') showToast(t('hangs.join.gone'));
-      else if (detail?.code === 'full') {
-        const action = { label: t('hangs.waiting.askShort'), onPress: () => void wait.run() };
-        showToast(t('hangs.join.lostRace'), { action: hang.waiting ? undefined : action });
-      } else return false;
+      else if (detail?.code === 'full') showToast(t('hangs.join.lostRace'), offerToWait);
+      else return false;
       return true;
     },
   });
 
   function join(): void {
     const refusal = describeRefusal(hang);
-    if (refusal) return showToast(refusal);
+    if (refusal) return showToast(refusal, hang.refusal === 'full' ? offerToWait : {});
     if (!requireOnline() || !requireMembership()) return;
     noteJoinAttempt(id);
     void seat.run();

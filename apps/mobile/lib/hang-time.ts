@@ -42,9 +42,13 @@ export function describeSpan(totalMinutes: number): string {
   return t('hangs.time.hoursAndMinutes', { hours, minutes });
 }
 
+const MINUTES_MATTER_WITHIN = 180;
+
 /** "in 45 min", or "started 10 min ago". */
 export function describeCountdown(startAt: Date, now: Date): string {
   const ahead = (startAt.getTime() - now.getTime()) / MINUTE_MS;
+  if (ahead > MINUTES_MATTER_WITHIN)
+    return t('hangs.time.until', { span: describeSpan(Math.round(ahead / 60) * 60) });
   if (ahead > 0) return t('hangs.time.until', { span: describeSpan(Math.round(ahead) || 1) });
   if (ahead > -1) return t('hangs.time.justStarted');
   return t('hangs.time.since', { span: describeSpan(Math.floor(-ahead)) });

@@ -7,11 +7,11 @@ import {
 } from '@crew-meetup/shared';
 import type { InfiniteData } from '@tanstack/react-query';
 import { keys } from '@/lib/query-keys';
-import { queryClient, refresh } from './query-client';
+import { queryClient } from './query-client';
 
 type Pages = InfiniteData<Page<HangCard>>;
 
-/** Everything that shows a hang. */
+/** Everything that shows a hang, for a write to fetch again. */
 export const HANG_VIEWS = [keys.airport, keys.hangs, keys.allMyHangs];
 
 /** Shows a write's answer at once, on the detail and on Home's card. */
@@ -35,7 +35,6 @@ export async function showHang(hang: Hang): Promise<void> {
     (data) =>
       data && { ...data, pages: data.pages.map((page) => ({ ...page, items: swap(page.items) })) },
   );
-  void refresh(...HANG_VIEWS);
 }
 
 /** The hang as a list last showed it, so that its detail opens at once, and offline. */

@@ -26,7 +26,7 @@ export function Seats({ taken, size, large, faded }: SeatsProps): ReactNode {
       accessible
       role="img"
       aria-label={t('hangs.seats.spoken', { taken, size })}
-      style={[styles.row, { gap: large ? 4 : 2 }]}
+      style={[styles.row, { gap: large ? 3 : 2 }]}
     >
       {Array.from({ length: size }, (_, index) => {
         const stroke = index < taken && !faded ? colors.accent : colors.outline;

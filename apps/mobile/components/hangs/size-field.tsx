@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/flex';
 import { Stepper } from '@/components/ui/stepper';
 import { describeSize } from '@/lib/hang-words';
 import { showToast } from '@/stores/toasts';
+import { size as metrics } from '@/theme';
 import { Seats } from './seats';
 
 interface SizeFieldProps {
@@ -26,7 +27,8 @@ export function SizeField({ size, taken, onChange }: SizeFieldProps): ReactNode 
     );
   return (
     <Field label={label} hint={describeSize(size, taken)}>
-      <Row gap="lg">
+      {/* Seats may wrap, and the stepper must stay under the thumb. */}
+      <Row gap="md" style={{ alignItems: 'flex-start' }}>
         <Stepper
           hideLabel
           label={label}
@@ -36,7 +38,9 @@ export function SizeField({ size, taken, onChange }: SizeFieldProps): ReactNode 
           onChange={onChange}
           onLimit={explainLimit}
         />
-        <Seats large taken={taken} size={size} />
+        <Row grow style={{ minHeight: metrics.control }}>
+          <Seats large taken={taken} size={size} />
+        </Row>
       </Row>
     </Field>
   );

@@ -72,6 +72,22 @@ test('crew arrive live, and See all lists them', async () => {
   expect(await screen.findByText('Crew20')).toBeOnTheScreen();
 });
 
+test('Home isn’t fetched while another screen covers it, and catches up on return', async () => {
+  fakeServer.reply('getHome', aHome({ hangs: [aHang()] }));
+  await openApp();
+  await press('Flat whites in T5');
+  await screen.findByText('Coffee at LHR');
+  await passTime();
+  const before = fakeServer.calls('getHome').length;
+  fakeServer.reply('getHome', aHome({ crew: [aPerson()], crewCount: 1 }));
+  await act(async () => fakeSocket.emit({ type: 'presence_changed' }));
+  await passTime(1000);
+  expect(fakeServer.calls('getHome')).toHaveLength(before);
+
+  await press('Back');
+  expect(await screen.findByText('1 crew here')).toBeOnTheScreen();
+});
+
 test('Open Settings opens the phone’s settings', async () => {
   fakeDevice.permission = 'denied';
   await openApp();
