@@ -102,6 +102,7 @@ test('a purchase whose reply was lost is sent again as the same one', async () =
   localBilling.simulate('cancelled');
   expect(await localBilling.purchase('annual')).toEqual({ outcome: 'cancelled' });
 
+  localBilling.simulate('purchased');
   fakeServer.fail('recordPurchase', 'timeout');
   await expect(localBilling.purchase('annual')).rejects.toMatchObject({ kind: 'timeout' });
   fakeServer.recover();
@@ -109,7 +110,7 @@ test('a purchase whose reply was lost is sent again as the same one', async () =
   await localBilling.restore();
 
   const ids = fakeServer.calls('recordPurchase').map(({ body }) => body.transactionId);
-  expect(ids).toEqual([ids[0], ids[0], ids[0]]);
+  expect(ids).toEqual([ids[0], ids[0]]);
 });
 
 test('crash reports need a key, and carry only the error’s class and stack', () => {
