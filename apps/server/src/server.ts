@@ -15,7 +15,7 @@ export async function buildServer(options: ContextOptions & HttpOptions): Promis
   app.addHook('preClose', stopRealtime);
   app.addHook('onClose', async () => {
     await stopSweeping();
-    await context.events.flush();
+    await context.events.close();
   });
   return Object.assign(app, { context });
 }

@@ -16,8 +16,16 @@ test('members at one airport see each other’s first name, airline, role and ba
     { id: bea.id, firstName: 'Bea', airlineCode: 'BAW', role: 'cabin', homeBaseIata: 'LHR' },
   ]);
   expect(await world.crewSeenBy(bea)).toEqual(['Ann']);
-  await bea.putProfile({ body: profileWith({ displayName: 'Beatrice Jones' }) });
-  expect(await world.crewSeenBy(ann)).toEqual(['Beatrice']);
+});
+
+test('the list is by name, accents aside, and a new name reaches it and the hangs', async () => {
+  const [ann, zoe] = await world.members('Ann', 'Zoe', 'Fay');
+  await world.hang(zoe);
+  await ann.getHome();
+  await zoe.putProfile({ body: profileWith({ displayName: 'Élodie' }) });
+  await world.member('dee');
+  expect(await world.crewSeenBy(ann)).toEqual(['dee', 'Élodie', 'Fay']);
+  expect((await ann.getHome()).hangs).toMatchObject([{ host: { firstName: 'Élodie' } }]);
 });
 
 test('a new member is invisible until they choose', async () => {

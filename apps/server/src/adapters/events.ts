@@ -1,7 +1,7 @@
 import type { HangState } from '@crew-meetup/shared';
-import { randomUUID } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Channel } from '../db/database';
+import { joinPeers } from './peers';
 
 /** Something that has been committed. Events hold ids and never words, so each is small. */
 export type DomainEvent =
@@ -29,52 +29,25 @@ export interface Events {
   /** This process hears it before the call returns; the others a moment later. */
   publish(event: DomainEvent): void;
   subscribe(listener: (event: DomainEvent) => void): void;
-  /** Sends what is waiting for the other processes. */
-  flush(): Promise<void>;
+  /** Whether what was read at this `performance.now()` must be read again, as an event may be lost. */
+  mayHaveMissedSince(time: number): boolean;
+  /** Sends what is waiting for the other processes, and stops. */
+  close(): Promise<void>;
 }
 
-const BATCH_DELAY_MS = 10;
-const PAYLOAD_BYTES = 7_800;
-
 export async function connectEvents(channel: Channel | null, log: Logger): Promise<Events> {
-  const origin = randomUUID();
   const listeners: ((event: DomainEvent) => void)[] = [];
   const deliver = (event: DomainEvent): void => listeners.forEach((listener) => listener(event));
-  let waiting: string[] = [];
-  let waitingBytes = 0;
-  let sending = Promise.resolve();
-
-  // A NOTIFY for each commit would halve the rate of joins, so they go in batches, in order.
-  function flush(): Promise<void> {
-    if (!channel || waiting.length === 0) return sending;
-    const payload = `${origin}[${waiting.join(',')}]`;
-    waiting = [];
-    waitingBytes = 0;
-    sending = sending
-      .then(() => channel.send(payload))
-      .catch((err: unknown) => log.warn({ err }, 'Events did not reach the other processes'));
-    return sending;
-  }
-
-  await channel?.listen(
-    (payload) => {
-      if (payload.startsWith(origin)) return;
-      (JSON.parse(payload.slice(origin.length)) as DomainEvent[]).forEach(deliver);
-    },
-    () => deliver({ type: 'resync' }),
-  );
-
+  const peers =
+    channel &&
+    (await joinPeers<DomainEvent>(channel, log, deliver, () => deliver({ type: 'resync' })));
   return {
     publish(event) {
       deliver(event);
-      if (!channel) return;
-      const json = JSON.stringify(event);
-      if (waitingBytes + json.length >= PAYLOAD_BYTES) void flush();
-      if (waiting.length === 0) setTimeout(flush, BATCH_DELAY_MS);
-      waiting.push(json);
-      waitingBytes += json.length + 1;
+      peers?.send(event);
     },
     subscribe: (listener) => void listeners.push(listener),
-    flush,
+    mayHaveMissedSince: (time) => peers?.mayHaveMissedSince(time) ?? false,
+    close: async () => peers?.close(),
   };
 }

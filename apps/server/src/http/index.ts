@@ -1,8 +1,8 @@
 import { limits, MINUTE_MS, routes, type Route, type RouteName } from '@crew-meetup/shared';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { Failure } from '../failure';
 import type { Context } from '../features/context';
 import type { HandlerOf } from '../features/handler';
@@ -69,12 +69,21 @@ export async function buildHttp(context: Context, options: HttpOptions): Promise
     throw new Failure('not_found', { message: 'There is no such route. See /openapi.json.' });
   });
   readBodiesAsJson(app);
-  await app.register(helmet, { contentSecurityPolicy: contentPolicy });
+  // Fastify's own plugin for this builds the headers again on every request.
+  const addSecurityHeaders = helmet({ contentSecurityPolicy: contentPolicy });
+  app.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(multipart);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
 
   await app.register(async (api) => {
-    await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+    await api.register(compress, {
+      encodings: ['gzip'],
+      globalDecompression: false,
+      syncThreshold: 64 * 1024,
+      zlibOptions: { level: 3 },
+    });
     for (const name of Object.keys(routes) as RouteName[]) {
       bindRoute<Route>(api, context, routes[name], handlers[name] as HandlerOf<Route>);
     }

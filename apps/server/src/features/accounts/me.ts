@@ -1,5 +1,6 @@
 import type { Me } from '@crew-meetup/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { prepare } from '../../db/prepared';
 import { users, verifications } from '../../db/schema';
 import { Failure } from '../../failure';
 import type { Context } from '../context';
@@ -10,13 +11,17 @@ import type { Account } from './rows';
 export const restorableApprovalId = ({ status, approvalId }: Account): string | null =>
   status === 'rejected' || status === 'unverified' ? approvalId : null;
 
-export async function readMe({ db, clock, staff }: Context, userId: string): Promise<Me> {
+const selectMe = prepare('me', (db) => {
   const { id, state, reason, submittedAt } = verifications;
-  const [row] = await db
+  return db
     .select({ account: users, verification: { id, state, reason, submittedAt } })
     .from(users)
     .leftJoin(verifications, eq(verifications.id, users.verificationId))
-    .where(eq(users.id, userId));
+    .where(eq(users.id, sql.placeholder('userId')));
+});
+
+export async function readMe({ db, clock, staff }: Context, userId: string): Promise<Me> {
+  const [row] = await selectMe(db, { userId });
   if (!row) throw new Failure('no_session');
   const { account, verification } = row;
   return {

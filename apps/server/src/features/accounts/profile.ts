@@ -8,6 +8,8 @@ import {
 import { airlineByCode } from '@crew-meetup/shared/airlines';
 import { Failure, found, invalidField } from '../../failure';
 import type { Handler } from '../handler';
+import { announceHangsOf } from '../hangs/departures';
+import { announcePresence } from '../presence/presence';
 import { knownAirport } from '../presence/whereabouts';
 import { transact } from '../transaction';
 import { findSubmission, replaceSnapshot } from '../verification/records';
@@ -40,9 +42,8 @@ export const putProfile: Handler<'putProfile'> = async (context, { viewer, body:
           ? await replaceSnapshot(work, found(verificationId), profile)
           : verificationId,
     });
-    if (viewer.presentAt) {
-      work.emit({ type: 'presence', airportIata: viewer.presentAt, userId: viewer.id });
-    }
+    await announcePresence(work, viewer.id);
+    await announceHangsOf(work, viewer.id);
   });
   return readMe(context, viewer.id);
 };

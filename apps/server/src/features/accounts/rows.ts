@@ -1,15 +1,22 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { prepare } from '../../db/prepared';
 import { users } from '../../db/schema';
 import { Failure, found } from '../../failure';
 import type { Work } from '../transaction';
 
 export type Account = typeof users.$inferSelect;
 
+const selectLocked = prepare('lock_account', (db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
+);
+
 /** Whatever depends on an account's standing takes this lock first. */
-export async function lockAccount({ tx }: Work, userId: string): Promise<Account> {
-  const [account] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
-  return found(account);
-}
+export const lockAccount = async ({ tx }: Work, userId: string): Promise<Account> =>
+  found((await selectLocked(tx, { userId }))[0]);
 
 /** For a caller who was a member when the request came, and may have lost that since. */
 export function assertStillMember(account: Pick<Account, 'status' | 'suspendedAt'>): void {

@@ -1,4 +1,11 @@
-import { HOUR_MS, limits, type Access, type Profile } from '@crew-meetup/shared';
+import {
+  firstNameOf,
+  HOUR_MS,
+  limits,
+  type Access,
+  type Person,
+  type Profile,
+} from '@crew-meetup/shared';
 import DataLoader from 'dataloader';
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
@@ -112,6 +119,15 @@ export function createViewers(db: Db, clock: () => Date, staff: ReadonlySet<stri
 
 export const isMember = (viewer: Viewer): viewer is Member =>
   viewer.verified && !viewer.suspended && viewer.profile !== null;
+
+/** The caller as others see them. */
+export const personOf = ({ id, profile }: Member): Person => ({
+  id,
+  firstName: firstNameOf(profile.displayName),
+  airlineCode: profile.airlineCode,
+  role: profile.role,
+  homeBaseIata: profile.homeBaseIata,
+});
 
 export function admit(viewer: Viewer | null, access: 'member' | 'paying'): Member;
 export function admit(viewer: Viewer | null, access: Exclude<Access, 'public'>): Viewer;

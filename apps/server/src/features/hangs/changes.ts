@@ -1,12 +1,13 @@
 import { hangStateAt, isOver, type MessageKind } from '@crew-meetup/shared';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { prepare } from '../../db/prepared';
 import { hangMembers, hangMessages, hangs, notices, users, type Standing } from '../../db/schema';
-import { hasBlocked } from '../../db/visibility';
+import { blockLists, blocksFrom, hasBlocked, type Blocks } from '../../db/visibility';
 import { Failure, found } from '../../failure';
 import { assertStillMember } from '../accounts/rows';
 import { notify } from '../notices/notices';
 import type { Work } from '../transaction';
-import { findHang, guestIds, type HangRecord } from './records';
+import { findHang, guestIds, hangColumns, toRecord, type HangRecord } from './records';
 
 // Each lock is a statement of its own. One that also counted the seats would count them as they
 // were before it waited, and overbook.
@@ -19,16 +20,32 @@ export async function lockHangIfAny({ tx }: Work, id: string): Promise<HangRecor
 export const lockHang = async (work: Work, id: string): Promise<HangRecord> =>
   found(await lockHangIfAny(work, id));
 
-/** Locks the member too, so that a suspension or a block can't pass a seat that is being taken. */
-export async function lockHangFor({ tx }: Work, id: string, userId: string): Promise<HangRecord> {
-  const [account] = await tx
+const lockBoth = prepare('lock_member_and_hang', (db) =>
+  db
     .select({ status: users.status, suspendedAt: users.suspendedAt })
     .from(users)
-    .innerJoin(hangs, eq(hangs.id, id))
-    .where(eq(users.id, userId))
-    .for('no key update');
-  assertStillMember(found(account));
-  return found(await findHang(tx, id));
+    .innerJoin(hangs, eq(hangs.id, sql.placeholder('id')))
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
+);
+
+const selectWithBlocks = prepare('hang_and_blocks', (db) =>
+  db
+    .select({ ...hangColumns, ...blockLists })
+    .from(hangs)
+    .innerJoin(users, eq(users.id, sql.placeholder('userId')))
+    .where(eq(hangs.id, sql.placeholder('id'))),
+);
+
+/** Locks the member too, so that a suspension or a block can't pass a seat that is being taken. */
+export async function lockHangFor(
+  { tx }: Work,
+  id: string,
+  userId: string,
+): Promise<{ hang: HangRecord; blocks: Blocks }> {
+  assertStillMember(found((await lockBoth(tx, { id, userId }))[0]));
+  const row = found((await selectWithBlocks(tx, { id, userId }))[0]);
+  return { hang: toRecord(row), blocks: blocksFrom(row) };
 }
 
 export function assertNotOver(hang: HangRecord, now: Date): void {
@@ -36,19 +53,28 @@ export function assertNotOver(hang: HangRecord, now: Date): void {
   if (isOver(state)) throw new Failure(state);
 }
 
+const upsertMember = prepare('set_standing', (db) =>
+  db
+    .insert(hangMembers)
+    .values({
+      hangId: sql.placeholder('hangId'),
+      userId: sql.placeholder('userId'),
+      standing: sql.placeholder('standing'),
+      joinedAt: sql.placeholder('now'),
+    })
+    .onConflictDoUpdate({
+      target: [hangMembers.hangId, hangMembers.userId],
+      set: { standing: sql`excluded.standing`, joinedAt: sql`excluded.joined_at` },
+    }),
+);
+
 export async function setStanding(
   { tx, now }: Work,
   hangId: string,
   userId: string,
   standing: Standing,
 ): Promise<void> {
-  await tx
-    .insert(hangMembers)
-    .values({ hangId, userId, standing, joinedAt: now })
-    .onConflictDoUpdate({
-      target: [hangMembers.hangId, hangMembers.userId],
-      set: { standing, joinedAt: now },
-    });
+  await upsertMember(tx, { hangId, userId, standing, now });
 }
 
 /** A line in the thread that nobody wrote. It names no one. */

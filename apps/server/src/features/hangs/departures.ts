@@ -32,6 +32,11 @@ export async function leaveAllHangs(work: Work, userId: string): Promise<void> {
   }
 }
 
+/** For when the way that others see a member has changed. */
+export async function announceHangsOf(work: Work, userId: string): Promise<void> {
+  for await (const hang of currentHangsOf(work, userId)) await announce(work, hang, hang);
+}
+
 /** A host who blocks a guest removes them, and a guest who blocks the host leaves. */
 export async function separate(work: Work, blockerId: string, blockedId: string): Promise<void> {
   for await (const hang of currentHangsOf(work, blockerId)) {

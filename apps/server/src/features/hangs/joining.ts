@@ -1,16 +1,14 @@
 import { hangStateAt, type ErrorCode, type Hang } from '@crew-meetup/shared';
-import { eq } from 'drizzle-orm';
-import { users } from '../../db/schema';
-import { blockedEitherWay, blockLists, blocksFrom } from '../../db/visibility';
-import { Failure, found } from '../../failure';
-import type { Member } from '../accounts/viewer';
+import { blockedEitherWay } from '../../db/visibility';
+import { Failure } from '../../failure';
+import { personOf, type Member } from '../accounts/viewer';
 import type { Context } from '../context';
 import { DONE, type Handler } from '../handler';
 import { airportOf } from '../presence/whereabouts';
 import { transact, type Work } from '../transaction';
 import { announce, assertNotOver, letGo, lockHangFor, lockHangIfAny, setStanding } from './changes';
 import { getHang, showHang } from './reading';
-import { isSeated, type HangRecord } from './records';
+import { isSeated, withSeatFor, type HangRecord } from './records';
 import { outlookOf, refusalFor, type Outlook } from './views';
 
 interface Request {
@@ -27,9 +25,11 @@ async function asOutsider(
 ): Promise<Hang> {
   const airportIata = await airportOf(context, viewer, claimedAirport);
   const { hang, outcome } = await transact(context, async (work) => {
-    const hang = await lockHangFor(work, params.id, viewer.id);
+    const { hang, blocks } = await lockHangFor(work, params.id, viewer.id);
     if (isSeated(hang, viewer.id)) return { hang, outcome: hang };
-    return { hang, outcome: await step(work, hang, outlookOf(viewer, work.now, airportIata)) };
+    // A block may have landed since the request began.
+    const outlook = outlookOf({ ...viewer, blocks }, work.now, airportIata);
+    return { hang, outcome: await step(work, hang, outlook) };
   });
   if (typeof outcome !== 'string') return showHang(context, outcome, viewer, claimedAirport);
   // A hang that this viewer may not see is not found, whatever else stood in the way.
@@ -37,21 +37,16 @@ async function asOutsider(
   throw new Failure(outcome);
 }
 
-/** Read under the member's lock: a block may have landed since the request began. */
-async function blocksSomeoneIn({ tx }: Work, hang: HangRecord, userId: string): Promise<boolean> {
-  const [lists] = await tx.select(blockLists).from(users).where(eq(users.id, userId));
-  const blocks = blocksFrom(found(lists));
-  return hang.seats.some((seat) => blockedEitherWay(blocks, seat.userId));
-}
-
 export const joinHang: Handler<'joinHang'> = (context, call) =>
   asOutsider(context, call, async (work, hang, outlook) => {
     const refusal = refusalFor(hang, outlook, hangStateAt(hang, work.now));
     if (refusal) return refusal;
     // Last, so that a join that would fail anyway says nothing about who is in.
-    if (await blocksSomeoneIn(work, hang, call.viewer.id)) return 'unavailable';
-    await setStanding(work, hang.id, call.viewer.id, 'seated');
-    return announce(work, hang);
+    const { viewer } = outlook;
+    if (hang.seats.some(({ userId }) => blockedEitherWay(viewer.blocks, userId)))
+      return 'unavailable';
+    await setStanding(work, hang.id, viewer.id, 'seated');
+    return announce(work, hang, withSeatFor(hang, personOf(viewer)));
   });
 
 export const waitForSpot: Handler<'waitForSpot'> = async (context, call) => {

@@ -29,7 +29,7 @@ export async function showHang(
   // A hang that you are in works from anywhere.
   const at = isSeated(hang, viewer.id) ? null : await airportOf(context, viewer, claimedAirport);
   const crew = at === hang.airportIata ? await context.snapshots.crew(at) : undefined;
-  return found(detailFor(hang, outlookOf(viewer, context.clock(), at, crew?.ids)));
+  return found(detailFor(hang, outlookOf(viewer, context.clock(), at, crew?.byId)));
 }
 
 export const getHang: Handler<'getHang'> = async (context, { viewer, params, claimedAirport }) =>

@@ -1,16 +1,7 @@
 import { limits, type Person } from '@crew-meetup/shared';
-import {
-  and,
-  asc,
-  eq,
-  getTableColumns,
-  gt,
-  not,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { prepare, prepareAllOrSome } from '../../db/prepared';
 import { hangMembers, hangs, users, type Standing } from '../../db/schema';
 import { asPerson, inGoodStanding } from '../../db/visibility';
 import { earlier } from '../time';
@@ -69,13 +60,28 @@ export function toRecord({
   };
 }
 
+const selectHang = prepare('hang', (db) =>
+  db
+    .select(hangColumns)
+    .from(hangs)
+    .where(eq(hangs.id, sql.placeholder('id'))),
+);
+
 export async function findHang(db: Db, id: string): Promise<HangRecord | undefined> {
-  const [row] = await db.select(hangColumns).from(hangs).where(eq(hangs.id, id));
+  const [row] = await selectHang(db, { id });
   return row && toRecord(row);
 }
 
 export const isSeated = (hang: HangRecord, userId: string): boolean =>
   hang.seats.some((seat) => seat.userId === userId);
+
+/** What reading the hang again would give, once this person has taken a seat. */
+export const withSeatFor = (hang: HangRecord, person: Person): HangRecord => ({
+  ...hang,
+  seats: [...hang.seats, { userId: person.id, person }],
+  headcount: hang.headcount + 1,
+  waitingIds: hang.waitingIds.filter((id) => id !== person.id),
+});
 
 export const guestIds = (hang: HangRecord): string[] =>
   hang.seats.map(({ userId }) => userId).filter((userId) => userId !== hang.hostId);
@@ -97,10 +103,8 @@ export const hostingCount = (hostId: SQLWrapper | string, now: SQLWrapper | Date
     Number,
   );
 
-export function prepareLiveHangs(
-  db: Db,
-): (airportIata: string, now: Date) => Promise<HangRecord[]> {
-  const select = db
+const selectLiveHangs = prepareAllOrSome('live_hangs', hangs.id, (db, some) =>
+  db
     .select(hangColumns)
     .from(hangs)
     .where(
@@ -108,13 +112,12 @@ export function prepareLiveHangs(
         eq(hangs.airportIata, sql.placeholder('airportIata')),
         liveAt(sql.placeholder('now')),
         not(hangs.hidden),
+        some,
       ),
-    )
-    .orderBy(asc(hangs.startAt), asc(hangs.id))
-    .prepare('live_hangs');
-  const isFull = (hang: HangRecord): number => Number(hang.headcount >= hang.maxSize);
-  return async (airportIata, now) =>
-    (await select.execute({ airportIata, now }))
-      .map(toRecord)
-      .sort((a, b) => isFull(a) - isFull(b));
-}
+    ),
+);
+
+export const liveHangsAt = async (
+  db: Db,
+  where: { airportIata: string; now: Date; ids?: string[] },
+): Promise<HangRecord[]> => (await selectLiveHangs(db, where)).map(toRecord);

@@ -1,11 +1,11 @@
-import { firstNameOf, limits, type Message } from '@crew-meetup/shared';
+import { limits, type Message } from '@crew-meetup/shared';
 import { and, asc, desc, eq, gt, inArray, lt, lte, not, notExists, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { oncePerDatabase } from '../../db/prepared';
+import { prepare } from '../../db/prepared';
 import { hangMembers, hangMessages, hangs, users } from '../../db/schema';
 import { asAuthor, writingShownTo } from '../../db/visibility';
 import { Failure, found } from '../../failure';
-import type { Member } from '../accounts/viewer';
+import { personOf, type Member } from '../accounts/viewer';
 import type { Context } from '../context';
 import type { Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
@@ -28,18 +28,17 @@ const toMessage = ({
   sentAt: message.sentAt.toISOString(),
 });
 
-const selectThreadEnd = oncePerDatabase((db) =>
+const selectThreadEnd = prepare('thread_end', (db) =>
   db
     .select({ lastSeq: hangs.lastSeq })
     .from(hangs)
     .innerJoin(hangMembers, hasSeat(sql.placeholder('userId')))
-    .where(and(eq(hangs.id, sql.placeholder('hangId')), not(hangs.hidden)))
-    .prepare('thread_end'),
+    .where(and(eq(hangs.id, sql.placeholder('hangId')), not(hangs.hidden))),
 );
 
 /** The latest `seq` of a thread. Not found for anyone but its participants. */
 export async function threadEndFor(db: Db, hangId: string, userId: string): Promise<number> {
-  const [hang] = await selectThreadEnd(db).execute({ hangId, userId });
+  const [hang] = await selectThreadEnd(db, { hangId, userId });
   return found(hang).lastSeq;
 }
 
@@ -71,7 +70,7 @@ export const listMessages: Handler<'listMessages'> = async ({ db }, { viewer, pa
   return page;
 };
 
-const selectDeliveries = oncePerDatabase((db) =>
+const selectDeliveries = prepare('thread_deliveries', (db) =>
   db
     .select({
       message: hangMessages,
@@ -89,8 +88,7 @@ const selectDeliveries = oncePerDatabase((db) =>
         gt(hangMessages.seq, sql.placeholder('after')),
       ),
     )
-    .orderBy(asc(hangMessages.seq))
-    .prepare('thread_deliveries'),
+    .orderBy(asc(hangMessages.seq)),
 );
 
 /** New messages with who may read each one now, so that nobody who has left gets one. */
@@ -99,12 +97,12 @@ export async function deliveriesAfter(
   hangId: string,
   after: number,
 ): Promise<{ message: Message; readerIds: string[] }[]> {
-  const rows = await selectDeliveries(db).execute({ hangId, after });
+  const rows = await selectDeliveries(db, { hangId, after });
   return rows.map((row) => ({ message: toMessage(row), readerIds: row.readerIds }));
 }
 
 // One statement, so that the hang's lock is held for no round trip.
-const insertMessage = oncePerDatabase((db) => {
+const insertMessage = prepare('insert_message', (db) => {
   const [id, hangId, userId] = ['id', 'hangId', 'userId'].map(
     (name) => sql`${sql.placeholder(name)}`,
   );
@@ -134,8 +132,7 @@ const insertMessage = oncePerDatabase((db) => {
       sql`select ${id}, ${hangId}, last_seq, 'text', ${userId}, ${sql.placeholder('body')}, false, ${sql.placeholder('now')} from ${next}`,
     )
     .onConflictDoNothing()
-    .returning()
-    .prepare('insert_message');
+    .returning();
 });
 
 export async function postMessage(
@@ -147,7 +144,7 @@ export async function postMessage(
   await rates.spend('messages', viewer.id);
   const now = context.clock();
   const values = { ...draft, userId: viewer.id, now, endedBy: endedIfStartedBy(now) };
-  let [message] = await insertMessage(db).execute(values);
+  let [message] = await insertMessage(db, values);
   // Nothing was stored: either this is a repeat, or the thread is closed to them.
   message ??= (await db.select().from(hangMessages).where(eq(hangMessages.id, draft.id)))[0];
   if (!message) {
@@ -156,10 +153,7 @@ export async function postMessage(
     throw new Failure('not_found');
   }
   events.publish({ type: 'thread', hangId: draft.hangId });
-  return toMessage({
-    message,
-    author: { id: viewer.id, firstName: firstNameOf(viewer.profile.displayName) },
-  });
+  return toMessage({ message, author: personOf(viewer) });
 }
 
 export const sweepThreads = (context: Context): Promise<void> =>

@@ -22,14 +22,14 @@ export interface Outlook {
   now: Date;
   airportIata: string | null;
   /** Those who are visible at that airport. Other guests are "Crew member" to an outsider. */
-  listed: ReadonlySet<string>;
+  listed: { has(userId: string): boolean };
 }
 
 export function outlookOf(
   viewer: Member,
   now: Date,
   airportIata: string | null = null,
-  listed: ReadonlySet<string> = new Set(),
+  listed: Outlook['listed'] = new Set(),
 ): Outlook {
   const { gender, airlineCode, birthDate } = viewer.profile;
   const candidate = { gender, airlineCode, age: ageOn(birthDate, now) };

@@ -5,17 +5,19 @@ import type { Handler } from '../handler';
 import type { HangRecord } from '../hangs/records';
 import { cardFor, outlookOf, type Outlook } from '../hangs/views';
 import { slicePage } from '../paging';
-import type { CrewSnapshot } from './snapshots';
+import { airportClock } from './airport-clock';
+import type { AirportList } from './airport-lists';
+import type { CrewEntry } from './snapshots';
 import { knownAirport, requireAirport } from './whereabouts';
 
-const crewPage = ({ people }: CrewSnapshot, viewer: Member, offset = 0): Page<Person> =>
-  slicePage(people, offset, limits.page.size, (person) =>
+const crewPage = ({ sorted }: AirportList<CrewEntry>, viewer: Member, offset = 0): Page<Person> =>
+  slicePage(sorted, offset, limits.page.size, ({ person }) =>
     person.id === viewer.id || blockedEitherWay(viewer.blocks, person.id) ? null : person,
   );
 
-function crewCount({ ids }: CrewSnapshot, viewer: Member): number {
+function crewCount({ byId }: AirportList<CrewEntry>, viewer: Member): number {
   const unseen = new Set([viewer.id, ...everyoneBlocked(viewer.blocks)]);
-  return ids.size - [...unseen].filter((id) => ids.has(id)).length;
+  return byId.size - [...unseen].filter((id) => byId.has(id)).length;
 }
 
 const hangsPage = (hangs: HangRecord[], outlook: Outlook, offset = 0): Page<HangCard> =>
@@ -29,10 +31,11 @@ export const getHome: Handler<'getHome'> = async (context, { viewer, claimedAirp
   const iata = await requireAirport(context, viewer, claimedAirport);
   const [everyone, live] = await Promise.all([snapshots.crew(iata), snapshots.hangs(iata)]);
   const crew = crewPage(everyone, viewer);
-  const hangs = hangsPage(live.hangs, outlookOf(viewer, context.clock(), iata, everyone.ids));
-  const { name, city } = knownAirport(iata);
+  const now = context.clock();
+  const hangs = hangsPage(live.sorted, outlookOf(viewer, now, iata, everyone.byId));
+  const { name, city, timeZone } = knownAirport(iata);
   return {
-    airport: { iata, name, city, clock: live.clock },
+    airport: { iata, name, city, clock: airportClock(timeZone, now) },
     crewCount: crewCount(everyone, viewer),
     crew: crew.items,
     crewCursor: crew.nextCursor,
@@ -51,6 +54,6 @@ export const listAirportHangs: Handler<'listAirportHangs'> = async (context, cal
   const { snapshots } = context;
   const iata = await requireAirport(context, call.viewer, call.claimedAirport);
   const [everyone, live] = await Promise.all([snapshots.crew(iata), snapshots.hangs(iata)]);
-  const outlook = outlookOf(call.viewer, context.clock(), iata, everyone.ids);
-  return hangsPage(live.hangs, outlook, call.query.cursor);
+  const outlook = outlookOf(call.viewer, context.clock(), iata, everyone.byId);
+  return hangsPage(live.sorted, outlook, call.query.cursor);
 };

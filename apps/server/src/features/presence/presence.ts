@@ -1,5 +1,6 @@
 import { limits } from '@crew-meetup/shared';
-import { eq, lte } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
+import { prepare } from '../../db/prepared';
 import { presence, users } from '../../db/schema';
 import { readMe } from '../accounts/me';
 import { assertStillMember, lockAccount, updateAccount, type Account } from '../accounts/rows';
@@ -14,13 +15,17 @@ import { claimAirport } from './whereabouts';
 
 type Row = typeof presence.$inferSelect;
 
+const ownRow = eq(presence.userId, sql.placeholder('userId'));
+const selectRow = prepare('presence', (db) => db.select().from(presence).where(ownRow));
+const removeRow = prepare('delete_presence', (db) => db.delete(presence).where(ownRow).returning());
+
 const findRow = async ({ tx }: Work, userId: string): Promise<Row | undefined> =>
-  (await tx.select().from(presence).where(eq(presence.userId, userId)))[0];
+  (await selectRow(tx, { userId }))[0];
 
 const lapsedBefore = (now: Date): Date => earlier(now, limits.presence.lifetimeMs);
 
 async function deleteRow(work: Work, userId: string): Promise<void> {
-  const [row] = await work.tx.delete(presence).where(eq(presence.userId, userId)).returning();
+  const [row] = await removeRow(work.tx, { userId });
   if (row) work.emit({ type: 'presence', airportIata: row.airportIata, userId });
 }
 
@@ -33,6 +38,12 @@ async function writeRow(work: Work, userId: string, airportIata: string, row?: R
   if (row) await deleteRow(work, userId);
   await tx.insert(presence).values({ userId, airportIata, enteredAt: now, lastSeenAt: now });
   work.emit({ type: 'presence', airportIata, userId });
+}
+
+/** For when the way that others see a member has changed. */
+export async function announcePresence(work: Work, userId: string): Promise<void> {
+  const row = await findRow(work, userId);
+  if (row) work.emit({ type: 'presence', airportIata: row.airportIata, userId });
 }
 
 /** With the default on invisible, a tap on Visible holds for one stay only. */

@@ -1,25 +1,19 @@
-import { limits, type AirportClock, type Person } from '@crew-meetup/shared';
+import { limits, type Person } from '@crew-meetup/shared';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import type { Events } from '../../adapters/events';
 import type { Db } from '../../db/database';
+import { prepareAllOrSome } from '../../db/prepared';
 import { presence, users } from '../../db/schema';
-import { asPerson, firstName, inGoodStanding } from '../../db/visibility';
-import { prepareLiveHangs, type HangRecord } from '../hangs/records';
+import { asPerson, inGoodStanding } from '../../db/visibility';
+import { liveHangsAt, type HangRecord } from '../hangs/records';
 import { earlier } from '../time';
-import { airportClock } from './airport-clock';
-import { knownAirport } from './whereabouts';
+import { cacheByAirport, type AirportList, type ListSource } from './airport-lists';
 
-export interface CrewSnapshot {
-  /** By first name. */
-  people: Person[];
-  ids: ReadonlySet<string>;
-}
-
-export interface HangsSnapshot {
-  /** Soonest first, full ones last. */
-  hangs: HangRecord[];
-  clock: AirportClock;
+export interface CrewEntry {
+  id: string;
+  person: Person;
+  sortKey: string;
+  lapsesAt: number;
 }
 
 /**
@@ -27,47 +21,15 @@ export interface HangsSnapshot {
  * applied afterwards and are never cached.
  */
 export interface Snapshots {
-  crew(airportIata: string): Promise<CrewSnapshot>;
-  hangs(airportIata: string): Promise<HangsSnapshot>;
+  /** By first name. */
+  crew(airportIata: string): Promise<AirportList<CrewEntry>>;
+  /** Soonest first, full ones last. Some may have started since. */
+  hangs(airportIata: string): Promise<AirportList<HangRecord>>;
 }
 
-/** Events drop a snapshot at once. This bounds the harm when another process's event is lost. */
-const LIFETIME_MS = 1_500;
-
-interface Cache<Snapshot> {
-  read(airportIata: string): Promise<Snapshot>;
-  drop(airportIata: string): void;
-}
-
-// It holds promises, so a read that began before a change can't be stored after it.
-function cachePerAirport<Snapshot>(
-  clock: () => Date,
-  load: (airportIata: string, now: Date) => Promise<Snapshot>,
-): Cache<Snapshot> {
-  const cache = new LRUCache<string, Promise<Snapshot>>({
-    max: 500,
-    ttl: LIFETIME_MS,
-    ttlResolution: 0,
-    perf: { now: () => clock().getTime() },
-  });
-  return {
-    read(airportIata) {
-      const cached = cache.get(airportIata);
-      if (cached) return cached;
-      const loading = load(airportIata, clock());
-      cache.set(airportIata, loading);
-      loading.catch(() => cache.delete(airportIata));
-      return loading;
-    },
-    drop: (airportIata) => void cache.delete(airportIata),
-  };
-}
-
-export function createSnapshots(db: Db, clock: () => Date, events: Events): Snapshots {
-  const selectCrew = db
-    .select({
-      people: sql<Person[] | null>`json_agg(${asPerson} order by lower(${firstName}), ${users.id})`,
-    })
+const selectCrew = prepareAllOrSome('crew_at_airport', presence.userId, (db, some) =>
+  db
+    .select({ person: asPerson, lastSeenAt: presence.lastSeenAt })
     .from(presence)
     .innerJoin(users, eq(users.id, presence.userId))
     .where(
@@ -75,25 +37,43 @@ export function createSnapshots(db: Db, clock: () => Date, events: Events): Snap
         eq(presence.airportIata, sql.placeholder('airportIata')),
         gt(presence.lastSeenAt, sql.placeholder('seenAfter')),
         inGoodStanding,
+        some,
       ),
-    )
-    .prepare('crew_at_airport');
-  const liveHangs = prepareLiveHangs(db);
+    ),
+);
 
-  const crew = cachePerAirport(clock, async (airportIata, now) => {
-    const seenAfter = earlier(now, limits.presence.lifetimeMs);
-    const [row] = await selectCrew.execute({ airportIata, seenAfter });
-    const people = row?.people ?? [];
-    return { people, ids: new Set(people.map(({ id }) => id)) };
-  });
-  const hangs = cachePerAirport(clock, async (airportIata, now) => ({
-    hangs: await liveHangs(airportIata, now),
-    clock: airportClock(knownAirport(airportIata).timeZone, now),
-  }));
+const ascending = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 
+const crewIn = (db: Db): ListSource<CrewEntry> => ({
+  async load(airportIata, now, ids) {
+    const { lifetimeMs } = limits.presence;
+    const rows = await selectCrew(db, { airportIata, seenAfter: earlier(now, lifetimeMs), ids });
+    return rows.map(({ person, lastSeenAt }) => ({
+      id: person.id,
+      person,
+      // Without its accent, É sorts with E.
+      sortKey: person.firstName.toLowerCase().normalize('NFD').replace(/\p{M}/gu, ''),
+      lapsesAt: lastSeenAt.getTime() + lifetimeMs,
+    }));
+  },
+  compare: (a, b) => ascending(a.sortKey, b.sortKey) || ascending(a.id, b.id),
+  lapsesAt: ({ lapsesAt }) => lapsesAt,
+});
+
+const isFull = (hang: HangRecord): number => Number(hang.headcount >= hang.maxSize);
+
+const hangsIn = (db: Db): ListSource<HangRecord> => ({
+  load: (airportIata, now, ids) => liveHangsAt(db, { airportIata, now, ids }),
+  compare: (a, b) =>
+    isFull(a) - isFull(b) || ascending(a.startIso, b.startIso) || ascending(a.id, b.id),
+});
+
+export function createSnapshots(db: Db, clock: () => Date, events: Events): Snapshots {
+  const crew = cacheByAirport(clock, events, crewIn(db));
+  const hangs = cacheByAirport(clock, events, hangsIn(db));
   events.subscribe((event) => {
-    if (event.type === 'presence') crew.drop(event.airportIata);
-    if (event.type === 'hang') hangs.drop(event.airportIata);
+    if (event.type === 'presence') crew.changed(event.airportIata, event.userId);
+    if (event.type === 'hang') hangs.changed(event.airportIata, event.hangId);
   });
   return { crew: crew.read, hangs: hangs.read };
 }

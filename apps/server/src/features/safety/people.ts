@@ -17,7 +17,7 @@ async function sharesContext(context: Context, call: Call<Routes['getPerson']>):
   const { viewer, params, query, claimedAirport } = call;
   if (query.via === 'airport') {
     const airportIata = await airportOf(context, viewer, claimedAirport);
-    return airportIata !== null && (await context.snapshots.crew(airportIata)).ids.has(params.id);
+    return airportIata !== null && (await context.snapshots.crew(airportIata)).byId.has(params.id);
   }
   const viaId = found(query.viaId);
   if (query.via !== 'hang') {

@@ -1,0 +1,108 @@
+import { MINUTE_MS } from '@crew-meetup/shared';
+import { LRUCache } from 'lru-cache';
+import type { Events } from '../../adapters/events';
+
+export interface ListSource<Item> {
+  /** All of an airport's items, or only those of them with these ids. */
+  load(airportIata: string, now: Date, ids?: string[]): Promise<Item[]>;
+  compare(a: Item, b: Item): number;
+  /** When an item drops out with no event to say so. */
+  lapsesAt?(item: Item): number;
+}
+
+/** Updated in place, so use it before the next `await`. */
+export interface AirportList<Item> {
+  sorted: Item[];
+  byId: Map<string, Item>;
+}
+
+export interface AirportLists<Item> {
+  read(airportIata: string): Promise<AirportList<Item>>;
+  /** The next read fetches this item again. */
+  changed(airportIata: string, id: string): void;
+}
+
+interface Entry<Item> {
+  /** The end of a chain of loads, so that an older read never lands on a newer one. */
+  list: Promise<AirportList<Item>>;
+  changedIds: Set<string>;
+  /** By `performance.now()`. */
+  loadedAt: number;
+  expiresAt: number;
+}
+
+/** For a change that no event tells of, such as a commit whose answer never came back. */
+const LIFETIME_MS = MINUTE_MS;
+
+/** Keeps a sorted list for each airport in step with the database, one changed item at a time. */
+export function cacheByAirport<Item extends { id: string }>(
+  clock: () => Date,
+  events: Events,
+  source: ListSource<Item>,
+): AirportLists<Item> {
+  const entries = new LRUCache<string, Entry<Item>>({ max: 1_000 });
+
+  async function load(entry: Pick<Entry<Item>, 'expiresAt'>, airportIata: string, ids?: string[]) {
+    const items = await source.load(airportIata, clock(), ids);
+    for (const item of items) {
+      entry.expiresAt = Math.min(entry.expiresAt, source.lapsesAt?.(item) ?? Infinity);
+    }
+    return items;
+  }
+
+  function start(airportIata: string, now: number): Entry<Item> {
+    const entry = {
+      changedIds: new Set<string>(),
+      loadedAt: performance.now(),
+      expiresAt: now + LIFETIME_MS,
+    };
+    const list = load(entry, airportIata).then((items) => ({
+      sorted: items.sort(source.compare),
+      byId: new Map(items.map((item) => [item.id, item])),
+    }));
+    return Object.assign(entry, { list });
+  }
+
+  function patch(entry: Entry<Item>, airportIata: string): void {
+    const ids = [...entry.changedIds];
+    entry.changedIds.clear();
+    entry.list = entry.list.then(async (list) => {
+      const { sorted, byId } = list;
+      const fresh = await load(entry, airportIata, ids);
+      for (const id of ids) {
+        const old = byId.get(id);
+        if (old && byId.delete(id)) sorted.splice(sorted.indexOf(old), 1);
+      }
+      for (const item of fresh) {
+        sorted.splice(
+          sorted.findLastIndex((other) => source.compare(other, item) < 0) + 1,
+          0,
+          item,
+        );
+        byId.set(item.id, item);
+      }
+      return list;
+    });
+  }
+
+  return {
+    read(airportIata) {
+      const now = clock().getTime();
+      let entry = entries.get(airportIata);
+      if (!entry || now >= entry.expiresAt || events.mayHaveMissedSince(entry.loadedAt)) {
+        entries.set(airportIata, (entry = start(airportIata, now)));
+      } else if (entry.changedIds.size > 0) {
+        patch(entry, airportIata);
+      } else {
+        return entry.list;
+      }
+      entry.list.catch(() => entries.delete(airportIata));
+      return entry.list;
+    },
+    changed(airportIata, id) {
+      const entry = entries.peek(airportIata);
+      if (entry && clock().getTime() >= entry.expiresAt) entries.delete(airportIata);
+      else entry?.changedIds.add(id);
+    },
+  };
+}
