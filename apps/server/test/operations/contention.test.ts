@@ -57,6 +57,17 @@ test('200 joins at once on two servers never overbook, nor leave a seat empty', 
     });
     await host.must('cancelHang', { params });
   }
+
+  // The host shrinks the hang just as its first guests arrive.
+  for (let round = 0; round < 20; round++) {
+    const params = { id: (await host.host(12)).id };
+    const [seated] = await Promise.all([
+      rush(guests.slice(0, 8), params),
+      host.insist('changeHang', { params, body: { maxSize: 2 + (round % 4) } }),
+    ]);
+    await expectSeated(params, seated);
+    await host.must('cancelHang', { params });
+  }
 });
 
 test('four reviewers on two servers clear 200 submissions, each once and with one notice', async () => {
