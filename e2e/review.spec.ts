@@ -176,6 +176,28 @@ test('a photo zooms at a click, moves at a drag and turns', async ({ open, accou
   expect(turn).toContain('rotate(90deg)');
 });
 
+test('on a touch screen, a pinch zooms around the fingers', async ({ open, accounts }) => {
+  await applicants(accounts, ['Kim Ahn']);
+  const page = await open(await accounts.staff(), { path: '/staff/review', hasTouch: true });
+  await ready(page, 'Kim Ahn');
+  const selfie = page.getByRole('img', { name: 'Selfie of Kim Ahn' }).first();
+  const rest = await selfie.boundingBox();
+  const [x, y] = [rest.x + rest.width / 2, rest.y + rest.height / 2];
+
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...offsets) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: x + offset, y })),
+    });
+  await touch('touchStart', -40, 40);
+  for (const spread of [60, 80, 100, 120]) await touch('touchMove', -spread, spread);
+  await touch('touchEnd');
+  await expect.poll(async () => (await selfie.boundingBox()).width).toBeCloseTo(rest.width * 3, -1);
+  const zoomed = await selfie.boundingBox();
+  expect(zoomed.y + zoomed.height / 2).toBeCloseTo(y, -1);
+});
+
 test('the reviewer is warned of a photo that is on another account', async ({ open, accounts }) => {
   const badge = await aPhoto();
   for (const displayName of ['Kim Ahn', 'Lee Roy']) {

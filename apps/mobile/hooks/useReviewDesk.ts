@@ -15,6 +15,7 @@ const LOOK_AGAIN_MS = 30_000;
 export interface DeskView extends DeskState {
   desk: ReviewDesk;
   current?: Leased;
+  next?: Leased;
   /** The one on screen has been there for a moment, and no undo is about to replace it. */
   isSettled: boolean;
 }
@@ -23,7 +24,7 @@ export interface DeskView extends DeskState {
 export function useReviewDesk(firstId: string | undefined): DeskView {
   const [desk] = useState(createReviewDesk);
   const state = useStore(desk.state);
-  const current = useStore(desk.line, ([first]) => first);
+  const [current, next] = useStore(desk.line);
 
   const open = useEffectEvent(() => desk.open(firstId));
   useEffect(() => {
@@ -49,5 +50,5 @@ export function useReviewDesk(firstId: string | undefined): DeskView {
     return () => clearTimeout(timer);
   }, [id]);
 
-  return { ...state, desk, current, isSettled: settledId === id && !state.isUndoing };
+  return { ...state, desk, current, next, isSettled: settledId === id && !state.isUndoing };
 }

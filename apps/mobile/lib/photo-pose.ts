@@ -10,6 +10,8 @@ export interface Pose extends Point {
 }
 
 export const MOST_ZOOM = 8;
+/** A finger that moves further than this many pixels is dragging, not tapping. */
+export const TAP_SLOP = 6;
 export const AT_REST: Pose = { zoom: 1, x: 0, y: 0, quarterTurns: 0 };
 
 const clamp = (value: number, low: number, high: number): number =>

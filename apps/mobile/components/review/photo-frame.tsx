@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { moved, zoomed, type Point, type Pose } from '@/lib/photo-pose';
+import { PhotoGestures } from './photo-gestures';
 
 const TAP_ZOOM = 3;
 
-export interface PhotoFrameProps {
+interface PhotoFrameProps {
   uri: string;
   alt: string;
   pose: Pose;
@@ -15,29 +15,8 @@ export interface PhotoFrameProps {
 /** Fills its parent. A tap zooms in on that spot or back out, a pinch zooms, and a drag moves. */
 export function PhotoFrame({ uri, alt, pose, onPose }: PhotoFrameProps): ReactNode {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const share = (x: number, y: number): Point => ({ x: x / width, y: y / height });
-  const spot = (x: number, y: number): Point => share(x - width / 2, y - height / 2);
-  const isZoomed = pose.zoom > 1;
-
-  const gesture = Gesture.Race(
-    Gesture.Simultaneous(
-      Gesture.Pinch()
-        .runOnJS(true)
-        .onChange(({ scaleChange, focalX, focalY }) =>
-          onPose((now) => zoomed(now, scaleChange, spot(focalX, focalY))),
-        ),
-      // Otherwise a drag scrolls the page.
-      Gesture.Pan()
-        .runOnJS(true)
-        .enabled(isZoomed)
-        .minDistance(4)
-        .onChange(({ changeX, changeY }) => onPose((now) => moved(now, share(changeX, changeY)))),
-    ),
-    Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(4)
-      .onStart(({ x, y }) => onPose((now) => zoomed(now, now.zoom > 1 ? 0 : TAP_ZOOM, spot(x, y)))),
-  );
+  const share = ({ x, y }: Point): Point => ({ x: x / width, y: y / height });
+  const spot = ({ x, y }: Point): Point => share({ x: x - width / 2, y: y - height / 2 });
 
   // Laid out with its sides swapped, a photo on its side fits the frame once it is turned.
   const overhang = pose.quarterTurns % 2 ? (width - height) / 2 : 0;
@@ -56,25 +35,28 @@ export function PhotoFrame({ uri, alt, pose, onPose }: PhotoFrameProps): ReactNo
   } as const;
 
   return (
-    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
-      <View
-        collapsable={false}
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-        style={StyleSheet.absoluteFill}
-      >
-        <View style={[placement, { pointerEvents: 'none' }]}>
-          <Image
-            source={{ uri }}
-            alt={alt}
-            aria-label={alt}
-            resizeMode="contain"
-            // Keeps every pixel for zooming: Android would shrink the photo to its frame.
-            resizeMethod="scale"
-            fadeDuration={0}
-            style={{ flex: 1 }}
-          />
-        </View>
+    <View
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={StyleSheet.absoluteFill}
+    >
+      <View style={placement}>
+        <Image
+          source={{ uri }}
+          alt={alt}
+          aria-label={alt}
+          resizeMode="contain"
+          // Keeps every pixel for zooming: Android would shrink the photo to its frame.
+          resizeMethod="scale"
+          fadeDuration={0}
+          style={{ flex: 1 }}
+        />
       </View>
-    </GestureDetector>
+      <PhotoGestures
+        canDrag={pose.zoom > 1}
+        onTap={(at) => onPose((now) => zoomed(now, now.zoom > 1 ? 0 : TAP_ZOOM, spot(at)))}
+        onPinch={(factor, at) => onPose((now) => zoomed(now, factor, spot(at)))}
+        onDrag={(by) => onPose((now) => moved(now, share(by)))}
+      />
+    </View>
   );
 }

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OfflineNote } from '@/components/data/offline-note';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -11,6 +10,7 @@ import { useReviewDesk, type DeskView } from '@/hooks/useReviewDesk';
 import { useReviewQueue } from '@/hooks/useReviewLists';
 import { describeFailure } from '@/lib/failure';
 import { DecisionBar } from './decision-bar';
+import { GestureRoot } from './photo-gestures';
 import { RejectSheet } from './reject-sheet';
 import { SubmissionView } from './submission-view';
 
@@ -43,7 +43,7 @@ export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ id?: string }>();
   const view = useReviewDesk(params.id);
-  const { desk, current, last } = view;
+  const { desk, current, next, last } = view;
   const waiting = useReviewQueue().firstPage?.total;
   const id = current?.item.id;
   const [rejectingId, setRejectingId] = useState<string>();
@@ -59,7 +59,7 @@ export function ReviewScreen(): ReactNode {
 
   // The gestures' root is outside the scroll view, which on Android would otherwise take over a drag.
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <Screen
         wide
         title={t('review.desk.title')}
@@ -78,7 +78,7 @@ export function ReviewScreen(): ReactNode {
         }
       >
         {current ? (
-          <SubmissionView key={id} leased={current} desk={desk} hotkeys={!isRejecting} />
+          <SubmissionView leased={current} next={next} desk={desk} hotkeys={!isRejecting} />
         ) : (
           <EmptyDesk view={view} waiting={waiting} />
         )}
@@ -93,6 +93,6 @@ export function ReviewScreen(): ReactNode {
           />
         )}
       </Screen>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

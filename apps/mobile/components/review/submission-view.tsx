@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '@/components/ui/flex';
 import type { ReviewDesk } from '@/stores/review-desk';
 import type { Leased } from '@/stores/review-line';
@@ -14,11 +14,13 @@ const DESK_WIDTH = 1024;
 
 interface SubmissionViewProps {
   leased: Leased;
+  /** Its photos are mounted out of sight, so that they show at once when its turn comes. */
+  next?: Leased;
   desk: ReviewDesk;
   hotkeys: boolean;
 }
 
-export function SubmissionView({ leased, desk, hotkeys }: SubmissionViewProps): ReactNode {
+export function SubmissionView({ leased, next, desk, hotkeys }: SubmissionViewProps): ReactNode {
   const isDesk = useWindowDimensions().width >= DESK_WIDTH;
   const summary = (
     <ApplicantSummary entry={leased.item} nameStyle={{ preset: 'title', level: 2 }} />
@@ -31,7 +33,11 @@ export function SubmissionView({ leased, desk, hotkeys }: SubmissionViewProps): 
       <Column grow>
         {summary}
         {!isDesk && warnings}
-        <PhotoPair leased={leased} hotkeys={hotkeys} />
+        {(next ? [leased, next] : [leased]).map((one) => (
+          <View key={one.item.id} style={one === next && styles.hidden}>
+            <PhotoPair leased={one} hotkeys={hotkeys && one === leased} />
+          </View>
+        ))}
         <KeyLegend />
         {!isDesk && facts}
       </Column>
@@ -45,4 +51,8 @@ export function SubmissionView({ leased, desk, hotkeys }: SubmissionViewProps): 
   );
 }
 
-const styles = StyleSheet.create({ columns: { alignItems: 'flex-start' }, aside: { width: 320 } });
+const styles = StyleSheet.create({
+  columns: { alignItems: 'flex-start' },
+  aside: { width: 320 },
+  hidden: { display: 'none' },
+});

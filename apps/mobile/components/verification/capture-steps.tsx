@@ -11,7 +11,7 @@ import { CaptureFooter, CaptureTrouble } from './capture-footer';
 import { PrivacyNote } from './privacy-note';
 import { ShotCard } from './shot-card';
 
-export interface CaptureStepsProps extends Omit<FrameProps, 'footer'> {
+interface CaptureStepsProps extends Omit<FrameProps, 'footer'> {
   /** A verified member's change, which is sent with the photos. */
   profile?: Profile;
   /** Above the two shots. */
