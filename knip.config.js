@@ -3,7 +3,9 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     '.': {
-      entry: ['scripts/*.js', 'e2e/support/global-setup.ts'],
+      entry: ['scripts/*.js', 'e2e/support/global-setup.ts', 'bench/run.ts'],
+      // A package of its own, installed only by the benchmark.
+      ignore: ['bench/peer/**'],
       playwright: { config: 'e2e/playwright.config.ts' },
       ignoreDependencies: [
         // Run by name from scripts/test.js and .ci/run.
