@@ -2,6 +2,8 @@ import type { PhotoKind } from '@crew-meetup/shared';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { recoverPhoto, takePhoto, type CameraProblem, type Shot } from '@/services/camera';
 import { photoDraft } from '@/stores/photo-draft';
+import { currentMe } from '@/stores/session';
+import { useMe } from './useMe';
 
 export type Photos = Partial<Record<PhotoKind, string>>;
 
@@ -17,6 +19,7 @@ export interface PhotoCapture {
 }
 
 export function usePhotoCapture(): PhotoCapture {
+  const accountId = useMe().id;
   const [photos, setPhotos] = useState<Photos>(() => ({
     selfie: photoDraft.read('selfie'),
     badge: photoDraft.read('badge'),
@@ -30,8 +33,10 @@ export function usePhotoCapture(): PhotoCapture {
   }
 
   function finish(kind: PhotoKind, { photo, problem }: Shot): void {
-    // The draft has gone if the session ended meanwhile, and the photo must not outlive it.
-    if (photoDraft.read('shooting') && photo) keep(kind, photo);
+    // A session that ended behind the camera was wiped, and the photo must not outlive it.
+    const me = currentMe();
+    if (me?.id !== accountId || me.status === 'suspended') return;
+    if (photo) keep(kind, photo);
     photoDraft.write('shooting', undefined);
     setPreparing(undefined);
     setTrouble(problem && { kind, problem });

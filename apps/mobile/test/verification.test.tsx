@@ -102,6 +102,28 @@ test('killed behind the camera, the app reopens with the selfie and the photo it
   await screen.findByLabelText('Your badge');
 });
 
+test('a double tap on the camera button, which Android cancels, loses no photo', async () => {
+  await openApp('/', { me: anApplicant() });
+  fakeCamera.hangs = true;
+  await press('Take selfie');
+  fakeCamera.next = null;
+  await press('Take selfie');
+  await act(async () => fakeCamera.close());
+  await screen.findByLabelText('Your selfie');
+});
+
+test('a photo that arrives after a suspension isn’t kept', async () => {
+  await openApp('/', { me: anApplicant() });
+  fakeCamera.hangs = true;
+  await press('Take selfie');
+  await accountBecomes(anApplicant({ status: 'suspended' }));
+  await screen.findByText('Your account is suspended');
+  await act(async () => fakeCamera.close());
+  await passTime();
+  expect(fakeCamera.files.size).toBe(0);
+  expect(await diskContents()).not.toContain('data:image/jpeg');
+});
+
 test('a retry has the same key, also after a restart, and a retake has a new one', async () => {
   fakeServer.fail('submitPhotos', 'internal');
   await openApp('/', { me: anApplicant() });

@@ -41,7 +41,7 @@ export function BirthDateField({ control }: { control: Control<Profile> }): Reac
               }}
               label={t(`profile.dateParts.${part}`)}
               hideLabel
-              aria-invalid={Boolean(error)}
+              invalid={Boolean(error)}
               placeholder={t(`profile.datePlaceholders.${part}`)}
               inputMode="numeric"
               autoComplete="off"

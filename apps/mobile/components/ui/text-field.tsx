@@ -8,6 +8,8 @@ export interface TextFieldProps extends TextInputProps, FieldLabels {
   ref?: Ref<TextInput>;
   counter?: ReactNode;
   icon?: IconName;
+  /** Looks wrong without an error of its own, as one box of a field that shows it. */
+  invalid?: boolean;
   /** For the whole field; `style` goes to the input. */
   fieldStyle?: StyleProp<ViewStyle>;
 }
@@ -17,6 +19,7 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  invalid = Boolean(error),
   counter,
   icon,
   fieldStyle,
@@ -32,11 +35,11 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   return (
     <Field {...{ label, hideLabel, hint, error, counter, noteId }} style={fieldStyle}>
-      <View style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>
+      <View style={[box.box, focused && box.focused, invalid && box.invalid]}>
         {icon && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={invalid}
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error || hint}
           placeholderTextColor={colors.faint}

@@ -2,8 +2,9 @@ const fresh = () => ({
   granted: true,
   /** What the next photo is like; null when the member closes the camera. */
   next: { width: 3024, height: 4032, isDamaged: false },
-  /** Never answers, as when the system ends the app behind the camera. */
+  /** Answers only once `close` is called, which it never is if the system ends the app. */
   hangs: false,
+  close: undefined,
   /** What Android kept for the next start. */
   pending: null,
   /** The cache folder, by URI. */
@@ -32,7 +33,7 @@ export const imagePicker = {
     const result = { canceled: false, assets: [{ uri: save(fakeCamera.next) }] };
     if (!fakeCamera.hangs) return result;
     fakeCamera.pending = result;
-    return new Promise(() => undefined);
+    return new Promise((resolve) => (fakeCamera.close = () => resolve(result)));
   },
 };
 
