@@ -11,23 +11,31 @@ export interface HttpAnswer {
   body: string | Uint8Array;
 }
 
-/** `request.url` is absolute. The time-out covers the body too. */
-export async function sendHttp(
+async function fetchAnswer(
   { url, ...request }: HttpRequest,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<HttpAnswer> {
+  const response = await fetch(url, { ...request, signal });
+  const isPhoto = response.headers.get('content-type') === 'image/jpeg';
+  return {
+    status: response.status,
+    date: response.headers.get('date'),
+    body: isPhoto ? new Uint8Array(await response.arrayBuffer()) : await response.text(),
+  };
+}
+
+/** `request.url` is absolute. The time-out covers the body too. */
+export async function sendHttp(request: HttpRequest, signal?: AbortSignal): Promise<HttpAnswer> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   const timer = setTimeout(abort, TIMEOUT_MS);
   signal?.addEventListener('abort', abort);
   try {
-    const response = await fetch(url, { ...request, signal: controller.signal });
-    const isPhoto = response.headers.get('content-type') === 'image/jpeg';
-    return {
-      status: response.status,
-      date: response.headers.get('date'),
-      body: isPhoto ? new Uint8Array(await response.arrayBuffer()) : await response.text(),
-    };
+    return await new Promise<HttpAnswer>((resolve, reject) => {
+      // On Android, reading a body that broke off never settles, even once it is aborted.
+      controller.signal.addEventListener('abort', reject);
+      fetchAnswer(request, controller.signal).then(resolve, reject);
+    });
   } catch {
     if (signal?.aborted) throw new Failure('abandoned');
     throw new Failure(controller.signal.aborted ? 'timeout' : 'offline');

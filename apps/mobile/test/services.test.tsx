@@ -64,11 +64,16 @@ describe('a write', () => {
   });
 });
 
-test('a request times out after 15 s', async () => {
+test.each([
+  ['no answer', (signal) => new Promise((_, reject) => signal.addEventListener('abort', reject))],
+  [
+    'a body that breaks off, as Android reports it',
+    async () => ({ status: 200, headers: new Headers(), text: () => new Promise(() => {}) }),
+  ],
+])('a request times out after 15 s with %s', async (_, answer) => {
   jest.useFakeTimers();
   const realFetch = globalThis.fetch;
-  globalThis.fetch = (_url, { signal }) =>
-    new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  globalThis.fetch = (_url, { signal }) => answer(signal);
   const failed = jest.fn();
   const { sendHttp } = jest.requireActual('@/services/http');
   sendHttp({ method: 'GET', url: 'https://crew.test/me', headers: {} }).catch(failed);
