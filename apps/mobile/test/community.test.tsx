@@ -1,4 +1,5 @@
 import { screen, within } from 'expo-router/testing-library';
+import { Modal, Platform } from 'react-native';
 import {
   aMember,
   aPerson,
@@ -146,6 +147,8 @@ test('someone who went out of sight can still be blocked, which closes their pos
   await press(/^Ben/);
   await screen.findByText(/no longer shown here/);
   await press('Block');
+  // iOS can't close two stacked modals at once.
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   fakeServer.reply('listPosts', pageOf([]));
   await pressInSheet('Block');
   await screen.findByText('Be the first to post for your base');

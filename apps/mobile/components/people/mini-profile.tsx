@@ -63,22 +63,8 @@ function OpenProfile({
       ))}
     </Row>
   );
-  return (
-    <Sheet open title={t('people.title')} onClose={onClose} footer={!isMe && actions}>
-      <Column gap="sm" style={{ alignItems: 'center' }}>
-        <Avatar name={firstName} size={72} />
-        <Text preset="hero" level={3} center style={{ alignSelf: 'stretch' }}>
-          {firstName}
-        </Text>
-        {query.data && <Tag tone="verified" icon="shieldCheck" label={t('people.verified')} />}
-      </Column>
-      {failureCode(query.error) === 'not_found' ? (
-        <Banner message={t('people.gone')} />
-      ) : (
-        <QueryState query={query}>{(found) => <PersonFacts {...found} />}</QueryState>
-      )}
-      {isMe && <Banner tone="accent" icon="lock" message={t('people.you')} />}
-      {/* Inside this sheet, since iOS presents only one modal from each. */}
+  const steps = (
+    <>
       <ReportingSheet
         target={step === 'report' ? { targetType: 'user', targetId: id } : null}
         onClose={() => setStep(undefined)}
@@ -93,6 +79,23 @@ function OpenProfile({
         onConfirm={() => block.run({ id, firstName })}
         onClose={() => setStep(undefined)}
       />
+    </>
+  );
+  return (
+    <Sheet open title={t('people.title')} onClose={onClose} footer={!isMe && actions} above={steps}>
+      <Column gap="sm" style={{ alignItems: 'center' }}>
+        <Avatar name={firstName} size={72} />
+        <Text preset="hero" level={3} center style={{ alignSelf: 'stretch' }}>
+          {firstName}
+        </Text>
+        {query.data && <Tag tone="verified" icon="shieldCheck" label={t('people.verified')} />}
+      </Column>
+      {failureCode(query.error) === 'not_found' ? (
+        <Banner message={t('people.gone')} />
+      ) : (
+        <QueryState query={query}>{(found) => <PersonFacts {...found} />}</QueryState>
+      )}
+      {isMe && <Banner tone="accent" icon="lock" message={t('people.you')} />}
     </Sheet>
   );
 }

@@ -1,6 +1,14 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '@/theme';
 import { IconButton } from './icon-button';
@@ -21,12 +29,25 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Keeps its full height whatever it holds, so that search results don't move it. */
   tall?: boolean;
+  /** Sheets that open on top of this one. */
+  above?: ReactNode;
   children?: ReactNode;
 }
 
+const IsAboveSheet = createContext(false);
+
 /** A bottom sheet on a phone, and a centred dialog in a wide window. */
-export function Sheet({ open, ...panel }: SheetProps): ReactNode {
+export function Sheet({ open, above, ...panel }: SheetProps): ReactNode {
+  const isAboveSheet = use(IsAboveSheet);
   if (!open) return null;
+  // Closing two stacked modals at once can leave the lower one on iOS's screen, deaf to every tap.
+  if (isAboveSheet && Platform.OS === 'ios') {
+    return (
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        <Panel {...panel} />
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
@@ -37,6 +58,7 @@ export function Sheet({ open, ...panel }: SheetProps): ReactNode {
       onRequestClose={panel.onClose}
     >
       <Panel {...panel} />
+      <IsAboveSheet value>{above}</IsAboveSheet>
       <ToastHost />
     </Modal>
   );
@@ -49,7 +71,7 @@ function Panel({
   footer,
   tall,
   children,
-}: Omit<SheetProps, 'open'>): ReactNode {
+}: Omit<SheetProps, 'open' | 'above'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
