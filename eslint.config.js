@@ -32,6 +32,34 @@ const heavyBarrels = {
   message: 'Import by subpath: Metro bundles the whole package otherwise.',
 };
 
+const NOT_ON_HERMES = 'The phone’s JavaScript engine lacks it, though Node and browsers have it.';
+const hermesLacks = {
+  'no-restricted-properties': [
+    'error',
+    ...[
+      ['toSorted'],
+      ['groupBy'],
+      ['fromAsync', 'Array'],
+      ['try', 'Promise'],
+      ['escape', 'RegExp'],
+    ].map(([property, object]) => ({ object, property, message: NOT_ON_HERMES })),
+  ],
+  'no-restricted-globals': [
+    'error',
+    ...['Intl', 'Iterator', 'FinalizationRegistry', 'crypto', 'document', 'localStorage'].map(
+      (name) => ({ name, message: NOT_ON_HERMES }),
+    ),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...[
+      'Literal[regex.flags=/v/]',
+      // Iterator helpers, as in `map.values().filter(…)`.
+      'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+    ].map((selector) => ({ selector, message: NOT_ON_HERMES })),
+  ],
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -59,6 +87,11 @@ export default defineConfig(
     files: ['apps/mobile/*.js', 'apps/mobile/test/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['packages/shared/src/**', 'apps/mobile/**/*.{ts,tsx}'],
+    ignores: ['**/test/**', '**/*.web.*', 'apps/mobile/web-start/**'],
+    rules: hermesLacks,
   },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   forbidImports(
