@@ -50,7 +50,14 @@ const removed = entries.filter((entry) => entry.includes('tools:node="remove"'))
 const asked = new Set(entries.map(nameOf).filter((name) => !removed.includes(name)));
 // Android grants these without asking.
 for (const name of ['INTERNET', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE']) asked.delete(name);
-assert.deepEqual([...asked].sort(), ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA']);
+assert.deepEqual([...asked].sort(), [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'CAMERA',
+  'WRITE_EXTERNAL_STORAGE',
+]);
+// The camera needs it up to Android 9, and nothing does after that.
+assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
 assert.match(manifest, /android:allowBackup="false"/);
 assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
 

@@ -1,6 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'app.crewmeetup';
+
+/** Up to Android 9, expo-image-picker opens the camera only with the storage permission. */
+const withStorageUpToAndroid9: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (android) => {
+    for (const { $: entry } of android.modResults.manifest['uses-permission'] ?? []) {
+      if (entry['android:name'] !== 'android.permission.WRITE_EXTERNAL_STORAGE') continue;
+      Object.assign(entry, {
+        'android:maxSdkVersion': '28',
+        'tools:replace': 'android:maxSdkVersion',
+      });
+    }
+    return android;
+  });
 
 const config: ExpoConfig = {
   name: 'Crew Meetup',
@@ -21,7 +35,6 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
@@ -65,4 +78,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withStorageUpToAndroid9(config);

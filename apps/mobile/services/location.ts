@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import type { Fix } from '@/lib/place';
 
 export type LocationAccess = 'granted' | 'not_asked' | 'denied';
@@ -17,10 +18,11 @@ export async function locationAccess(ask: boolean): Promise<LocationAccess> {
     : 'denied';
 }
 
-// `maximumAge` is for browsers, where expo-location otherwise accepts a fix of any age.
 const options = {
-  accuracy: Location.Accuracy.Balanced,
+  // Below High, Android leaves GPS off, and finds nothing on a phone without network location.
+  accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
   mayShowUserSettingsDialog: false,
+  // For browsers, where expo-location otherwise accepts a fix of any age.
   maximumAge: 0,
 };
 
