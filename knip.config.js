@@ -8,9 +8,8 @@ export default {
       ignore: ['bench/peer/**'],
       playwright: { config: 'e2e/playwright.config.ts' },
       ignoreDependencies: [
-        // Run by name from scripts/test.js and .ci/run.
+        // Run by name from scripts/test.js.
         'prettier',
-        'tsx',
         // Fastify's, held at the last release whose dependencies support Node 20.
         'light-my-request',
         // A workspace, which is bundled into the command.

@@ -54,7 +54,7 @@ export function SearchPicker<T>({
 }
 
 /** The picker's sheet, for opening from a control of your own. It shows while it is mounted. */
-export function SearchSheet<T>({
+function SearchSheet<T>({
   search,
   describe,
   value,

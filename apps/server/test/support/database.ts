@@ -15,8 +15,6 @@ declare module 'vitest' {
   }
 }
 
-export const engine = inject('engine');
-
 function copyEmbedded() {
   const dataDir = temporaryFolder();
   cpSync(inject('embeddedTemplate'), dataDir, { recursive: true });
@@ -34,7 +32,7 @@ async function copyPostgres() {
 }
 
 /** A fresh, migrated database. `drop` first closes whatever `open` gave that is still open. */
-export async function createTestDatabase(on: Engine = engine) {
+export async function createTestDatabase(on: Engine = inject('engine')) {
   const { location, remove } = on === 'embedded' ? copyEmbedded() : await copyPostgres();
   const opened: Database[] = [];
   return {
