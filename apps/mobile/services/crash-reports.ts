@@ -3,6 +3,9 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 /** A message can quote what was being handled, so only the error's class and stack are sent. */
 function keepOnlyTheStack(event: Event): void {
   for (const error of event.errors) error.errorMessage = '';
+  // Bugsnag copies in whatever was thrown, or given as a cause, if it isn't an Error.
+  const { metaData } = (event as Event & { toJSON(): { metaData: object } }).toJSON();
+  for (const section of Object.keys(metaData)) event.clearMetadata(section);
   event.breadcrumbs = [];
   event.context = undefined;
   event.request = {};

@@ -1,6 +1,6 @@
 import Bugsnag from '@bugsnag/expo';
 import { onlineManager } from '@tanstack/react-query';
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
 import { useWrite } from '@/hooks/useWrite';
 import { api } from '@/services/api';
 import { correctClock, serverNow } from '@/services/clock';
@@ -9,7 +9,7 @@ import { credentials } from '@/services/credentials';
 import { localBilling } from '@/services/local-billing';
 import { serverAddress } from '@/services/server-address';
 import { useToasts } from '@/stores/toasts';
-import { aMember, fakeServer, idOf } from './support/app';
+import { aMember, fakeServer, idOf, openApp, press } from './support/app';
 
 const toasts = () => useToasts.getState().toasts.map(({ message }) => message);
 
@@ -125,16 +125,35 @@ test('crash reports need a key, and carry only the error’s class and stack', (
   process.env.EXPO_PUBLIC_BUGSNAG_KEY = 'key';
   startCrashReports();
   const [{ onError, enabledBreadcrumbTypes }] = Bugsnag.start.mock.calls[0];
-  const event = {
-    errors: [{ errorClass: 'TypeError', errorMessage: 'Bearer secret at LHR' }],
-    breadcrumbs: [{ message: 'LHR' }],
-    context: 'LHR',
-    request: { url: 'LHR' },
-    device: { id: 'secret' },
-    setUser: jest.fn(),
-  };
-  onError(event);
+  // The real library looks for its folder as it loads.
+  jest.doMock('expo-file-system', () => ({ Paths: { cache: { uri: 'cache' } } }));
+  const { Event } = jest.requireActual('@bugsnag/expo');
+  const thrown = new TypeError('Bearer secret', { cause: { airport: 'LHR' } });
+  const events = [thrown, { token: 'secret' }].map((value) => {
+    const event = Event.create(value, false, undefined, 'promise rejection tracking');
+    Object.assign(event, { context: 'LHR', request: { url: 'LHR' }, device: { id: 'secret' } });
+    event.setUser('secret');
+    expect(JSON.stringify(event.toJSON().metaData)).toMatch(/secret|LHR/);
+    onError(event);
+    return event;
+  });
   expect(enabledBreadcrumbTypes).toEqual([]);
-  expect(JSON.stringify(event)).toContain('TypeError');
-  expect(JSON.stringify(event)).not.toMatch(/secret|LHR/);
+  expect(JSON.stringify(events)).toContain('TypeError');
+  expect(JSON.stringify(events)).not.toMatch(/secret|LHR/);
+});
+
+test('a screen that crashes is reported, and Retry brings the app back', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const crash = new Error('No dates today');
+  const broken = jest.spyOn(Date.prototype, 'toLocaleDateString').mockImplementation(() => {
+    throw crash;
+  });
+  jest.spyOn(Bugsnag, 'isStarted').mockReturnValue(true);
+  await openApp('/settings');
+  await screen.findByText('Your account and drafts are safe. Try again.');
+  expect(Bugsnag.notify).toHaveBeenCalledWith(crash);
+
+  broken.mockRestore();
+  await press('Retry');
+  await screen.findByRole('tab', { name: 'Settings' });
 });
