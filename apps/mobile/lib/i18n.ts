@@ -1,17 +1,14 @@
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from '@/locales/en';
+import { firstStrings, preferredLanguages } from './language';
 
-const resources = { en: { translation: en } };
+const resources = { en: { translation: firstStrings } };
 
 // Hermes has no Intl.PluralRules. i18next then picks `_one` for 1 and `_other` otherwise, which is
 // right for English; a language with other plural forms needs a polyfill.
 void i18next.use(initReactI18next).init({
   resources,
-  lng:
-    getLocales().find(({ languageCode }) => languageCode && languageCode in resources)
-      ?.languageCode ?? 'en',
+  lng: preferredLanguages().find((language) => language in resources) ?? 'en',
   fallbackLng: 'en',
   initAsync: false,
   // React escapes text itself.

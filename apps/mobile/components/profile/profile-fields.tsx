@@ -59,7 +59,8 @@ export function ProfileFields({ form: { control } }: { form: ProfileForm }): Rea
         label={t('profile.fields.homeBaseIata')}
         icon="base"
         searchPlaceholder={t('profile.airportSearch')}
-        search={(query) => (query.trim() && airports?.findAirports(query)) || []}
+        // Asking for none as the sheet opens builds the index before the first letter.
+        search={(query) => airports?.findAirports(query, query.trim() ? undefined : 0) ?? []}
         describe={({ iata, name, city, country }) => ({
           key: iata,
           title: `${iata} · ${name}`,

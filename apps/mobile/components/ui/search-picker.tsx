@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from './icon';
@@ -53,7 +53,6 @@ export function SearchPicker<T>({
   );
 }
 
-/** The picker's sheet, for opening from a control of your own. It shows while it is mounted. */
 function SearchSheet<T>({
   search,
   describe,
@@ -65,14 +64,23 @@ function SearchSheet<T>({
 }: Search<T> & { title: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = search(useDeferredValue(query));
-  const chosenKey = value == null ? undefined : describe(value).key;
-
-  function choose(item: T | undefined): void {
-    if (item === undefined) return;
-    onChange(item);
-    onClose();
-  }
+  const choose = useCallback(
+    (item: T | undefined) => {
+      if (item === undefined) return;
+      onChange(item);
+      onClose();
+    },
+    [onChange, onClose],
+  );
+  // The sheet and each typed letter are drawn first, and the matches when there is time.
+  const searched = useDeferredValue<string | null>(query, null);
+  const matches = useMemo(
+    () =>
+      searched !== null && (
+        <Matches {...{ search, describe, value }} query={searched} onChange={choose} />
+      ),
+    [search, describe, value, searched, choose],
+  );
 
   return (
     <Sheet
@@ -96,16 +104,34 @@ function SearchSheet<T>({
         />
       }
     >
+      {matches}
+    </Sheet>
+  );
+}
+
+function Matches<T>({
+  search,
+  describe,
+  value,
+  onChange,
+  query,
+}: Search<T> & { query: string }): ReactNode {
+  const { t } = useTranslation();
+  const matches = search(query);
+  const chosenKey = value == null ? undefined : describe(value).key;
+  return (
+    <>
       <View>
-        {matches.slice(0, MOST_SHOWN).map((item) => {
+        {matches.slice(0, MOST_SHOWN).map((item, place) => {
           const { key, ...words } = describe(item);
           return (
             <ItemRow
-              key={key}
+              // Changing a row's words costs far less than mounting another.
+              key={place}
               {...words}
               aria-current={key === chosenKey}
               trailing={key === chosenKey && <Icon name="check" size={24} color="accent" />}
-              onPress={() => choose(item)}
+              onPress={() => onChange(item)}
             />
           );
         })}
@@ -114,6 +140,6 @@ function SearchSheet<T>({
         {matches.length === 0 && query !== '' && t('common.noMatches')}
         {matches.length > MOST_SHOWN && t('common.moreMatches')}
       </Text>
-    </Sheet>
+    </>
   );
 }
