@@ -3,9 +3,9 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     '.': {
-      entry: ['scripts/*.js', 'e2e/support/global-setup.ts', 'bench/run.ts'],
-      // A package of its own, installed only by the benchmark.
-      ignore: ['bench/peer/**'],
+      entry: ['scripts/*.js', 'e2e/support/global-setup.ts', 'bench/run.ts', 'bench/app/probes.js'],
+      // Packages of their own, which only the benchmarks install or build.
+      ignore: ['bench/peer/**', 'bench/app/bare/**'],
       playwright: { config: 'e2e/playwright.config.ts' },
       ignoreDependencies: [
         // Run by name from scripts/test.js.
