@@ -19,8 +19,13 @@ export default {
       ],
     },
     'apps/mobile': {
-      // Metro picks a module's twin for the platform, which no import names.
-      entry: ['**/*.{web,ios,android}.{ts,tsx}', 'index.ts', '{babel,metro}.config.js'],
+      entry: [
+        'index.ts',
+        '{babel,metro}.config.js',
+        // Metro picks a module's twin for the platform, and Jest a stand-in. No import names them.
+        '**/*.{web,ios,android}.{ts,tsx}',
+        'test/support/fake-socket.ts',
+      ],
       ignoreDependencies: [
         // Peers of Bugsnag's plugins and of Reanimated, held at the versions that Expo wants.
         'expo-application',
