@@ -159,16 +159,28 @@ export const photos = pgTable(
   ],
 );
 
+/** A literal, since the planner uses the partial indexes only when it can see the values. */
+export const isPhotoView = sql`action in ('viewed_selfie', 'viewed_badge')`;
+
 /** Append-only, by a trigger. It holds ids alone, and they outlive what they point at. */
-export const staffLog = pgTable('staff_log', {
-  seq: sequence().primaryKey(),
-  at: instant().notNull(),
-  staffId: uuid().notNull(),
-  action: text().$type<StaffAction>().notNull(),
-  memberId: uuid(),
-  /** The submission or report acted on. */
-  subjectId: uuid(),
-});
+export const staffLog = pgTable(
+  'staff_log',
+  {
+    seq: sequence().primaryKey(),
+    at: instant().notNull(),
+    staffId: uuid().notNull(),
+    action: text().$type<StaffAction>().notNull(),
+    memberId: uuid(),
+    /** The submission or report acted on. */
+    subjectId: uuid(),
+  },
+  (t) => [
+    index('staff_log_views').on(t.seq).where(isPhotoView),
+    index('staff_log_decisions')
+      .on(t.seq)
+      .where(sql`not (${isPhotoView})`),
+  ],
+);
 
 /** Only visible members have a row, and it never holds a coordinate. */
 export const presence = pgTable(

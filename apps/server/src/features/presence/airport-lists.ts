@@ -40,7 +40,11 @@ export function cacheByAirport<Item extends { id: string }>(
   events: Events,
   source: ListSource<Item>,
 ): AirportLists<Item> {
-  const entries = new LRUCache<string, Entry<Item>>({ max: 1_000 });
+  const entries = new LRUCache<string, Entry<Item>>({
+    max: 1_000,
+    ttl: LIFETIME_MS,
+    ttlAutopurge: true,
+  });
 
   async function load(entry: Pick<Entry<Item>, 'expiresAt'>, airportIata: string, ids?: string[]) {
     const items = await source.load(airportIata, clock(), ids);
@@ -99,10 +103,6 @@ export function cacheByAirport<Item extends { id: string }>(
       entry.list.catch(() => entries.delete(airportIata));
       return entry.list;
     },
-    changed(airportIata, id) {
-      const entry = entries.peek(airportIata);
-      if (entry && clock().getTime() >= entry.expiresAt) entries.delete(airportIata);
-      else entry?.changedIds.add(id);
-    },
+    changed: (airportIata, id) => void entries.peek(airportIata)?.changedIds.add(id),
   };
 }

@@ -1,15 +1,10 @@
-import type { StaffAction } from '@crew-meetup/shared';
-import { and, desc, eq, inArray, lt, notInArray } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { staffLog, users, verifications } from '../../db/schema';
+import { isPhotoView, staffLog, users, verifications } from '../../db/schema';
 import type { Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
 
-const VIEWS: StaffAction[] = ['viewed_selfie', 'viewed_badge'];
-const FILTERS = {
-  views: inArray(staffLog.action, VIEWS),
-  decisions: notInArray(staffLog.action, VIEWS),
-};
+const FILTERS = { views: isPhotoView, decisions: sql`not (${isPhotoView})` };
 const staff = alias(users, 'staff');
 
 export const listHistory: Handler<'listHistory'> = async ({ db }, { viewer, query }) => {

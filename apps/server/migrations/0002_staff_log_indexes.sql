@@ -1,0 +1,2 @@
+CREATE INDEX "staff_log_views" ON "staff_log" USING btree ("seq") WHERE action in ('viewed_selfie', 'viewed_badge');--> statement-breakpoint
+CREATE INDEX "staff_log_decisions" ON "staff_log" USING btree ("seq") WHERE not (action in ('viewed_selfie', 'viewed_badge'));
