@@ -61,6 +61,8 @@ export async function buildHttp(context: Context, options: HttpOptions): Promise
     requestTimeout: 10 * MINUTE_MS,
     // Requests already on a connection are answered while the server drains.
     return503OnClosing: false,
+    // It would also cut the drain short, which has a deadline of its own.
+    pluginTimeout: 0,
     frameworkErrors: sendError,
   });
   app.decorateRequest('viewer', null);
