@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { stopAll } from '@/lib/emitter';
 import { t } from '@/lib/i18n';
-import { isGoodNews, noticeText } from '@/lib/notice-text';
+import { hangToOpen, isGoodNews, noticeText } from '@/lib/notice-text';
 import { stageOf } from '@/lib/stage';
 import { onResume } from '@/services/foreground';
 import { localNotifier } from '@/services/notifier';
@@ -16,8 +16,8 @@ import { currentMe, resumeSession, useSessionStore } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
 
 function toastNotice(notice: Notice): void {
-  const { kind, hangId } = notice;
-  if (!currentMe()?.notifications[noticeTopics[kind]]) return;
+  if (!currentMe()?.notifications[noticeTopics[notice.kind]]) return;
+  const hangId = hangToOpen(notice);
   showToast(noticeText(notice), {
     tone: isGoodNews(notice) ? 'good' : 'neutral',
     action: hangId

@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { keys } from '@/lib/query-keys';
 import { mergeThread, type Heard, type HistoryPage } from '@/lib/thread';
 import { api } from '@/services/api';
-import { socket } from '@/services/socket';
 import { refresh } from '@/stores/query-client';
+import { followThread } from '@/stores/threads';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useSocketFrames } from './useSocket';
 
@@ -28,15 +28,7 @@ export function useThread(hangId: string): Thread {
     [history.items, askedAt, heard],
   );
 
-  useEffect(() => {
-    const subscribe = (): void => void socket.send({ type: 'join_hang', hangId });
-    subscribe();
-    const stop = socket.onOpenChange((isOpen) => isOpen && subscribe());
-    return () => {
-      stop();
-      socket.send({ type: 'leave_hang', hangId });
-    };
-  }, [hangId]);
+  useEffect(() => followThread(hangId), [hangId]);
 
   useSocketFrames((frame) => {
     if (frame.type === 'subscribed' && frame.hangId === hangId) {

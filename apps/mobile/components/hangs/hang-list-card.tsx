@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NewMessages } from '@/components/thread/new-messages';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
@@ -56,6 +57,7 @@ export const HangListCard = memo(function HangListCard(props: HangListCardProps)
           <HostButton compact variant="secondary" again={id} label={t(`hangs.again.${relation}`)} />
         )}
       </Row>
+      <NewMessages hang={hang} style={styles.messages} />
     </Card>
   );
 });
@@ -102,7 +104,9 @@ function Summary({ hang, now, namesAirport }: HangListCardProps): ReactNode {
           </Row>
         )}
       </Column>
-      {(!isLive(state) || hang.waiting || describeFilters(hang).length > 0) && (
+      {(!isLive(state) ||
+        (state === 'full' && hang.waiting) ||
+        describeFilters(hang).length > 0) && (
         <Row wrap gap="xs">
           <HangTags hang={hang} />
         </Row>
@@ -118,5 +122,6 @@ const styles = StyleSheet.create({
   title: { fontSize: 17, lineHeight: 23 },
   fill: { flex: 1 },
   bottom: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  messages: { marginHorizontal: space.lg, marginBottom: space.lg },
   seats: { flexGrow: 1, flexBasis: 100, minHeight: size.touch, justifyContent: 'center', gap: 3 },
 });

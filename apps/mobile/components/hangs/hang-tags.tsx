@@ -13,7 +13,9 @@ export function HangTags({ hang }: { hang: HangCard }): ReactNode {
   return (
     <>
       {!isLive(state) && <Tag tone={STATE_TONES[state]} label={t(`hangs.states.${state}`)} />}
-      {hang.waiting && <Tag tone="warning" icon="bell" label={t('hangs.waiting.tag')} />}
+      {state === 'full' && hang.waiting && (
+        <Tag tone="warning" icon="bell" label={t('hangs.waiting.tag')} />
+      )}
       {describeFilters(hang).map((filter) => (
         <Tag key={filter.icon} {...filter} />
       ))}

@@ -57,7 +57,7 @@ export function ProfileFields({ form: { control } }: { form: ProfileForm }): Rea
       />
       <SearchPicker
         label={t('profile.fields.homeBaseIata')}
-        icon="base"
+        icon="home"
         searchPlaceholder={t('profile.airportSearch')}
         // Asking for none as the sheet opens builds the index before the first letter.
         search={(query) => airports?.findAirports(query, query.trim() ? undefined : 0) ?? []}

@@ -19,7 +19,7 @@ import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useNotices, useNoticeSwitch } from '@/hooks/useSettings';
 import { timeAgo } from '@/lib/dates';
-import { isGoodNews, noticeText } from '@/lib/notice-text';
+import { hangToOpen, isGoodNews, noticeText } from '@/lib/notice-text';
 
 const TOPIC_ICONS = { review: 'badge', hangs: 'calendar', spots: 'users' } as const;
 
@@ -35,7 +35,8 @@ function TopicSwitch({ topic }: { topic: keyof NoticeSwitches }): ReactNode {
 }
 
 function NoticeRow({ notice, now }: { notice: Notice; now: Date }): ReactNode {
-  const { kind, hangId, reason, createdAt } = notice;
+  const { kind, reason, createdAt } = notice;
+  const hangId = hangToOpen(notice);
   const canOpen = useMe().status === 'verified' && hangId !== null;
   return (
     <ItemRow

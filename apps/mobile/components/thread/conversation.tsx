@@ -1,5 +1,6 @@
 import { isOver, type Hang, type Message } from '@crew-meetup/shared';
 import type { FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -9,12 +10,12 @@ import { ReportingSheet, type Reported } from '@/components/safety/reporting-she
 import { Banner } from '@/components/ui/banner';
 import { ListScreen } from '@/components/ui/list-screen';
 import { EmptyState } from '@/components/ui/states';
-
 import { useMe } from '@/hooks/useMe';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useThread } from '@/hooks/useThread';
 import { describeMoment } from '@/lib/hang-time';
 import { continuesRun, followsPause, type Unsent } from '@/lib/thread';
+import { markRead } from '@/stores/threads';
 import { Composer } from './composer';
 import { OthersMessage, OwnMessage, ThreadLine } from './message-rows';
 
@@ -39,6 +40,12 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
   const showNewest = useCallback(() => list.current?.scrollToEnd({ animated: false }), []);
 
   const rows = useMemo(() => [...messages, ...unsent], [messages, unsent]);
+
+  const isFocused = useIsFocused();
+  const lastSeq = messages.at(-1)?.seq;
+  useEffect(() => {
+    if (isFocused && lastSeq !== undefined) markRead(hang.id, lastSeq);
+  }, [hang.id, isFocused, lastSeq]);
 
   // The keyboard takes its room from the end of the list.
   useEffect(() => {
@@ -92,7 +99,6 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
         maintainVisibleContentPosition={rows.length > 0 ? FOLLOW_NEWEST : { disabled: true }}
         onStartReached={history.loadMore}
         onStartReachedThreshold={1}
-
         empty={
           <QueryState query={history.query}>
             <EmptyState
@@ -108,11 +114,9 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
           ) : (
             <Composer
               text={text}
-
               onChange={setText}
               onSend={(body) => {
                 send(body);
-
                 showNewest();
               }}
             />

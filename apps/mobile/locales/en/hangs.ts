@@ -47,6 +47,7 @@ export const hangs = {
     joining: 'Joining',
     tookLastSpot: 'You got the last spot in “{{title}}”.',
     notAtAirport: 'You need to be at {{airport}} to join.',
+    guestIsShown: 'You’re invisible, but the people in this hang will see you.',
     needsMembership: 'Joining needs a membership.',
     lostRace: 'So close. Someone just took the last spot.',
     gone: 'This hang is no longer available.',

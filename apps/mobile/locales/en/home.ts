@@ -29,7 +29,7 @@ export const home = {
   visibility: {
     question: 'Let crew at your airport see you?',
     explanation:
-      'They see your first name, airline, role and base, never your exact location. You can host and join either way.',
+      'They see your first name, airline, role and base, never your exact location. Either way you can host and join, and those in your hang see you.',
     show: 'Be visible',
     hide: 'Stay invisible',
     switch: 'Visible to crew',

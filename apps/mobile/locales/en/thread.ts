@@ -2,6 +2,8 @@ export const thread = {
   title: 'Thread',
   empty: 'No messages yet',
   emptyHint: 'Say hello, or how to spot you. Only people in this hang can read it.',
+  unread_one: '{{count}} new message',
+  unread_other: '{{count}} new messages',
   outsider: 'Only for people in this hang',
   toHang: 'See the hang',
   message: 'Message',

@@ -124,3 +124,32 @@ test('a Home that fails to load offers Retry', async () => {
   await press('Retry');
   await waitFor(() => expect(screen.getByText('London Heathrow Airport')).toBeOnTheScreen());
 });
+
+test('a hang that has a spot again no longer says that the member is waiting for one', async () => {
+  fakeServer.reply('getHome', aHome({ hangs: [aHang({ waiting: true })] }));
+  await openApp();
+  await screen.findByRole('button', { name: JOIN });
+  expect(screen.queryByText('Waiting for a spot')).toBeNull();
+});
+
+test('an invisible member is told who will see them before they join', async () => {
+  fakeServer.reply('getHang', aHang());
+  await openApp(`/hangs/${aHang().id}`, { me: aMember({ visible: false }) });
+  expect(await screen.findByText(/the people in this hang will see you/)).toBeOnTheScreen();
+});
+
+test('the notice of a removal doesn’t lead to a hang that may be closed to the member', async () => {
+  await openApp();
+  const notice = {
+    id: idOf(7),
+    kind: 'hang_removed',
+    hangId: aHang().id,
+    hangTitle: 'Ramen',
+    reason: null,
+    createdAt: new Date().toISOString(),
+    readAt: null,
+  };
+  await act(async () => fakeSocket.emit({ type: 'notice', notice }));
+  await screen.findByText('The host removed you from “Ramen”.');
+  expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
+});

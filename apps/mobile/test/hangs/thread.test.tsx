@@ -1,14 +1,17 @@
 import { act, screen } from 'expo-router/testing-library';
 import {
   aHang,
+  aHome,
   fakeServer,
   fakeSocket,
   fill,
   idOf,
+  landsOn,
   openApp,
   pageOf,
   passTime,
   press,
+  reopenApp,
 } from '../support/app';
 
 const hangId = idOf(100);
@@ -84,4 +87,27 @@ test('refused messages all go back into the field, with the reason', async () =>
   });
   await screen.findByText('Too many tries. Try again in 20 seconds.');
   expect(screen.getByLabelText('Message')).toHaveProp('value', 'One\nTwo');
+});
+
+test('a message shows on Home’s card until it has been read, also after a restart', async () => {
+  fakeServer.reply('getHome', aHome({ hangs: [aHang({ relation: 'guest' })] }));
+  fakeServer.reply('getHang', aHang({ relation: 'guest' }));
+  fakeServer.reply('listMessages', pageOf([aMessage(1), aMessage(2, { userId: idOf(1) })]));
+  await openApp();
+  await screen.findByText('1 new message');
+  await emit({ type: 'message', ...aMessage(3) });
+  await screen.findByText('Ben: Line 3');
+
+  fakeServer.reply('listMessages', pageOf([1, 3].map((seq) => aMessage(seq))));
+  await press(/^2 new messages/);
+  await screen.findByText('Line 3');
+  await press('Back');
+  await landsOn('/');
+  expect(screen.queryByText(/new message/)).toBeNull();
+  // The card still follows the thread that has just closed.
+  expect(fakeSocket.sent('leave_hang')).toEqual([]);
+
+  fakeServer.reply('listMessages', pageOf([1, 3, 4].map((seq) => aMessage(seq))));
+  await reopenApp();
+  expect(await screen.findByText('1 new message')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { LastUpdated } from '@/components/data/last-updated';
 import { QueryState } from '@/components/data/query-state';
 import { ReportingSheet } from '@/components/safety/reporting-sheet';
+import { NewMessages } from '@/components/thread/new-messages';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ItemRow } from '@/components/ui/item-row';
@@ -72,6 +73,7 @@ export function HangScreen(): ReactNode {
     >
       {detail?.blockedGuest && !isOver(state) && <LeaveHang hang={hang} hasBlockedGuest />}
       <HangFacts hang={hang} note={detail?.note} now={now} />
+      <NewMessages hang={hang} />
       {isHosting && isLive(state) ? (
         <HostGroupSize hang={hang} waitingCount={detail?.waitingCount ?? 0} />
       ) : (

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useStopWaiting } from '@/hooks/useHangActions';
 import { useWaitForSpot } from '@/hooks/useJoin';
 import { useOnline } from '@/hooks/useOnline';
+import { useVisibility } from '@/hooks/useVisibility';
 import { describeRefusal } from '@/lib/hang-words';
 import { HostButton } from '../host-button';
 import { JoinButton } from '../join-button';
@@ -15,6 +16,7 @@ import { JoinButton } from '../join-button';
 export function MainAction({ hang, canWait }: { hang: HangCard; canWait: boolean }): ReactNode {
   const { t } = useTranslation();
   const { id, state, relation, refusal, waiting } = hang;
+  const { visible } = useVisibility();
 
   if (relation) {
     const openThread = (): void => router.push(`/hangs/${id}/thread`);
@@ -37,6 +39,11 @@ export function MainAction({ hang, canWait }: { hang: HangCard; canWait: boolean
       {reason !== null && (
         <Text preset="detail" color="muted" center aria-live="polite">
           {isWaiting ? t('hangs.waiting.promise') : reason}
+        </Text>
+      )}
+      {!visible && reason === null && (
+        <Text preset="caption" color="muted" center>
+          {t('hangs.join.guestIsShown')}
         </Text>
       )}
       <JoinButton hang={hang} />
