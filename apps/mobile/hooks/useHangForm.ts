@@ -1,6 +1,6 @@
 import { ageOn, type Hang, type HangCategory } from '@crew-meetup/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import {
   hangRulesFor,
@@ -9,9 +9,11 @@ import {
   toHangInput,
   type HangDraft,
 } from '@/lib/hang-draft';
+import { t } from '@/lib/i18n';
 import { api } from '@/services/api';
 import { serverNow } from '@/services/clock';
 import { HANG_VIEWS, showHang } from '@/stores/hang-cache';
+import { showToast } from '@/stores/toasts';
 import { discardDraft, savedDraft, useFormDraft } from './useDraft';
 import { useMe } from './useMe';
 import { useWrite, type Write } from './useWrite';
@@ -33,6 +35,7 @@ const resolverFor =
   };
 
 export function useHangForm(airport: string, past?: Hang): HangForm {
+  const navigation = useNavigation();
   const draftName = `hang/${airport}/${past?.id ?? 'new'}`;
   const form = useForm<HangDraft>({
     defaultValues: { ...newDraft(airport, past), ...savedDraft<HangDraft>(draftName) },
@@ -50,7 +53,9 @@ export function useHangForm(airport: string, past?: Hang): HangForm {
       async onSuccess(hang) {
         discardDraft(draftName);
         await showHang(hang);
-        router.replace(`/hangs/${hang.id}`);
+        // On a slow link the host may have gone back, and this would replace whatever they opened.
+        if (navigation.isFocused()) router.replace(`/hangs/${hang.id}`);
+        else showToast(t('hangs.form.published', { title: hang.title }), { tone: 'good' });
       },
     },
   );

@@ -1,4 +1,4 @@
-import { DAY_MS, type Hang, type Home } from '@crew-meetup/shared';
+import { DAY_MS, limits, type Hang, type Home } from '@crew-meetup/shared';
 import { partialMatchKey, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { keys } from './query-keys';
 
@@ -37,4 +37,10 @@ const savers: [prefix: QueryKey, save: (data: never) => unknown][] = [
 export function savedPartOf(queryKey: QueryKey, data: unknown): unknown {
   if (data === undefined) return undefined;
   return savers.find(([prefix]) => partialMatchKey(queryKey, prefix))?.[1](data as never);
+}
+
+/** An airport's hangs have all started within a day. After that they would only say who was where. */
+export function savedLifetimeOf(queryKey: QueryKey): number {
+  if (partialMatchKey(queryKey, keys.airport)) return limits.hang.latestStartMs;
+  return partialMatchKey(queryKey, keys.content) ? SAVED_QUERIES_LIFETIME_MS : Infinity;
 }

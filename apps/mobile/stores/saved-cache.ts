@@ -1,7 +1,6 @@
 import { hydrate, type DehydratedState } from '@tanstack/react-query';
 import type { Unsubscribe } from '@/lib/emitter';
-import { keys } from '@/lib/query-keys';
-import { SAVED_QUERIES_LIFETIME_MS, SAVED_QUERIES_VERSION, savedPartOf } from '@/lib/saved-queries';
+import { SAVED_QUERIES_VERSION, savedLifetimeOf, savedPartOf } from '@/lib/saved-queries';
 import { accountStorage } from '@/services/account-storage';
 import { queryClient } from './query-client';
 
@@ -13,13 +12,12 @@ interface SavedCache {
 }
 
 function save(): void {
-  const oldest = Date.now() - SAVED_QUERIES_LIFETIME_MS;
   const queries = queryClient
     .getQueryCache()
     .getAll()
     .flatMap(({ queryKey, queryHash, state }): SavedCache['queries'] => {
       const data = savedPartOf(queryKey, state.data);
-      const isTooOld = state.dataUpdatedAt < oldest && queryKey[0] === keys.content[0];
+      const isTooOld = Date.now() - state.dataUpdatedAt > savedLifetimeOf(queryKey);
       if (data === undefined || isTooOld) return [];
       // The last good answer is kept even when its refetch failed, as it does offline.
       const settled = { status: 'success', fetchStatus: 'idle', error: null } as const;

@@ -1,9 +1,11 @@
 import { useRef, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
+  StyleSheet,
+  View,
   type PressableProps,
   type StyleProp,
-  type View,
   type ViewStyle,
 } from 'react-native';
 import { useBrowserManners } from './use-browser-manners';
@@ -23,6 +25,7 @@ export function Tappable({
   style,
   pressedStyle = DIMMED,
   unavailable,
+  children,
   ...rest
 }: TappableProps): ReactNode {
   const control = useRef<View>(null);
@@ -37,6 +40,12 @@ export function Tappable({
       // On a phone, `disabled={false}` would override aria-disabled.
       disabled={rest.disabled || undefined}
       style={({ pressed }) => [style, pressed && pressedStyle]}
-    />
+    >
+      {/* Android passes over a view that is announced as disabled, and takes taps on its children only. */}
+      {unavailable && Platform.OS === 'android' && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+      {children}
+    </Pressable>
   );
 }

@@ -106,6 +106,7 @@ export const hangs = {
     anyAge: 'Any',
     ownAge: 'The range has to include your own age',
     publish: 'Publish',
+    published: '“{{title}}” is published.',
     hostIsShown: 'You’re invisible, but this hang will show you as its host.',
     limitTitle: 'You’re already hosting {{count}} hangs',
     limitBody:

@@ -1,12 +1,13 @@
 import { HOUR_MS, limits, MINUTE_MS } from '@crew-meetup/shared';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { checkPlace } from '@/stores/presence';
 import {
   aHang,
   aHome,
   aMember,
   aPerson,
+  diskContents,
   fakeDevice,
   fakeServer,
   fakeSocket,
@@ -14,6 +15,7 @@ import {
   openApp,
   pageOf,
   passTime,
+  positions,
   press,
 } from '../support/app';
 
@@ -89,11 +91,22 @@ test('Home isn’t fetched while another screen covers it, and catches up on ret
 });
 
 test('Open Settings opens the phone’s settings', async () => {
-  fakeDevice.permission = 'denied';
+  fakeDevice.permission = fakeDevice.answer = 'denied';
   await openApp();
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
+
+if (Platform.OS === 'android') {
+  test('a permission for one time only is asked for again, with no trip to Settings', async () => {
+    fakeDevice.permission = 'denied';
+    Linking.openSettings.mockClear();
+    await openApp();
+    await press('Open Settings');
+    await screen.findByText('London Heathrow Airport');
+    expect(Linking.openSettings).not.toHaveBeenCalled();
+  });
+}
 
 test('Home never shows another airport than the device is in', async () => {
   const home = aHome({ crew: [aPerson()], crewCount: 1 });
@@ -152,4 +165,19 @@ test('the notice of a removal doesn’t lead to a hang that may be closed to the
   await act(async () => fakeSocket.emit({ type: 'notice', notice }));
   await screen.findByText('The host removed you from “Ramen”.');
   expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
+});
+
+test('who hosted what at an airport leaves the disk once those hangs have all started', async () => {
+  fakeServer.reply('getHome', aHome({ hangs: [aHang()] }));
+  await openApp();
+  await screen.findByRole('button', { name: JOIN });
+  fakeDevice.position = positions.centralLondon;
+  await act(() => checkPlace());
+  await passTime(1);
+  expect(await diskContents()).toContain('Flat whites');
+
+  jest.setSystemTime(Date.now() + limits.hang.latestStartMs + MINUTE_MS);
+  await act(async () => fakeSocket.emit({ type: 'account_changed' }));
+  await passTime(1);
+  expect(await diskContents()).not.toContain('Flat whites');
 });

@@ -118,3 +118,13 @@ test('the size can’t be changed once the hang has started', async () => {
   expect(screen.getByText('Started')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Increase Group size' })).toBeNull();
 });
+
+test('a host who goes back while Publish is on its way stays there, and is told', async () => {
+  await openFormAt('2027-03-10T03:00:00Z', { clock: { utcOffsetMinutes: 0, change: null } });
+  const answer = fakeServer.delay('createHang');
+  await press('Publish');
+  await press('Back');
+  await act(async () => answer());
+  await screen.findByText(/is published/);
+  expect(screen).toHavePathname('/');
+});

@@ -18,7 +18,7 @@ const fresh = () => ({
 export const fakeDevice = { ...fresh(), reset: () => Object.assign(fakeDevice, fresh()) };
 
 export const location = {
-  Accuracy: { Balanced: 3 },
+  Accuracy: { Balanced: 3, High: 4 },
   PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
   hasServicesEnabledAsync: async () => true,
   getForegroundPermissionsAsync: async () => ({ status: fakeDevice.permission }),
