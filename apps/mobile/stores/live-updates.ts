@@ -16,7 +16,8 @@ function outdatedBy(frame: ServerFrame): QueryKey[] {
     case 'hangs_changed':
       return [keys.airport, keys.hangs];
     case 'hang_state':
-      return [keys.airport, keys.hang(frame.hangId), keys.allMyHangs];
+      // A message may have been hidden, or its author suspended.
+      return [keys.airport, keys.hang(frame.hangId), keys.messages(frame.hangId), keys.allMyHangs];
     case 'notice':
       return frame.notice.hangId
         ? [keys.notices, keys.airport, keys.hang(frame.notice.hangId), keys.allMyHangs]

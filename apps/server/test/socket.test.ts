@@ -78,6 +78,18 @@ describe('a thread', () => {
     expect(resumed.heard()).toEqual([]);
   });
 
+  test('tells its participants when staff hide a message', async () => {
+    const [hang, ann, bea] = await table('Ann', 'Bea');
+    const { id: targetId } = await ann.socket.say(hang, 'Come alone');
+    const report = await bea.createReport({
+      body: { targetType: 'message', targetId, reason: 'unsafe' },
+    });
+    const socket = await world.socketOf(bea);
+    await (await world.staff()).resolveReport(on(report, { body: { action: 'hide' } }));
+    expect(await socket.nth('hang_state')).toMatchObject({ hangId: hang.id });
+    expect((await bea.listMessages(on(hang))).items).toEqual([]);
+  });
+
   test('delivers a message whose event was lost', async () => {
     const [hang, ann] = await table('Ann');
     await world.sql(

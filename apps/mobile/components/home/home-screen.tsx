@@ -23,6 +23,7 @@ import { usePlace } from '@/hooks/usePlace';
 import { space } from '@/theme';
 import { AirportPass } from './airport-pass';
 import { CrewStrip } from './crew-strip';
+import { OwnThreads } from './own-threads';
 import { PlaceState } from './place-state';
 import { VisibilityControl } from './visibility-control';
 
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
   if (!home) {
     return (
       <Screen tab title={t('common.tabs.home')} action={<PretendLocation />} onRefresh={recheck}>
+        <OwnThreads listed={hangs} now={now} />
         {state === 'at_airport' ? (
           <QueryState query={query} />
         ) : (
@@ -70,6 +72,7 @@ export function HomeScreen(): ReactNode {
         header={
           <>
             <AirportPass airport={airport} now={now} />
+            <OwnThreads listed={hangs} now={now} />
             <CrewStrip home={home} hasFailed={query.isError} />
             <Row wrap style={styles.hangsHeading}>
               <Text preset="overline" color="faint" level={2}>

@@ -69,7 +69,10 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
             isSelected={selectedId === id}
             onSelect={() => setSelectedId(selectedId === id ? null : id)}
             onOpenAuthor={() => author && setOpened({ ...author, via: 'hang', viaId: hang.id })}
-            onReport={() => setReported({ targetType: 'message', targetId: id })}
+            onReport={() => {
+              setSelectedId(null);
+              setReported({ targetType: 'message', targetId: id });
+            }}
           />
         )}
       </>

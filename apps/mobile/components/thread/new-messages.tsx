@@ -13,17 +13,19 @@ import { makeStyles, radius, space } from '@/theme';
 
 interface NewMessagesProps {
   hang: HangCard;
+  /** For where nothing else says which hang it is. */
+  namesHang?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** What others have written since the member last looked, as a way into the thread. */
-export function NewMessages({ hang, style }: NewMessagesProps): ReactNode {
+export function NewMessages({ hang, ...look }: NewMessagesProps): ReactNode {
   const isFollowed = hang.relation !== null && !isOver(hang.state);
   // A list reuses its rows, and what one hang's row has heard must not show on another's.
-  return isFollowed && <Unread key={hang.id} hang={hang} style={style} />;
+  return isFollowed && <Unread key={hang.id} hang={hang} {...look} />;
 }
 
-function Unread({ hang: { id }, style }: NewMessagesProps): ReactNode {
+function Unread({ hang: { id, title }, namesHang, style }: NewMessagesProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const me = useMe();
@@ -40,6 +42,7 @@ function Unread({ hang: { id }, style }: NewMessagesProps): ReactNode {
       <View style={styles.words}>
         <Text preset="tag" color="accent">
           {t('thread.unread', { count: unread.length })}
+          {namesHang && ` · ${title}`}
         </Text>
         <Text preset="detail" numberOfLines={2}>
           {t('thread.spoken', { name, body: latest.body })}

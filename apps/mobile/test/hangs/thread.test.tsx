@@ -2,6 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 import {
   aHang,
   aHome,
+  fakeDevice,
   fakeServer,
   fakeSocket,
   fill,
@@ -10,6 +11,7 @@ import {
   openApp,
   pageOf,
   passTime,
+  positions,
   press,
   reopenApp,
 } from '../support/app';
@@ -47,12 +49,15 @@ test('what came between the history and the subscription is fetched, and nothing
   expect(screen.getAllByText(/^Line/)).toHaveLength(3);
 });
 
-test('a message heard live goes once the history no longer has it', async () => {
+test.each([
+  { type: 'resync' },
+  { type: 'hang_state', hangId, state: 'open', maxSize: 4, spotsLeft: 2 },
+])('a message heard live goes when the history no longer has it, after $type', async (frame) => {
   await openThread();
   await emit({ type: 'message', ...aMessage(1) });
   await screen.findByText('Line 1');
   await passTime(1000);
-  await emit({ type: 'resync' });
+  await emit(frame);
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });
 
@@ -110,4 +115,16 @@ test('a message shows on Home’s card until it has been read, also after a rest
   fakeServer.reply('listMessages', pageOf([1, 3, 4].map((seq) => aMessage(seq))));
   await reopenApp();
   expect(await screen.findByText('1 new message')).toBeOnTheScreen();
+});
+
+test('a message reaches Home after the member has left the airport', async () => {
+  fakeDevice.position = positions.centralLondon;
+  fakeServer.reply('listMyHangs', pageOf([aHang({ relation: 'guest' })]));
+  fakeServer.reply('getHang', aHang({ relation: 'guest' }));
+  await openApp();
+  await screen.findByText('You’re not at an airport');
+  await passTime(1000);
+  await emit({ type: 'message', ...aMessage(1) });
+  await press(/^1 new message · Flat whites in T5/);
+  await landsOn(`/hangs/${hangId}/thread`);
 });

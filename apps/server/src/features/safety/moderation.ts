@@ -1,9 +1,9 @@
 import type { ReportGroup } from '@crew-meetup/shared';
 import { and, asc, count, countDistinct, desc, eq, inArray, lte, min, sql } from 'drizzle-orm';
-import { comments, hangMessages, posts, reports, users } from '../../db/schema';
+import { comments, posts, reports, users } from '../../db/schema';
 import { Failure, found } from '../../failure';
 import { DONE, type Handler } from '../handler';
-import { hideHang } from '../hangs/departures';
+import { hideHang, hideMessage } from '../hangs/departures';
 import { byOffset, PAGE_AND_ONE, toPage } from '../paging';
 import { logStaffAction } from '../staff-log/log';
 import { transact, type Work } from '../transaction';
@@ -69,11 +69,12 @@ export const listReports: Handler<'listReports'> = async ({ db }, { query }) => 
 };
 
 type Report = typeof reports.$inferSelect;
-const WRITINGS = { message: hangMessages, post: posts, comment: comments };
+const WRITINGS = { post: posts, comment: comments };
 
 async function hide(work: Work, { targetType, targetId }: Report): Promise<void> {
   if (targetType === 'user') throw new Failure('not_applicable');
   if (targetType === 'hang') return hideHang(work, targetId);
+  if (targetType === 'message') return hideMessage(work, targetId);
   const table = WRITINGS[targetType];
   await work.tx.update(table).set({ hidden: true }).where(eq(table.id, targetId));
 }
