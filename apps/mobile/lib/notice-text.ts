@@ -7,6 +7,6 @@ export const noticeText = ({ kind, hangTitle }: Notice): string =>
 export const isGoodNews = ({ kind }: Notice): boolean =>
   kind === 'verification_approved' || kind === 'spot_open';
 
-/** Someone who was removed has nothing to do there, and after a block can't see the hang at all. */
-export const hangToOpen = ({ kind, hangId }: Notice): string | null =>
-  kind === 'hang_removed' ? null : hangId;
+/** Someone who was removed has nothing to do there, and a hang that staff hid has no title or page. */
+export const hangToOpen = ({ kind, hangId, hangTitle }: Notice): string | null =>
+  kind === 'hang_removed' || hangTitle === null ? null : hangId;

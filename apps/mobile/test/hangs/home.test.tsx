@@ -151,21 +151,27 @@ test('an invisible member is told who will see them before they join', async () 
   expect(await screen.findByText(/the people in this hang will see you/)).toBeOnTheScreen();
 });
 
-test('the notice of a removal doesn’t lead to a hang that may be closed to the member', async () => {
-  await openApp();
-  const notice = {
-    id: idOf(7),
-    kind: 'hang_removed',
-    hangId: aHang().id,
-    hangTitle: 'Ramen',
-    reason: null,
-    createdAt: new Date().toISOString(),
-    readAt: null,
-  };
-  await act(async () => fakeSocket.emit({ type: 'notice', notice }));
-  await screen.findByText('The host removed you from “Ramen”.');
-  expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
-});
+test.each([
+  ['hang_removed', 'Ramen', 'The host removed you from “Ramen”.'],
+  ['hang_cancelled', null, '“Your hang” was cancelled.'],
+])(
+  'a %s notice doesn’t lead to a hang that may be closed to the member',
+  async (kind, hangTitle, text) => {
+    await openApp();
+    const notice = {
+      id: idOf(7),
+      kind,
+      hangId: aHang().id,
+      hangTitle,
+      reason: null,
+      createdAt: new Date().toISOString(),
+      readAt: null,
+    };
+    await act(async () => fakeSocket.emit({ type: 'notice', notice }));
+    await screen.findByText(text);
+    expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
+  },
+);
 
 test('who hosted what at an airport leaves the disk once those hangs have all started', async () => {
   fakeServer.reply('getHome', aHome({ hangs: [aHang()] }));
