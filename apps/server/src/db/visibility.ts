@@ -60,8 +60,11 @@ export const blocksFrom = (lists: { blocked: string[]; blockedBy: string[] }): B
   blockedBy: setOf(lists.blockedBy),
 });
 
+export const hasBlocks = ({ blocked, blockedBy }: Blocks): boolean =>
+  blocked !== NOBODY || blockedBy !== NOBODY;
+
 export const blockedEitherWay = (blocks: Blocks, userId: string): boolean =>
-  blocks.blocked.has(userId) || blocks.blockedBy.has(userId);
+  hasBlocks(blocks) && (blocks.blocked.has(userId) || blocks.blockedBy.has(userId));
 
 export const everyoneBlocked = (blocks: Blocks): string[] => [
   ...blocks.blocked,

@@ -12,6 +12,7 @@ import { admit, bearerTokenHash, type Viewer } from '../features/accounts/viewer
 import type { Context } from '../features/context';
 import type { Call, HandlerOf } from '../features/handler';
 import { newIdFor } from '../features/new-id';
+import { serialiserFor } from './serialise';
 import { withUpload } from './uploads';
 
 declare module 'fastify' {
@@ -34,6 +35,7 @@ export function bindRoute<R extends Route>(
   handler: HandlerOf<R>,
 ): void {
   const { access, output } = route;
+  const serialise = output !== 'jpeg' && serialiserFor(output, route.sharedItems);
   const parseBody = (body: unknown): unknown => route.body && parseInput(route.body, body, 'body');
 
   async function answer(request: FastifyRequest): Promise<unknown> {
@@ -71,9 +73,8 @@ export function bindRoute<R extends Route>(
     },
     async handler(request, reply) {
       const result = await answer(request);
-      if (output !== 'jpeg') return output.parse(result);
-      reply.type('image/jpeg');
-      return result;
+      reply.type(serialise ? 'application/json; charset=utf-8' : 'image/jpeg');
+      return serialise ? serialise(result) : result;
     },
   });
 }

@@ -34,6 +34,7 @@ const atAirport = {
   method: 'GET',
   access: 'member',
   airport: true,
+  sharedItems: true,
   errors: ['not_at_airport', 'too_often'],
 } as const;
 

@@ -12,7 +12,7 @@ export interface SeatRecord {
   person: Person | null;
 }
 
-type HangRow = typeof hangs.$inferSelect;
+type HangRow = Omit<typeof hangs.$inferSelect, 'lastSeq' | 'threadPurged'>;
 
 /** All there is to know about a hang. Only `views` decides what a viewer gets of it. */
 export interface HangRecord extends HangRow {
@@ -43,20 +43,34 @@ export const hangColumns = {
   members: sql<MemberRecord[] | null>`${members}`,
 };
 
-export function toRecord({
-  members,
-  ...row
-}: HangRow & { members: MemberRecord[] | null }): HangRecord {
+export function toRecord(row: HangRow & { members: MemberRecord[] | null }): HangRecord {
   const withStanding = (standing: Standing): MemberRecord[] =>
-    members?.filter((member) => member.standing === standing) ?? [];
+    row.members?.filter((member) => member.standing === standing) ?? [];
   const seats = withStanding('seated');
+  // Field by field: a spread gives V8 a new shape each time, and Home reads these in a tight loop.
   return {
-    ...row,
+    id: row.id,
+    hostId: row.hostId,
+    airportIata: row.airportIata,
+    category: row.category,
+    title: row.title,
+    note: row.note,
+    areaText: row.areaText,
+    startAt: row.startAt,
+    startIso: row.startAt.toISOString(),
+    utcOffsetMinutes: row.utcOffsetMinutes,
+    maxSize: row.maxSize,
+    womenOnly: row.womenOnly,
+    onlyAirlineCode: row.onlyAirlineCode,
+    ageMin: row.ageMin,
+    ageMax: row.ageMax,
+    cancelled: row.cancelled,
+    hidden: row.hidden,
+    createdAt: row.createdAt,
     seats,
     headcount: seats.length,
     waitingIds: withStanding('waiting').map(({ userId }) => userId),
     removedIds: withStanding('removed').map(({ userId }) => userId),
-    startIso: row.startAt.toISOString(),
   };
 }
 

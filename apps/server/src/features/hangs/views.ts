@@ -11,7 +11,7 @@ import {
   type Person,
   type Refusal,
 } from '@crew-meetup/shared';
-import { blockedEitherWay } from '../../db/visibility';
+import { blockedEitherWay, hasBlocks } from '../../db/visibility';
 import type { Member } from '../accounts/viewer';
 import { isSeated, type HangRecord, type SeatRecord } from './records';
 
@@ -73,11 +73,13 @@ function sightOf(hang: HangRecord, outlook: Outlook): Sight | null {
   // The viewer's own block counts only where it tells them nothing new, or toggling it would
   // locate an invisible guest.
   const { blocked, blockedBy } = viewer.blocks;
-  const barred = hang.seats.some(
-    (seat) =>
-      blockedBy.has(seat.userId) ||
-      (blocked.has(seat.userId) && isNamed(seat, hang, outlook, sight)),
-  );
+  const barred =
+    hasBlocks(viewer.blocks) &&
+    hang.seats.some(
+      (seat) =>
+        blockedBy.has(seat.userId) ||
+        (blocked.has(seat.userId) && isNamed(seat, hang, outlook, sight)),
+    );
   return barred ? null : sight;
 }
 
@@ -91,10 +93,31 @@ const personIn = (
     ? seat.person
     : null;
 
+/** The cards made of each record so far. Few differ, and one that is reused is serialised once. */
+const cardsOf = new WeakMap<HangRecord, HangCard[]>();
+
 function toCard(hang: HangRecord, outlook: Outlook, sight: Sight): HangCard {
   const { id: viewerId } = outlook.viewer;
-  const [first] = hang.seats;
-  return {
+  const { state } = sight;
+  const first = hang.seats[0];
+  const areaText = sight.details ? hang.areaText : null;
+  const host = first?.userId === hang.hostId ? personIn(first, hang, outlook, sight) : null;
+  const relation = sight.seated ? (viewerId === hang.hostId ? 'host' : 'guest') : null;
+  const refusal = sight.seated ? null : refusalFor(hang, outlook, state);
+  const waiting = isLive(state) && hang.waitingIds.includes(viewerId);
+
+  const cards = cardsOf.get(hang) ?? [];
+  const same = cards.find(
+    (card) =>
+      card.state === state &&
+      card.areaText === areaText &&
+      card.host === host &&
+      card.relation === relation &&
+      card.refusal === refusal &&
+      card.waiting === waiting,
+  );
+  if (same) return same;
+  const card: HangCard = {
     id: hang.id,
     airportIata: hang.airportIata,
     category: hang.category,
@@ -103,17 +126,20 @@ function toCard(hang: HangRecord, outlook: Outlook, sight: Sight): HangCard {
     utcOffsetMinutes: hang.utcOffsetMinutes,
     maxSize: hang.maxSize,
     spotsLeft: hang.maxSize - hang.headcount,
-    state: sight.state,
     sameAirline: hang.onlyAirlineCode !== null,
     womenOnly: hang.womenOnly,
     ageMin: hang.ageMin,
     ageMax: hang.ageMax,
-    areaText: sight.details ? hang.areaText : null,
-    host: first && first.userId === hang.hostId ? personIn(first, hang, outlook, sight) : null,
-    relation: sight.seated ? (viewerId === hang.hostId ? 'host' : 'guest') : null,
-    refusal: sight.seated ? null : refusalFor(hang, outlook, sight.state),
-    waiting: isLive(sight.state) && hang.waitingIds.includes(viewerId),
+    // These depend on the viewer, so each is compared above.
+    state,
+    areaText,
+    host,
+    relation,
+    refusal,
+    waiting,
   };
+  cardsOf.set(hang, [...cards, card]);
+  return card;
 }
 
 export function cardFor(hang: HangRecord, outlook: Outlook): HangCard | null {

@@ -2,6 +2,7 @@ import { limits } from '@crew-meetup/shared';
 import { eq, lte, sql } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
 import { presence, users } from '../../db/schema';
+import { found } from '../../failure';
 import { readMe } from '../accounts/me';
 import { assertStillMember, lockAccount, updateAccount, type Account } from '../accounts/rows';
 import { isMember } from '../accounts/viewer';
@@ -79,17 +80,30 @@ export const clearPresence: Handler<'clearPresence'> = (context, { viewer }) =>
     return DONE;
   });
 
+/** It takes the account's lock too. The first choice of `visible` also sets the default. */
+const storeChoice = prepare('store_visibility', (db) => {
+  const [visible, byDefault] = [sql.placeholder('visible'), sql.placeholder('visibleByDefault')];
+  return db
+    .update(users)
+    .set({
+      visible: sql`coalesce(${visible}, ${users.visible})`,
+      visibleByDefault: sql`coalesce(${byDefault}, ${users.visibleByDefault}, ${visible})`,
+    })
+    .where(eq(users.id, sql.placeholder('userId')))
+    .returning({ id: users.id, status: users.status, suspendedAt: users.suspendedAt });
+});
+
 export const setVisibility: Handler<'setVisibility'> = async (context, { viewer, body }) => {
   const showAt =
     body.visible && body.airportIata && isMember(viewer)
       ? await claimAirport(context, viewer.id, body.airportIata)
       : null;
   await transact(context, async (work) => {
-    const account = await lockAccount(work, viewer.id);
-    await updateAccount(work, account.id, {
-      visible: body.visible ?? account.visible,
-      visibleByDefault: body.visibleByDefault ?? account.visibleByDefault ?? body.visible ?? null,
-    });
+    const { visible = null, visibleByDefault = null } = body;
+    const account = found(
+      (await storeChoice(work.tx, { userId: viewer.id, visible, visibleByDefault }))[0],
+    );
+    work.emit({ type: 'account', userId: account.id });
     if (body.visible === false) await deleteRow(work, account.id);
     if (showAt) {
       assertStillMember(account);

@@ -1,4 +1,5 @@
 import type { ReportSnapshot, ReportTarget } from '@crew-meetup/shared';
+import { airlineByCode } from '@crew-meetup/shared/airlines';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { comments, hangMessages, posts, reports, users } from '../../db/schema';
@@ -17,11 +18,9 @@ const findTarget: Record<ReportTarget, FindTarget> = {
   async user(db, id) {
     const [user] = await db.select({ profile: users.profile }).from(users).where(eq(users.id, id));
     const { displayName, airlineCode, role, homeBaseIata } = found(user?.profile);
-    return {
-      authorId: id,
-      title: displayName,
-      body: [airlineCode, role, homeBaseIata].join(' · '),
-    };
+    const airline = airlineByCode(airlineCode)?.name ?? airlineCode;
+    const body = `${airline} · ${role === 'pilot' ? 'Pilot' : 'Cabin crew'} · ${homeBaseIata}`;
+    return { authorId: id, title: displayName, body };
   },
   async hang(db, id) {
     const { hostId, title, areaText, note } = found(await findHang(db, id));
