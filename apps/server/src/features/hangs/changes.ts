@@ -2,16 +2,13 @@ import { hangStateAt, isOver, type MessageKind } from '@crew-meetup/shared';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
 import { hangMembers, hangMessages, hangs, notices, users, type Standing } from '../../db/schema';
-import { blockLists, blocksFrom, hasBlocked, type Blocks } from '../../db/visibility';
+import { hasBlocked } from '../../db/visibility';
 import { Failure, found } from '../../failure';
-import { assertStillMember } from '../accounts/rows';
 import { notify } from '../notices/notices';
 import type { Work } from '../transaction';
-import { findHang, guestIds, hangColumns, toRecord, type HangRecord } from './records';
+import { findHang, guestIds, type HangRecord } from './records';
 
-// Each lock is a statement of its own. One that also counted the seats would count them as they
-// were before it waited, and overbook.
-
+/** The lock is a statement of its own, or the seats would be read as they were before the wait. */
 export async function lockHangIfAny({ tx }: Work, id: string): Promise<HangRecord | undefined> {
   await tx.select({ id: hangs.id }).from(hangs).where(eq(hangs.id, id)).for('no key update');
   return findHang(tx, id);
@@ -20,61 +17,29 @@ export async function lockHangIfAny({ tx }: Work, id: string): Promise<HangRecor
 export const lockHang = async (work: Work, id: string): Promise<HangRecord> =>
   found(await lockHangIfAny(work, id));
 
-const lockBoth = prepare('lock_member_and_hang', (db) =>
-  db
-    .select({ status: users.status, suspendedAt: users.suspendedAt })
-    .from(users)
-    .innerJoin(hangs, eq(hangs.id, sql.placeholder('id')))
-    .where(eq(users.id, sql.placeholder('userId')))
-    .for('no key update'),
-);
-
-const selectWithBlocks = prepare('hang_and_blocks', (db) =>
-  db
-    .select({ ...hangColumns, ...blockLists })
-    .from(hangs)
-    .innerJoin(users, eq(users.id, sql.placeholder('userId')))
-    .where(eq(hangs.id, sql.placeholder('id'))),
-);
-
-/** Locks the member too, so that a suspension or a block can't pass a seat that is being taken. */
-export async function lockHangFor(
-  { tx }: Work,
-  id: string,
-  userId: string,
-): Promise<{ hang: HangRecord; blocks: Blocks }> {
-  assertStillMember(found((await lockBoth(tx, { id, userId }))[0]));
-  const row = found((await selectWithBlocks(tx, { id, userId }))[0]);
-  return { hang: toRecord(row), blocks: blocksFrom(row) };
-}
-
 export function assertNotOver(hang: HangRecord, now: Date): void {
   const state = hangStateAt(hang, now);
   if (isOver(state)) throw new Failure(state);
 }
 
-const upsertMember = prepare('set_standing', (db) =>
+const upsertMembers = prepare('set_standings', (db) =>
   db
     .insert(hangMembers)
-    .values({
-      hangId: sql.placeholder('hangId'),
-      userId: sql.placeholder('userId'),
-      standing: sql.placeholder('standing'),
-      joinedAt: sql.placeholder('now'),
-    })
+    .select(
+      sql`select (m ->> 0)::uuid, (m ->> 1)::uuid, m ->> 2, ${sql.placeholder('now')}::timestamptz
+        from json_array_elements(${sql.placeholder('members')}::text::json) m`,
+    )
     .onConflictDoUpdate({
       target: [hangMembers.hangId, hangMembers.userId],
       set: { standing: sql`excluded.standing`, joinedAt: sql`excluded.joined_at` },
     }),
 );
 
-export async function setStanding(
+export async function setStandings(
   { tx, now }: Work,
-  hangId: string,
-  userId: string,
-  standing: Standing,
+  members: [hangId: string, userId: string, standing: Standing][],
 ): Promise<void> {
-  await upsertMember(tx, { hangId, userId, standing, now });
+  if (members.length > 0) await upsertMembers(tx, { members: JSON.stringify(members), now });
 }
 
 /** A line in the thread that nobody wrote. It names no one. */
@@ -163,7 +128,7 @@ export async function letGo(work: Work, hang: HangRecord, userId: string): Promi
 }
 
 export async function remove(work: Work, hang: HangRecord, userId: string): Promise<HangRecord> {
-  await setStanding(work, hang.id, userId, 'removed');
+  await setStandings(work, [[hang.id, userId, 'removed']]);
   await notify(work, [userId], { kind: 'hang_removed', hangId: hang.id });
   return announce(work, hang);
 }

@@ -17,7 +17,7 @@ import {
   cancel,
   lockHang,
   remove,
-  setStanding,
+  setStandings,
 } from './changes';
 import { showHang } from './reading';
 import { findHang, guestIds, isSeated, liveAt, type HangRecord } from './records';
@@ -69,7 +69,7 @@ export const createHang: Handler<'createHang'> = async (context, call) => {
       utcOffsetMinutes: tzOffset(airport.timeZone, startAt),
       createdAt: now,
     });
-    await setStanding(work, id, viewer.id, 'seated');
+    await setStandings(work, [[id, viewer.id, 'seated']]);
     const created = found(await findHang(tx, id));
     return announce(work, created, created);
   });

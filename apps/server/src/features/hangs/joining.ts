@@ -1,64 +1,53 @@
-import { hangStateAt, type ErrorCode, type Hang } from '@crew-meetup/shared';
+import { hangStateAt, type Hang, type Routes } from '@crew-meetup/shared';
 import { blockedEitherWay } from '../../db/visibility';
-import { Failure } from '../../failure';
-import { personOf, type Member } from '../accounts/viewer';
+import { Failure, found } from '../../failure';
 import type { Context } from '../context';
-import { DONE, type Handler } from '../handler';
+import { DONE, type Call, type Handler } from '../handler';
 import { airportOf } from '../presence/whereabouts';
-import { transact, type Work } from '../transaction';
-import { announce, assertNotOver, letGo, lockHangFor, lockHangIfAny, setStanding } from './changes';
+import { transact } from '../transaction';
+import { assertNotOver, letGo, lockHangIfAny } from './changes';
+import { knock, type Knock } from './door';
 import { getHang, showHang } from './reading';
-import { isSeated, withSeatFor, type HangRecord } from './records';
-import { outlookOf, refusalFor, type Outlook } from './views';
+import { isSeated } from './records';
+import { refusalFor } from './views';
 
-interface Request {
-  viewer: Member;
-  params: { id: string };
-  claimedAirport: string | null;
-}
-
-/** `step` runs under the locks, for someone without a seat, and gives the new hang or a refusal. */
-async function asOutsider(
+async function askToBe(
+  wants: Knock['wants'],
   context: Context,
-  { viewer, params, claimedAirport }: Request,
-  step: (work: Work, hang: HangRecord, outlook: Outlook) => Promise<HangRecord | ErrorCode>,
+  { viewer, params, claimedAirport }: Call<Routes['joinHang' | 'waitForSpot']>,
+  refusalOf: Knock['refusalOf'],
 ): Promise<Hang> {
   const airportIata = await airportOf(context, viewer, claimedAirport);
-  const { hang, outcome } = await transact(context, async (work) => {
-    const { hang, blocks } = await lockHangFor(work, params.id, viewer.id);
-    if (isSeated(hang, viewer.id)) return { hang, outcome: hang };
-    // A block may have landed since the request began.
-    const outlook = outlookOf({ ...viewer, blocks }, work.now, airportIata);
-    return { hang, outcome: await step(work, hang, outlook) };
+  const { hang, refusal } = await knock(context, {
+    viewer,
+    hangId: params.id,
+    airportIata,
+    wants,
+    refusalOf,
   });
-  if (typeof outcome !== 'string') return showHang(context, outcome, viewer, claimedAirport);
   // A hang that this viewer may not see is not found, whatever else stood in the way.
-  await showHang(context, hang, viewer, claimedAirport);
-  throw new Failure(outcome);
+  const shown = hang && (await showHang(context, hang, viewer, claimedAirport));
+  if (refusal) throw new Failure(refusal);
+  return found(shown);
 }
 
 export const joinHang: Handler<'joinHang'> = (context, call) =>
-  asOutsider(context, call, async (work, hang, outlook) => {
-    const refusal = refusalFor(hang, outlook, hangStateAt(hang, work.now));
-    if (refusal) return refusal;
+  askToBe('seated', context, call, (hang, outlook) => {
+    const refusal = refusalFor(hang, outlook, hangStateAt(hang, outlook.now));
     // Last, so that a join that would fail anyway says nothing about who is in.
-    const { viewer } = outlook;
-    if (hang.seats.some(({ userId }) => blockedEitherWay(viewer.blocks, userId)))
-      return 'unavailable';
-    await setStanding(work, hang.id, viewer.id, 'seated');
-    return announce(work, hang, withSeatFor(hang, personOf(viewer)));
+    const meetsBlock = hang.seats.some(({ userId }) =>
+      blockedEitherWay(outlook.viewer.blocks, userId),
+    );
+    return refusal ?? (meetsBlock ? 'unavailable' : null);
   });
 
 export const waitForSpot: Handler<'waitForSpot'> = async (context, call) => {
   // Not found for someone who may not see the hang, before they are counted as waiting.
   await getHang(context, { ...call });
-  return asOutsider(context, call, async (work, hang, outlook) => {
-    const state = hangStateAt(hang, work.now);
+  return askToBe('waiting', context, call, (hang, outlook) => {
+    const state = hangStateAt(hang, outlook.now);
     const refusal = refusalFor(hang, outlook, state === 'full' ? 'open' : state);
-    if (refusal) return refusal;
-    if (state === 'open') return 'not_full';
-    await setStanding(work, hang.id, call.viewer.id, 'waiting');
-    return announce(work, hang);
+    return refusal ?? (state === 'open' ? 'not_full' : null);
   });
 };
 

@@ -89,13 +89,17 @@ export async function findHang(db: Db, id: string): Promise<HangRecord | undefin
 export const isSeated = (hang: HangRecord, userId: string): boolean =>
   hang.seats.some((seat) => seat.userId === userId);
 
-/** What reading the hang again would give, once this person has taken a seat. */
-export const withSeatFor = (hang: HangRecord, person: Person): HangRecord => ({
-  ...hang,
-  seats: [...hang.seats, { userId: person.id, person }],
-  headcount: hang.headcount + 1,
-  waitingIds: hang.waitingIds.filter((id) => id !== person.id),
-});
+/** What reading the hang again would give, once this outsider is seated or waiting. */
+export function withMember(
+  hang: HangRecord,
+  person: Person,
+  standing: 'seated' | 'waiting',
+): HangRecord {
+  const waitingIds = hang.waitingIds.filter((id) => id !== person.id);
+  if (standing === 'waiting') return { ...hang, waitingIds: [...waitingIds, person.id] };
+  const seats = [...hang.seats, { userId: person.id, person }];
+  return { ...hang, seats, headcount: seats.length, waitingIds };
+}
 
 export const guestIds = (hang: HangRecord): string[] =>
   hang.seats.map(({ userId }) => userId).filter((userId) => userId !== hang.hostId);
