@@ -1,8 +1,9 @@
 import type { Connection } from './connection';
 import type { Hub } from './hub';
 
-const TICK_MS = 1_000;
-const TICKS_PER_ROUND = 30;
+const TICK_MS = 100;
+const TICKS_PER_ROUND = 300;
+const TICKS_PER_CATCH_UP = 20;
 
 /**
  * Visits each socket once a round, a few on every tick. It drops dead ones and rereads the others'
@@ -23,7 +24,7 @@ export function startHeartbeat(hub: Hub): () => void {
       connection.socket.ping();
       void hub.refresh(connection);
     }
-    if (tick % 2 === 0) {
+    if (tick % TICKS_PER_CATCH_UP === 0) {
       hub.rooms
         .catchUp()
         .catch((err: unknown) => hub.context.log.warn({ err }, 'Threads were not checked'));

@@ -109,12 +109,20 @@ export function createViewers(db: Db, clock: () => Date, staff: ReadonlySet<stri
     return tokenHashes.map((hash) => viewers.get(hash) ?? null);
   }
 
-  // Requests that arrive together share one query. Nothing is cached.
-  return new DataLoader(loadAll, {
-    cache: false,
-    maxBatchSize: 200,
-    batchScheduleFn: setImmediate,
-  });
+  // Requests that arrive during one query share the next. Nothing is cached.
+  let underWay: Promise<unknown> = Promise.resolve();
+  return new DataLoader(
+    (tokenHashes: readonly string[]) => {
+      const loading = loadAll(tokenHashes);
+      underWay = loading.catch(() => undefined);
+      return loading;
+    },
+    {
+      cache: false,
+      maxBatchSize: 200,
+      batchScheduleFn: (dispatch) => void underWay.then(() => setImmediate(dispatch)),
+    },
+  );
 }
 
 export const isMember = (viewer: Viewer): viewer is Member =>
