@@ -1,11 +1,6 @@
-import {
-  DAY_MS,
-  hangStateAt,
-  isLive,
-  MINUTE_MS,
-  wallTime,
-  type HangCard,
-} from '@crew-meetup/shared';
+import { hangStateAt, isLive, wallTime, type HangCard } from '@crew-meetup/shared';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { t } from './i18n';
 
 /** A hang moves on with the clock, which no event announces and a saved answer can't know. */
@@ -19,13 +14,17 @@ export function hangAsOf<H extends HangCard>(hang: H, now: Date): H {
 
 /** "Today", "Tomorrow" or a date, by the airport's calendar. */
 export function describeDay(at: Date, utcOffsetMinutes: number, now: Date): string {
-  const { date } = wallTime(at, utcOffsetMinutes);
-  const daysAhead = (Date.parse(date) - Date.parse(wallTime(now, utcOffsetMinutes).date)) / DAY_MS;
+  // Noon in the phone's own zone is that same date, with no time-zone data needed.
+  const noonOf = (moment: Date): Date =>
+    new Date(`${wallTime(moment, utcOffsetMinutes).date}T12:00:00`);
+  const daysAhead = differenceInCalendarDays(noonOf(at), noonOf(now));
   const near = (['yesterday', 'today', 'tomorrow'] as const)[daysAhead + 1];
   if (near) return t(`hangs.time.${near}`);
-  // Noon in the phone's own zone is that same date, with no time-zone data needed.
-  const noon = new Date(`${date}T12:00:00`);
-  return noon.toLocaleDateString(undefined, { weekday: 'short', day: 'numeric', month: 'short' });
+  return noonOf(at).toLocaleDateString(undefined, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+  });
 }
 
 /** "Today 19:00", on the airport's clocks. */
@@ -46,10 +45,13 @@ const MINUTES_MATTER_WITHIN = 180;
 
 /** "in 45 min", or "started 10 min ago". */
 export function describeCountdown(startAt: Date, now: Date): string {
-  const ahead = (startAt.getTime() - now.getTime()) / MINUTE_MS;
-  if (ahead > MINUTES_MATTER_WITHIN)
-    return t('hangs.time.until', { span: describeSpan(Math.round(ahead / 60) * 60) });
-  if (ahead > 0) return t('hangs.time.until', { span: describeSpan(Math.round(ahead) || 1) });
-  if (ahead > -1) return t('hangs.time.justStarted');
-  return t('hangs.time.since', { span: describeSpan(Math.floor(-ahead)) });
+  if (startAt <= now) {
+    const since = differenceInMinutes(now, startAt);
+    return since === 0
+      ? t('hangs.time.justStarted')
+      : t('hangs.time.since', { span: describeSpan(since) });
+  }
+  const ahead = differenceInMinutes(startAt, now, { roundingMethod: 'round' }) || 1;
+  const shown = ahead > MINUTES_MATTER_WITHIN ? Math.round(ahead / 60) * 60 : ahead;
+  return t('hangs.time.until', { span: describeSpan(shown) });
 }
