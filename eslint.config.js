@@ -84,7 +84,7 @@ export default defineConfig(
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
-    files: ['apps/mobile/*.js', 'bench/app/bare/*.js', 'apps/mobile/test/**'],
+    files: ['apps/mobile/**/*.js', 'bench/app/bare/*.js', 'apps/mobile/test/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
@@ -106,6 +106,7 @@ export default defineConfig(
   layered(
     'apps/mobile',
     [
+      ['demo'],
       ['app'],
       ['components'],
       ['hooks'],

@@ -25,6 +25,8 @@ export default {
         // Metro picks a module's twin for the platform, and Jest a stand-in. No import names them.
         '**/*.{web,ios,android}.{ts,tsx}',
         'test/support/fake-socket.ts',
+        // demo/with-demo.js puts these in the place of the app's own.
+        'demo/*.{ts,tsx}',
       ],
       ignoreDependencies: [
         // Peers of Bugsnag's plugins and of Reanimated, held at the versions that Expo wants.

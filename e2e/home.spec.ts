@@ -1,5 +1,5 @@
 import { button, expect, expectAccessible, positionAt, test } from './support';
-import { BEN, card, CLEO, joinButton, resume, seats, TITLE, words } from './support/hangs';
+import { BEN, card, CLEO, joinButton, resume, TITLE, words } from './support/hangs';
 
 const NOBODY = 'No crew visible here right now';
 const visibility = (page) => page.getByRole('switch', { name: /^Visible to crew/ });
@@ -249,30 +249,4 @@ test('a hub’s crew and hangs page, with few rows mounted and the first hang in
   await expectAccessible(page);
   await scrollTo(button(page, /^Crew999 /), 5000);
   expect(await button(page, /^Crew\d/).count()).toBeLessThan(80);
-});
-
-test.describe('the demo', () => {
-  test.use({ command: 'demo' });
-
-  for (const persona of ['A member', 'A second member']) {
-    test(`one tap as “${persona}” leads to a lively Home, at any of its airports`, async ({
-      open,
-    }) => {
-      const page = await open(null, { permissions: [] });
-      await button(page, persona).click();
-      await expect(words(page, /^\d+ crew here$/)).toBeVisible();
-      await expect(seats(card(page, 'Flat whites before the long haul'), 2, 4)).toBeVisible();
-      await expectAccessible(page);
-
-      await button(page, 'Pretend I’m at…').click();
-      await expectAccessible(page);
-      await page.getByRole('radio', { name: 'NRT' }).click();
-      await expect(button(page, /^Haruto/)).toBeVisible();
-      await expect(joinButton(card(page, 'Gyoza dinner in Narita town'))).toBeEnabled();
-
-      await button(page, 'Pretend I’m at…').click();
-      await page.getByRole('radio', { name: 'No airport' }).click();
-      await expect(words(page, 'You’re not at an airport')).toBeVisible();
-    });
-  }
 });

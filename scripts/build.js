@@ -1,4 +1,4 @@
-// Usage: node scripts/build.js [server] [web]. Builds the named halves of dist/ that are stale.
+// Usage: node scripts/build.js [server] [web] [demo-web]. Builds the named parts of dist/ that are stale.
 import { createHash } from 'node:crypto';
 import {
   cpSync,
@@ -72,9 +72,10 @@ async function dumpBlankDatabase(file) {
   await database.close();
 }
 
-async function exportWeb(folder) {
+async function exportWeb(folder, settings) {
   const draft = join(mobile, 'dist/web');
-  const expo = { ...toStderr, cwd: mobile, env: { EXPO_OFFLINE: '1', NODE_ENV: 'production' } };
+  const env = { EXPO_OFFLINE: '1', NODE_ENV: 'production', ...settings };
+  const expo = { ...toStderr, cwd: mobile, env };
   run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], expo);
   const compressible = readdirSync(draft, { recursive: true }).filter((name) =>
     /\.(html|js|css|json|svg|ttf|ico)$/.test(name),
@@ -91,18 +92,22 @@ async function exportWeb(folder) {
   renameSync(draft, folder);
 }
 
-const halves = {
+function buildWeb(output, settings) {
+  const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const build = (folder) => exportWeb(folder, settings);
+  return buildIfStale(output, ['packages/shared', 'apps/mobile'], build, inlined.sort().join());
+}
+
+const parts = {
   async server() {
     await buildIfStale('cli.js', ['package.json', 'packages/shared', 'apps/server'], bundleServer);
     await buildIfStale('blank-database.tgz', [], dumpBlankDatabase);
   },
-  async web() {
-    const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-    await buildIfStale('web', ['packages/shared', 'apps/mobile'], exportWeb, inlined.sort().join());
-  },
+  web: () => buildWeb('web', { WITH_DEMO: '' }),
+  'demo-web': () => buildWeb('demo-web', { WITH_DEMO: '1' }),
 };
 
-const asked = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(halves);
-if (!asked.every((name) => name in halves)) fail('Usage: node scripts/build.js [server] [web]');
+const asked = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(parts);
+if (!asked.every((name) => name in parts)) fail(`The parts are: ${Object.keys(parts).join(', ')}`);
 installDependencies();
-for (const name of asked) await halves[name]();
+for (const name of asked) await parts[name]();

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { mobile, root, run, withTools } from './lib/run.js';
 
-run('node', ['scripts/build.js']);
+run('node', ['scripts/build.js', 'server', 'demo-web']);
 
 const children = [];
 function stopAll(exitCode) {
@@ -27,7 +27,7 @@ createInterface(demo.stdout).on('line', (line) => {
   console.log(line);
   const address = /running at (http:\S+)/.exec(line)?.[1];
   if (!address) return;
-  const env = { EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? address };
+  const env = { EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? address, WITH_DEMO: '1' };
   supervise(
     spawn('expo', ['start', '--lan', ...process.argv.slice(2)], withTools({ cwd: mobile, env })),
   );

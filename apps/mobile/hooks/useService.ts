@@ -1,7 +1,8 @@
 import type { RouteOutput, Routes } from '@crew-meetup/shared';
 import { useQuery } from '@tanstack/react-query';
-import { serviceQuery } from '@/stores/query-client';
+import { keys } from '@/lib/query-keys';
+import { api } from '@/services/api';
 
-/** Which ways of signing in the server has, and whether it is the demo. Undefined until known. */
+/** Which ways of signing in the server has. Undefined until known. */
 export const useService = (): RouteOutput<Routes['getService']> | undefined =>
-  useQuery(serviceQuery).data;
+  useQuery({ queryKey: keys.service, queryFn: () => api.getService() }).data;

@@ -1,5 +1,4 @@
 import { common } from '@/locales/en/common';
-import { demo } from '@/locales/en/demo';
 import { errors } from '@/locales/en/errors';
 import { notices } from '@/locales/en/notices';
 import { signIn } from '@/locales/en/signIn';
@@ -9,4 +8,4 @@ export const preferredLanguages = (): string[] =>
   navigator.languages.map((tag) => tag.replace(/-.*/, ''));
 
 /** What Welcome and the root layout say. web-start/all-routes.ts brings the rest. */
-export const firstStrings = { common, demo, errors, notices, signIn };
+export const firstStrings = { common, errors, notices, signIn };

@@ -24,7 +24,6 @@ const withoutCrew = (home: Home): CachedHome => ({
 
 /** The allow-list. Who is at an airport must never be on it. */
 const savers: [prefix: QueryKey, save: (data: never) => unknown][] = [
-  [keys.service, whole],
   [keys.me, whole],
   [keys.home(null).slice(0, -1), withoutCrew],
   [keys.hangs, (hang: Hang) => (hang.relation ? hang : undefined)],

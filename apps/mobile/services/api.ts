@@ -1,5 +1,4 @@
 import {
-  demoRoutes,
   errorBodySchema,
   requestFor,
   routes,
@@ -8,6 +7,7 @@ import {
   type Route,
   type RouteInput,
   type RouteOutput,
+  type Routes,
 } from '@crew-meetup/shared';
 import { createEmitter } from '@/lib/emitter';
 import { Failure } from '@/lib/failure';
@@ -66,18 +66,15 @@ export async function exchange<R extends Route>(
   return result.value as RouteOutput<R>;
 }
 
-const allRoutes = { ...routes, ...demoRoutes };
-type AllRoutes = typeof allRoutes;
-
 type Call<R extends Route, Input = RouteInput<R> & { signal?: AbortSignal }> = (
   ...input: object extends RouteInput<R> ? [input?: Input] : [input: Input]
 ) => Promise<RouteOutput<R>>;
 
 /** One function for each route, as in `api.joinHang({ params: { id }, airport })`. */
 export const api = Object.fromEntries(
-  Object.entries<Route>(allRoutes).map(([name, route]) => [
+  Object.entries<Route>(routes).map(([name, route]) => [
     name,
     (input: { signal?: AbortSignal } = {}) =>
       exchange(route, input, (request) => sendHttp(request, input.signal)),
   ]),
-) as unknown as { [Name in Exclude<keyof AllRoutes, 'submitPhotos'>]: Call<AllRoutes[Name]> };
+) as unknown as { [Name in Exclude<keyof Routes, 'submitPhotos'>]: Call<Routes[Name]> };

@@ -8,7 +8,7 @@ import { api } from '@/services/api';
 import { isInForeground, onResume } from '@/services/foreground';
 import { socket } from '@/services/socket';
 import { isOnline, onReconnect } from './connectivity';
-import { findPlace, restorePretence, usePretenceStore } from './place-finder';
+import { findPlace } from './place-finder';
 import { refresh } from './query-client';
 import { isVisible, sendQueuedHide } from './visibility';
 
@@ -88,14 +88,12 @@ export function startPresence(): Unsubscribe {
     }, RECHECK_WHEN_UNSURE_MS),
   ];
   isCleared = false;
-  restorePretence();
   show(recentPlace() ?? CHECKING);
   void checkPlace();
 
   return stopAll(
     onResume(check),
     onReconnect(() => void checkPlace()),
-    usePretenceStore.subscribe(check),
     socket.onOpenChange((isOpen) => isOpen && watchAirport()),
     () => {
       timers.forEach(clearInterval);

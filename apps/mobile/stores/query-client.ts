@@ -1,14 +1,6 @@
-import {
-  hashKey,
-  QueryCache,
-  QueryClient,
-  queryOptions,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { hashKey, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { failureCode } from '@/lib/failure';
-import { keys } from '@/lib/query-keys';
 import { SAVED_QUERIES_LIFETIME_MS } from '@/lib/saved-queries';
-import { api } from '@/services/api';
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -22,14 +14,6 @@ export const queryClient = new QueryClient({
     queries: { retry: false, gcTime: SAVED_QUERIES_LIFETIME_MS },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
-});
-
-export const serviceQuery = queryOptions({
-  queryKey: keys.service,
-  queryFn: () => api.getService(),
-  staleTime: Infinity,
-  networkMode: 'always',
-  refetchOnReconnect: true,
 });
 
 const running = new Map<string, { again: boolean; done: Promise<void> }>();

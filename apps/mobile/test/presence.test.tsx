@@ -91,10 +91,3 @@ test('on reopening, the last airport is known before any reply', async () => {
   await reopenApp();
   expect(usePlaceStore.getState().place.airport).toBe('LHR');
 });
-
-test('the demo starts at its first airport, wherever the device is', async () => {
-  fakeServer.reply('getService', { email: true, phone: true, demo: true });
-  fakeDevice.position = positions.JFK;
-  await openApp();
-  await placeIs('at_airport', 'LHR');
-});

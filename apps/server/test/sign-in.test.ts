@@ -91,7 +91,7 @@ test('known and unknown addresses get the same answer, with no code in it', asyn
 
 test('without a gateway, phone sign-in says so', async () => {
   await world.restart({ senders: { email: async () => {}, phone: null } });
-  expect(await nobody.getService()).toEqual({ email: true, phone: false, demo: false });
+  expect(await nobody.getService()).toEqual({ email: true, phone: false });
   expect(await outcomeOf(askForCode({ phone: '+447400123456' }))).toBe('phone_unavailable');
 });
 

@@ -1,6 +1,5 @@
 export * from './contracts/account';
 export * from './contracts/community';
-export * from './contracts/demo';
 export * from './contracts/errors';
 export { airportCode, requestKey, type Page } from './contracts/fields';
 export * from './contracts/hangs';

@@ -2,7 +2,6 @@ import { utcOffsetAt, wallTime, type Home } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PretendLocation } from '@/components/demo/pretend-location';
 import { Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -18,12 +17,10 @@ export function AirportPass({ airport, now }: { airport: Home['airport']; now: D
   return (
     <View>
       <View style={styles.face}>
-        <Row style={styles.spread}>
-          <Text preset="overline" color="onFill">
-            {t('home.youAreAt')}
-          </Text>
-          <PretendLocation style={styles.pretend} />
-        </Row>
+        <Text preset="overline" color="onFill">
+          {t('home.youAreAt')}
+        </Text>
+
         <Row gap="md">
           <Text preset="hero" color="onFill" maxFontSizeMultiplier={1.2} style={styles.code}>
             {airport.iata}
@@ -62,8 +59,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopRightRadius: radius.card,
     backgroundColor: colors.accent,
   },
-  spread: { justifyContent: 'space-between' },
-  pretend: { marginTop: -14, marginBottom: -10 },
   code: { fontSize: 40, lineHeight: 50, letterSpacing: 0.5 },
   route: { flex: 1, height: 1, opacity: 0.4, backgroundColor: colors.onFill },
   plane: { transform: [{ rotate: '90deg' }] },

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LastUpdated } from '@/components/data/last-updated';
 import { QueryState } from '@/components/data/query-state';
-import { PretendLocation } from '@/components/demo/pretend-location';
 import { FirstJoinAdvice } from '@/components/hangs/first-join-advice';
 import { HangListCard } from '@/components/hangs/hang-list-card';
 import { HostAction, HostButton } from '@/components/hangs/host-button';
@@ -37,7 +36,7 @@ export function HomeScreen(): ReactNode {
 
   if (!home) {
     return (
-      <Screen tab title={t('common.tabs.home')} action={<PretendLocation />} onRefresh={recheck}>
+      <Screen tab title={t('common.tabs.home')} onRefresh={recheck}>
         <OwnThreads listed={hangs} now={now} />
         {state === 'at_airport' ? (
           <QueryState query={query} />

@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DemoEntry } from '@/components/demo/demo-entry';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/flex';
 import { Point } from '@/components/ui/point';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useService } from '@/hooks/useService';
 import { space } from '@/theme';
 
 const POINTS = [
@@ -18,14 +16,14 @@ const POINTS = [
   ['private', 'eyeSlash'],
 ] as const;
 
-export function WelcomeScreen(): ReactNode {
+/** `children` go above the ways of signing in. */
+export function WelcomeScreen({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const isDemo = useService()?.demo;
   return (
     <Screen>
       <Column gap="xl" grow style={styles.pitch}>
         <Column style={styles.centred}>
-          <BrandMark size={isDemo ? 56 : 80} />
+          <BrandMark size={64} />
           <Column gap="xs">
             <Text preset="hero" level={1} center>
               {t('common.appName')}
@@ -46,7 +44,7 @@ export function WelcomeScreen(): ReactNode {
           ))}
         </Column>
       </Column>
-      {isDemo && <DemoEntry />}
+      {children}
       <Column>
         <Button
           icon="mail"

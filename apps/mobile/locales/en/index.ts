@@ -1,6 +1,5 @@
 import { common } from './common';
 import { community } from './community';
-import { demo } from './demo';
 import { errors } from './errors';
 import { hangs } from './hangs';
 import { home } from './home';
@@ -33,5 +32,4 @@ export const en = {
   membership,
   settings,
   notices,
-  demo,
 } as const;

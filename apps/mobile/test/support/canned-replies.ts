@@ -121,7 +121,7 @@ const done = { ok: true };
 /** What the app asks for by itself, behind any screen. */
 export const cannedReplies = {
   getHealth: done,
-  getService: { email: true, phone: true, demo: false },
+  getService: { email: true, phone: true },
   startSignIn: { resendAfterSeconds: 30 },
   signOut: done,
   getMe: aMember(),

@@ -1,8 +1,6 @@
-import { demoRoutes, errors, routes } from '@crew-meetup/shared';
+import { errors, routes } from '@crew-meetup/shared';
 import { Failure } from '@/lib/failure';
 import { cannedReplies } from './canned-replies';
-
-const allRoutes = Object.entries({ ...routes, ...demoRoutes });
 
 let replies = {};
 let faults = {};
@@ -11,7 +9,7 @@ let requests = [];
 
 function match({ method, url }) {
   const [path, search] = url.replace(/^https?:\/\/[^/]+/, '').split('?');
-  for (const [name, route] of allRoutes) {
+  for (const [name, route] of Object.entries(routes)) {
     const found = new RegExp(`^${route.path.replace(/:\w+/g, '([^/]+)')}$`).exec(path);
     if (route.method !== method || !found) continue;
     const names = route.path.match(/(?<=:)\w+/g) ?? [];

@@ -6,5 +6,7 @@ const asset = (name: string): string => join(import.meta.dirname, name);
 
 export const migrationsDir = asset('migrations');
 export const blankDatabaseFile = asset('blank-database.tgz');
-/** Absent when only the server half was built. */
-export const webRoot = existsSync(asset('web')) ? asset('web') : undefined;
+
+/** Absent when only the server was built. */
+export const webRootOf = (build: 'web' | 'demo-web'): string | undefined =>
+  existsSync(asset(build)) ? asset(build) : undefined;

@@ -1,7 +1,7 @@
 import { createCodeSenders } from '../adapters/code-senders';
 import { openDatabase } from '../db/open';
 import { buildServer } from '../server';
-import { migrationsDir, webRoot } from './assets';
+import { migrationsDir, webRootOf } from './assets';
 import { listenUntilStopped, urlOf } from './listen';
 import { createLog } from './log';
 import { secretFor } from './secret';
@@ -27,7 +27,7 @@ export async function serve(): Promise<void> {
       senders,
       log,
       trustProxy: proxies.length > 0 ? proxies : undefined,
-      webRoot,
+      webRoot: webRootOf('web'),
     });
     const url = urlOf(host, await listenUntilStopped(server, { host, port, database, log }));
     if (staff.length === 0) log.warn('STAFF is not set, so nobody can review applicants');

@@ -21,8 +21,6 @@ export interface Context {
   senders: CodeSenders;
   /** Normalised identifiers. */
   staff: ReadonlySet<string>;
-  /** The demo shows sign-in codes on screen. */
-  demo: boolean;
   viewers: Viewers;
   snapshots: Snapshots;
   /** Each account's latest airport, in memory only, to count how often it changes. */
@@ -34,11 +32,10 @@ export interface ContextOptions extends Pick<Context, 'clock' | 'log' | 'senders
   secret: string;
   /** Emails and phone numbers, as the operator typed them. */
   staff: string[];
-  demo?: boolean;
 }
 
 export async function createContext(options: ContextOptions): Promise<Context> {
-  const { database, clock, log, senders, demo = false } = options;
+  const { database, clock, log, senders } = options;
   const { db } = database;
   const staff = new Set(options.staff.map(staffIdentifier));
   const events = await connectEvents(database.channel, log);
@@ -47,7 +44,6 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     clock,
     log,
     senders,
-    demo,
     staff,
     events,
     keys: deriveKeys(options.secret),

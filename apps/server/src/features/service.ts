@@ -9,8 +9,7 @@ export const getHealth: Handler<'getHealth'> = async ({ db }) => {
   return DONE;
 };
 
-export const getService: Handler<'getService'> = async ({ senders, demo }) => ({
+export const getService: Handler<'getService'> = async ({ senders }) => ({
   email: senders.email !== null,
   phone: senders.phone !== null,
-  demo,
 });

@@ -98,12 +98,12 @@ test('a first serve is empty, private on disk, and has none of the demo; the dem
   const server = await site.serve();
   const visitor = new Client(server);
   expect(server.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
-  expect(await visitor.must('getService')).toEqual({ email: true, phone: true, demo: false });
+  expect(await visitor.must('getService')).toEqual({ email: true, phone: true });
   expect((await visitor.ask('enterDemo', { body: { persona: 'staff' } })).status).toBe(404);
   expect(await (await fetch(`${server.url}/openapi.json`)).text()).not.toContain('/demo');
-  expect(
-    await visitor.must('startSignIn', { body: { email: 'bea@crew.example' } }),
-  ).not.toHaveProperty('demoCode');
+  const bea = { body: { email: 'bea@crew.example' } };
+  expect(await visitor.must('startSignIn', bea)).toEqual({ resendAfterSeconds: 30 });
+  expect((await visitor.ask('revealCode', bea)).status).toBe(404);
   const {
     staff,
     members: [ada],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { demoRoutes, requestFor, routes, SOCKET_PATH } from '@crew-meetup/shared';
+import { requestFor, routes, SOCKET_PATH } from '@crew-meetup/shared';
+import { demoRoutes } from '@crew-meetup/shared/demo';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { WebSocket } from 'ws';
