@@ -90,7 +90,7 @@ export default defineConfig(
   },
   {
     files: ['packages/shared/src/**', 'apps/mobile/**/*.{ts,tsx}'],
-    ignores: ['**/test/**', '**/*.web.*', 'apps/mobile/web-start/**'],
+    ignores: ['**/test/**', '**/*.web.*'],
     rules: hermesLacks,
   },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },

@@ -20,7 +20,6 @@ export default {
     },
     'apps/mobile': {
       entry: [
-        'index.ts',
         '{babel,metro}.config.js',
         // Metro picks a module's twin for the platform, and Jest a stand-in. No import names them.
         '**/*.{web,ios,android}.{ts,tsx}',

@@ -125,7 +125,7 @@ test('the web app’s second download is tried again, and then every screen open
   accounts,
 }) => {
   const page = await open(await accounts.member(), { path: '/settings' });
-  await page.route('**/all-routes-*.js', (route) => route.abort(), { times: 1 });
+  await page.route('**/main-part-*.js', (route) => route.abort(), { times: 1 });
   await page.reload();
   await expect(button(page, 'Safety guide')).toBeVisible();
   await page.context().setOffline(true);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { startPathOf } from '@/lib/stage';
-import { currentMe } from '@/stores/session';
+import { currentMe } from '@/stores/session-state';
 
 export default function NotFound(): ReactNode {
   const { t } = useTranslation();

@@ -1,34 +1,38 @@
 import '@/lib/i18n';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { fromMainPart } from '@/components/root/from-main-part';
 import { GuardedStack } from '@/components/root/guarded-stack';
 import { StartingScreen } from '@/components/root/starting-screen';
 import { ToastHost } from '@/components/ui/toast-host';
-import { useAppServices } from '@/hooks/useAppServices';
 import { startCrashReports } from '@/services/crash-reports';
-import { queryClient } from '@/stores/query-client';
-import { useSessionStore } from '@/stores/session';
+import { lookForSession, useSessionStore } from '@/stores/session-state';
 import { useFontsReady } from '@/theme/use-fonts-ready';
 
 export { CrashScreen as ErrorBoundary } from '@/components/root/crash-screen';
 
 startCrashReports();
 
+const AppServices = fromMainPart('AppServices', null);
+const screensByPhase = {
+  starting: StartingScreen,
+  resuming: StartingScreen,
+  unreachable: fromMainPart('UnreachableScreen'),
+  signedOut: GuardedStack,
+  signedIn: GuardedStack,
+};
+
 export default function RootLayout(): ReactNode {
-  useAppServices();
   const fontsReady = useFontsReady();
   const phase = useSessionStore((session) => session.phase);
-  if (!fontsReady) return null;
+  useEffect(() => void lookForSession(), []);
+  const Screens = screensByPhase[phase];
   return (
-    <QueryClientProvider client={queryClient}>
+    <>
       <StatusBar style="auto" />
-      {phase === 'starting' || phase === 'unreachable' ? (
-        <StartingScreen unreachable={phase === 'unreachable'} />
-      ) : (
-        <GuardedStack />
-      )}
+      {phase !== 'starting' && <AppServices />}
+      {fontsReady && <Screens />}
       <ToastHost />
-    </QueryClientProvider>
+    </>
   );
 }

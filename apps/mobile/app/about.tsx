@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/components/settings/about-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('AboutScreen');

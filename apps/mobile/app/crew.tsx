@@ -1,1 +1,3 @@
-export { CrewScreen as default } from '@/components/home/crew-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('CrewScreen');

@@ -1,1 +1,3 @@
-export { MembershipScreen as default } from '@/components/membership/membership-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('MembershipScreen');

@@ -1,1 +1,3 @@
-export { ProfileSetupScreen as default } from '@/components/profile/profile-setup-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('ProfileSetupScreen');

@@ -1,1 +1,3 @@
-export { ReverifyScreen as default } from '@/components/verification/reverify-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('ReverifyScreen');

@@ -1,1 +1,3 @@
-export { SafetyGuide as default } from '@/components/safety/safety-guide';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('SafetyGuide');

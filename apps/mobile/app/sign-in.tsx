@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/components/sign-in/sign-in-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('SignInScreen');

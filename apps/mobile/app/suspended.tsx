@@ -1,1 +1,3 @@
-export { SuspendedScreen as default } from '@/components/sign-in/suspended-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('SuspendedScreen');

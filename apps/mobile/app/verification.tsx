@@ -1,1 +1,3 @@
-export { VerificationScreen as default } from '@/components/verification/verification-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('VerificationScreen');

@@ -1,6 +1,6 @@
 import type { Me } from '@crew-meetup/shared';
 import { useState } from 'react';
-import { useSessionStore } from '@/stores/session';
+import { useSessionStore } from '@/stores/session-state';
 
 /** The signed-in account. A screen that is sliding away after sign-out keeps its last one. */
 export function useMe(): Me {

@@ -1,7 +1,7 @@
 import type { Entitlement } from '@crew-meetup/shared';
 import { router } from 'expo-router';
 import { serverNow } from '@/services/clock';
-import { currentMe } from '@/stores/session';
+import { currentMe } from '@/stores/session-state';
 
 /** A saved account may have been fetched before its membership ran out. */
 export const isCurrent = ({ active, expiresAt }: Entitlement): boolean =>

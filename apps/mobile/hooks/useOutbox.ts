@@ -4,7 +4,7 @@ import { newRequestKey } from '@/lib/request-key';
 import type { Unsent } from '@/lib/thread';
 import { accountStorage } from '@/services/account-storage';
 import { socket } from '@/services/socket';
-import { currentMe } from '@/stores/session';
+import { currentMe } from '@/stores/session-state';
 import { showToast } from '@/stores/toasts';
 import { savedDraft, useDraft } from './useDraft';
 import { useSocketFrames } from './useSocket';

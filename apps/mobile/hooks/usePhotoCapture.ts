@@ -2,7 +2,7 @@ import type { PhotoKind } from '@crew-meetup/shared';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { recoverPhoto, takePhoto, type CameraProblem, type Shot } from '@/services/camera';
 import { photoDraft } from '@/stores/photo-draft';
-import { currentMe } from '@/stores/session';
+import { currentMe } from '@/stores/session-state';
 import { useMe } from './useMe';
 
 export type Photos = Partial<Record<PhotoKind, string>>;

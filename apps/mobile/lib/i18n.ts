@@ -1,8 +1,9 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { firstStrings, preferredLanguages } from './language';
+import { en } from '@/locales/en';
+import { preferredLanguages } from './language';
 
-const resources = { en: { translation: firstStrings } };
+const resources = { en: { translation: en } };
 
 // Hermes has no Intl.PluralRules. i18next then picks `_one` for 1 and `_other` otherwise, which is
 // right for English; a language with other plural forms needs a polyfill.

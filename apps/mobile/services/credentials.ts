@@ -1,10 +1,11 @@
-import { z } from 'zod';
 import { parseJson } from '@/lib/json';
 import { vault } from './vault';
 
 const KEY = 'session.v1';
-const credentialsSchema = z.object({ token: z.string(), accountId: z.string() });
-export type Credentials = z.output<typeof credentialsSchema>;
+export interface Credentials {
+  token: string;
+  accountId: string;
+}
 
 let current: Credentials | null = null;
 
@@ -14,7 +15,7 @@ export const credentials = {
   async restore(): Promise<Credentials | null> {
     // Android throws when its keystore has lost the key; signing in again replaces the entry.
     const stored = await vault.read(KEY).catch(() => null);
-    current = credentialsSchema.safeParse(parseJson(stored)).data ?? null;
+    current = (parseJson(stored) ?? null) as Credentials | null;
     return current;
   },
 

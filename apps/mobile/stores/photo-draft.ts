@@ -1,7 +1,7 @@
 import type { Me, PhotoKind, Profile } from '@crew-meetup/shared';
 import { newRequestKey } from '@/lib/request-key';
 import { accountStorage } from '@/services/account-storage';
-import { currentMe } from './session';
+import { currentMe } from './session-state';
 
 /**
  * A submission that hasn't been sent. It lives in the account's storage, so it outlasts the app,

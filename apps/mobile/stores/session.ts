@@ -1,6 +1,5 @@
 import type { Me } from '@crew-meetup/shared';
 import { QueryObserver } from '@tanstack/react-query';
-import { create } from 'zustand';
 import { stopAll, type Unsubscribe } from '@/lib/emitter';
 import type { Failure } from '@/lib/failure';
 import { keys } from '@/lib/query-keys';
@@ -10,17 +9,8 @@ import { reportCrash } from '@/services/crash-reports';
 import { credentials } from '@/services/credentials';
 import { queryClient, refresh } from './query-client';
 import { mirrorCacheToDisk } from './saved-cache';
+import { currentMe, useSessionStore } from './session-state';
 import { clearToasts } from './toasts';
-
-interface SessionState {
-  /** `unreachable`: there is a token, but no saved account and no answer yet. */
-  phase: 'starting' | 'unreachable' | 'signedOut' | 'signedIn';
-  me: Me | null;
-}
-
-export const useSessionStore = create<SessionState>(() => ({ phase: 'starting', me: null }));
-
-export const currentMe = (): Me | null => useSessionStore.getState().me;
 
 /** Stores the account that a write answered with. The guards and every screen follow it. */
 export function setMe(me: Me): void {
@@ -33,10 +23,7 @@ export function setMe(me: Me): void {
 
 const wipers = new Set<() => unknown>([clearToasts]);
 
-/**
- * Registers more to wipe on sign-out, a dead session, suspension and deletion. For anything on
- * disk, call it from a module that the root layout imports: other screens may never have loaded.
- */
+/** Registers more to wipe on sign-out, a dead session, suspension and deletion. */
 export function onWipe(wipe: () => unknown): void {
   wipers.add(wipe);
 }
@@ -93,9 +80,9 @@ async function openAccount(accountId: string, user?: Me): Promise<void> {
   follow();
 }
 
-/** On launch. With a saved account, the app opens without waiting for the server. */
+/** After `lookForSession`. With a saved account, the app opens without waiting for the server. */
 export async function resumeSession(): Promise<void> {
-  const saved = await credentials.restore();
+  const saved = credentials.current();
   await (saved ? openAccount(saved.accountId) : endSession());
 }
 

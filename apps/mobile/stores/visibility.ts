@@ -3,7 +3,8 @@ import { keys } from '@/lib/query-keys';
 import { accountStorage } from '@/services/account-storage';
 import { api } from '@/services/api';
 import { refresh } from './query-client';
-import { currentMe, onWipe, setMe } from './session';
+import { onWipe, setMe } from './session';
+import { currentMe } from './session-state';
 
 const QUEUED_HIDE = 'queuedHide';
 

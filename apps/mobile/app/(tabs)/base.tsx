@@ -1,1 +1,3 @@
-export { FeedScreen as default } from '@/components/community/feed-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('FeedScreen');

@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '@/components/home/home-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('HomeScreen');

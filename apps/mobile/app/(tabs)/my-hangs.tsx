@@ -1,1 +1,3 @@
-export { MyHangsScreen as default } from '@/components/hangs/my-hangs-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('MyHangsScreen');

@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from '@/components/people/blocked-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('BlockedScreen');

@@ -1,1 +1,3 @@
-export { DeletionScreen as default } from '@/components/settings/deletion-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('DeletionScreen');

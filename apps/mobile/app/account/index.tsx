@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/components/settings/settings-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('AccountScreen');

@@ -1,1 +1,3 @@
-export { NoticesScreen as default } from '@/components/settings/notices-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('NoticesScreen');

@@ -1,1 +1,3 @@
-export { ProfileEditorScreen as default } from '@/components/profile/profile-editor-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('ProfileEditorScreen');

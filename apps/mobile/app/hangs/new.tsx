@@ -1,1 +1,3 @@
-export { CreateHangScreen as default } from '@/components/hangs/create/create-hang-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('CreateHangScreen');

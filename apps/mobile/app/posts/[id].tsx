@@ -1,1 +1,3 @@
-export { PostScreen as default } from '@/components/community/post-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('PostScreen');

@@ -1,1 +1,3 @@
-export { NewPostScreen as default } from '@/components/community/new-post-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('NewPostScreen');

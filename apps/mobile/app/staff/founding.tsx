@@ -1,1 +1,3 @@
-export { FoundingScreen as default } from '@/components/moderation/founding-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('FoundingScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/components/review/history-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('HistoryScreen');

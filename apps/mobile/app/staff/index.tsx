@@ -1,1 +1,3 @@
-export { ConsoleScreen as default } from '@/components/review/console-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('ConsoleScreen');

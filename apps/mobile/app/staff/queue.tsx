@@ -1,1 +1,3 @@
-export { QueueScreen as default } from '@/components/review/queue-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('QueueScreen');

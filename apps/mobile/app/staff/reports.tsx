@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/components/moderation/reports-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('ReportsScreen');

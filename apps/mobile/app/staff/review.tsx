@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '@/components/review/review-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('ReviewScreen');

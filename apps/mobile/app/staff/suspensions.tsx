@@ -1,1 +1,3 @@
-export { SuspensionsScreen as default } from '@/components/moderation/suspensions-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('SuspensionsScreen');

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { stageOf } from '@/lib/stage';
-import { useSessionStore } from '@/stores/session';
+import { useSessionStore } from '@/stores/session-state';
 import { useTheme } from '@/theme';
 
 /** A closed route falls back to the first open one, so each stage's start comes first. */

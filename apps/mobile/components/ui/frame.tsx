@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { startPathOf } from '@/lib/stage';
-import { currentMe } from '@/stores/session';
+import { currentMe } from '@/stores/session-state';
 import { followScroll } from '@/stores/tab-bar';
 import { makeStyles, size, space } from '@/theme';
 import { IconButton } from './icon-button';

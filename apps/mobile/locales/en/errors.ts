@@ -1,4 +1,4 @@
-import { errors as serverErrors, problems, type ErrorCode } from '@crew-meetup/shared';
+import { errors as serverErrors, problems, type ErrorCode } from '@crew-meetup/shared/tables';
 
 const codes = Object.fromEntries(
   Object.entries(serverErrors).map(([code, [, message]]) => [code, message]),

@@ -4,7 +4,8 @@ import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-rout
 import { Modal } from 'react-native';
 import { credentials } from '@/services/credentials';
 import { queryClient } from '@/stores/query-client';
-import { endSession, useSessionStore } from '@/stores/session';
+import { endSession } from '@/stores/session';
+import { useSessionStore } from '@/stores/session-state';
 import { aMember } from './canned-replies';
 import { fakeDevice } from './fake-device';
 import { fakeServer } from './fake-server';
@@ -37,7 +38,7 @@ export async function fill(label, text) {
 async function launch(url) {
   useSessionStore.setState({ phase: 'starting', me: null });
   renderRouter('./app', { initialUrl: url });
-  await waitFor(() => expect(useSessionStore.getState().phase).not.toBe('starting'));
+  await waitFor(() => expect(useSessionStore.getState().phase).not.toMatch(/starting|resuming/));
   await passTime();
 }
 

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { limits } from '../limits';
 
 const { hang, photo, review, age } = limits;
@@ -63,17 +62,3 @@ export const errors = {
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof errors;
-
-export const errorSchema = z.object({
-  code: z.enum(Object.keys(errors) as ErrorCode[]),
-  message: z.string(),
-  /** What is wrong with each named input, in English. */
-  fields: z.record(z.string(), z.string()).optional(),
-  /** With `too_often`. */
-  retryAfterSeconds: z.number().optional(),
-  /** With `already_decided` and `held_by_other`: who got there first. */
-  reviewer: z.object({ name: z.string(), isYou: z.boolean() }).optional(),
-});
-export type ErrorDetail = z.output<typeof errorSchema>;
-
-export const errorBodySchema = z.object({ error: errorSchema });

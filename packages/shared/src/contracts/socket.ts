@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { errorSchema } from './errors';
+import { errorSchema } from './error-body';
 import { airportCode, id, paragraphs, requestKey } from './fields';
 import { hangStateSchema, messageSchema } from './hangs';
 import { noticeSchema } from './notices';

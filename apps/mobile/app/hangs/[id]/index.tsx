@@ -1,1 +1,3 @@
-export { HangScreen as default } from '@/components/hangs/detail/hang-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('HangScreen');

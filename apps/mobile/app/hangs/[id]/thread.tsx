@@ -1,1 +1,3 @@
-export { ThreadScreen as default } from '@/components/thread/thread-screen';
+import { fromMainPart } from '@/components/root/from-main-part';
+
+export default fromMainPart('ThreadScreen');

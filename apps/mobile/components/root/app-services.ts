@@ -12,7 +12,8 @@ import { watchConnectivity } from '@/stores/connectivity';
 import { startLiveUpdates } from '@/stores/live-updates';
 import { photoDraft } from '@/stores/photo-draft';
 import { startPresence } from '@/stores/presence';
-import { currentMe, resumeSession, useSessionStore } from '@/stores/session';
+import { resumeSession } from '@/stores/session';
+import { currentMe, useSessionStore } from '@/stores/session-state';
 import { showToast } from '@/stores/toasts';
 
 function toastNotice(notice: Notice): void {
@@ -27,7 +28,7 @@ function toastNotice(notice: Notice): void {
 }
 
 /** Runs what works behind every screen, for as long as the account's stage allows it. */
-export function useAppServices(): void {
+export function AppServices(): null {
   const accountId = useSessionStore(({ me }) => me?.id);
   const stage = useSessionStore(({ me }) => stageOf(me));
   const isActive = stage !== 'signedOut' && stage !== 'suspended';
@@ -54,4 +55,5 @@ export function useAppServices(): void {
   );
 
   useEffect(() => (isMember ? startPresence() : undefined), [accountId, isMember]);
+  return null;
 }
