@@ -29,6 +29,8 @@ interface OpenOptions extends BrowserContextOptions {
   /** Inside the app, as in `/hangs/new`. */
   path?: string;
   at?: string | null;
+  /** The browser's font size, in percent. */
+  textSize?: number;
 }
 
 interface Fixtures {
@@ -59,7 +61,7 @@ export const test = base.extend<Fixtures>({
   async open({ browser, server }, use) {
     const contexts: BrowserContext[] = [];
     const crashes: Error[] = [];
-    await use(async (account, { path = '/', at = account?.at, ...options } = {}) => {
+    await use(async (account, { path = '/', at = account?.at, textSize, ...options } = {}) => {
       const session = JSON.stringify({ token: account?.token, accountId: account?.id });
       const localStorage = account ? [{ name: 'session.v1', value: session }] : [];
       const context = await browser.newContext({
@@ -72,6 +74,10 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error));
+      if (textSize) {
+        const tools = await context.newCDPSession(page);
+        await tools.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
+      }
       await page.goto(`/app${path}`);
       return page;
     });

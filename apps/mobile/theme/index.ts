@@ -1,7 +1,7 @@
 import { StyleSheet, useColorScheme } from 'react-native';
 import { palettes, type Palette, type Scheme } from './palette';
 
-export { radius, size, space } from './metrics';
+export { radius, size, space, textScales } from './metrics';
 export { tones, type ColorName, type Tone } from './palette';
 export { textPresets, type TextPreset } from './text-presets';
 

@@ -13,3 +13,6 @@ export const size = {
   /** From this window width on, sheets are dialogs and screens may use two panes. */
   wideWindow: 768,
 } as const;
+
+/** The most that text is enlarged. Headlines are large already, and a header never scrolls away. */
+export const textScales = { usual: 2, headline: 1.5 } as const;

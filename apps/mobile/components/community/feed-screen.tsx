@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedScreen } from '@/components/data/paged-screen';
-import { Button } from '@/components/ui/button';
+import { AddButton } from '@/components/ui/add-button';
 import { PillChoice } from '@/components/ui/pills';
 import { EmptyState } from '@/components/ui/states';
 import { rememberPost, useFeed } from '@/hooks/useCommunity';
@@ -47,7 +47,7 @@ export function FeedScreen(): ReactNode {
       spaced
       title={t('community.title')}
       subtitle={airport ? `${base} · ${airport.city || airport.name}` : base}
-      action={<Button compact icon="plus" label={t('community.newPost')} {...compose} />}
+      action={<AddButton label={t('community.newPost')} {...compose} />}
       header={
         <PillChoice
           label={t('community.filter')}

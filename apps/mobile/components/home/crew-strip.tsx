@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MiniProfile, type PersonInContext } from '@/components/people/mini-profile';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
@@ -14,6 +14,7 @@ import { useCrewFacts } from '@/hooks/useCrewFacts';
 import { useOnline } from '@/hooks/useOnline';
 import type { CachedHome } from '@/lib/saved-queries';
 import { size, space } from '@/theme';
+import { useTextScale } from '@/theme/text-scale';
 
 const MOST_IN_STRIP = 12;
 const FITS_WITHOUT_SCROLLING = 3;
@@ -28,7 +29,7 @@ export function CrewStrip({
 }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const line = { maxWidth: 160 * useWindowDimensions().fontScale };
+  const line = { maxWidth: 160 * useTextScale() };
   const factsOf = useCrewFacts();
   const [opened, setOpened] = useState<PersonInContext | null>(null);
   const { crew, crewCount, crewOmitted } = home;

@@ -82,7 +82,13 @@ function OpenProfile({
     </>
   );
   return (
-    <Sheet open title={t('people.title')} onClose={onClose} footer={!isMe && actions} above={steps}>
+    <Sheet
+      open
+      title={t('people.title')}
+      onClose={onClose}
+      footer={!isMe && actions}
+      above={step && steps}
+    >
       <Column gap="sm" style={{ alignItems: 'center' }}>
         <Avatar name={firstName} size={72} />
         <Text preset="hero" level={3} center style={{ alignSelf: 'stretch' }}>

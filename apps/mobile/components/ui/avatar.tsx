@@ -19,7 +19,7 @@ export function Avatar({ name, size = 40 }: AvatarProps): ReactNode {
         <Text
           preset="heading"
           color="accent"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{ fontSize: size * 0.4, lineHeight: size * 0.56 }}
         >
           {initial.toUpperCase()}

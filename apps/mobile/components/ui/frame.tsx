@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { startPathOf } from '@/lib/stage';
 import { currentMe } from '@/stores/session-state';
 import { followScroll } from '@/stores/tab-bar';
-import { makeStyles, size, space } from '@/theme';
+import { makeStyles, size, space, textScales } from '@/theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -104,12 +104,17 @@ export function Frame({ children, ...frame }: FrameProps & { children: ReactNode
               preset={tab ? 'hero' : 'heading'}
               level={1}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={textScales.headline}
             >
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text preset={tab ? 'detail' : 'caption'} color="muted" numberOfLines={2}>
+              <Text
+                preset={tab ? 'detail' : 'caption'}
+                color="muted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={textScales.headline}
+              >
                 {subtitle}
               </Text>
             )}

@@ -34,7 +34,7 @@ export function ItemRow({
     <Container {...(rest as object)} style={[styles.row, style]}>
       {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : 'accent'} /> : leading}
       <View style={styles.words}>
-        <Text preset="strong" color={destructive ? 'danger' : 'ink'}>
+        <Text preset="strong" color={destructive ? 'danger' : 'ink'} style={styles.title}>
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -56,5 +56,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
+  // Or a name in Arabic script would sit at the far end from its avatar.
+  title: { textAlign: 'left' },
   words: { flex: 1, alignItems: 'stretch' },
 });

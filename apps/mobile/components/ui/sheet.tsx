@@ -29,7 +29,7 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Keeps its full height whatever it holds, so that search results don't move it. */
   tall?: boolean;
-  /** Sheets that open on top of this one. */
+  /** A sheet that is open on top of this one. */
   above?: ReactNode;
   children?: ReactNode;
 }
@@ -55,6 +55,8 @@ export function Sheet({ open, above, ...panel }: SheetProps): ReactNode {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={panel.title}
+      // In a browser the one above is a dialog of its own, beside this one.
+      aria-hidden={Platform.OS === 'web' && Boolean(above)}
       onRequestClose={panel.onClose}
     >
       <Panel {...panel} />

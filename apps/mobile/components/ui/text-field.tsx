@@ -1,6 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { makeStyles, size, space, textPresets, useTheme } from '@/theme';
+import { makeStyles, size, space, textPresets, textScales, useTheme } from '@/theme';
+import { enlarged } from '@/theme/text-scale';
 import { Field, useFieldBoxStyles, type FieldLabels } from './field';
 import { Icon, type IconName } from './icon';
 
@@ -43,7 +44,7 @@ export function TextField({
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error || hint}
           placeholderTextColor={colors.faint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textScales.usual}
           {...rest}
           onFocus={(event) => {
             setFocused(true);
@@ -53,7 +54,10 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, rest.multiline && styles.multiline, style]}
+          style={enlarged(
+            [styles.input, rest.multiline && styles.multiline, style],
+            textScales.usual,
+          )}
         />
       </View>
     </Field>

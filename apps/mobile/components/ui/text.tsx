@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { textPresets, useTheme, type ColorName, type TextPreset } from '@/theme';
+import { textPresets, textScales, useTheme, type ColorName, type TextPreset } from '@/theme';
+import { enlarged } from '@/theme/text-scale';
 
 export interface TextProps extends NativeTextProps {
   preset?: TextPreset;
   color?: ColorName;
   center?: boolean;
+  maxFontSizeMultiplier?: number;
   /** Makes it a heading for screen readers. */
   level?: 1 | 2 | 3;
 }
@@ -15,6 +17,7 @@ export function Text({
   color = 'ink',
   center,
   level,
+  maxFontSizeMultiplier = textScales[preset === 'hero' ? 'headline' : 'usual'],
   style,
   ...rest
 }: TextProps): ReactNode {
@@ -23,14 +26,17 @@ export function Text({
     <NativeText
       role={level && 'heading'}
       aria-level={level}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...rest}
-      style={[
-        textPresets[preset],
-        { color: colors[color] },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={enlarged(
+        [
+          textPresets[preset], // Without a least width, a browser lets one long word push the text out of its row.
+          { color: colors[color], minWidth: 0 },
+          center && { textAlign: 'center' },
+          style,
+        ],
+        maxFontSizeMultiplier,
+      )}
     />
   );
 }

@@ -40,7 +40,7 @@ export function ShotCard({ kind, photo, open, locked, onRetake }: ShotCardProps)
             {photo ? (
               <Icon name="check" color="good" />
             ) : (
-              <Text preset="label" color="accent" allowFontScaling={false}>
+              <Text preset="label" color="accent" maxFontSizeMultiplier={1}>
                 {photoKinds.indexOf(kind) + 1}
               </Text>
             )}

@@ -74,7 +74,6 @@ export const hangs = {
     guide: 'Read the safety guide',
   },
   form: {
-    at: 'At {{airport}}',
     category: 'What’s the plan?',
     title: 'Title',
     titles: {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Card } from '@/components/ui/card';
 import { Divider, Row } from '@/components/ui/flex';
@@ -12,11 +12,12 @@ import { useMe } from '@/hooks/useMe';
 import type { HangDraft } from '@/lib/hang-draft';
 import { describeFilters } from '@/lib/hang-words';
 import { space } from '@/theme';
+import { useTextScale } from '@/theme/text-scale';
 
 /** Folded away behind a line that always says what is set. */
 export function FilterFields({ control }: { control: Control<HangDraft> }): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const isWoman = useMe().profile?.gender === 'woman';
   const sameAirline = useController({ control, name: 'sameAirline' }).field;
   const womenOnly = useController({ control, name: 'womenOnly' }).field;
@@ -65,7 +66,7 @@ export function FilterFields({ control }: { control: Control<HangDraft> }): Reac
                 label={t(`hangs.form.${name}`)}
                 placeholder={t('hangs.form.anyAge')}
                 inputMode="numeric"
-                fieldStyle={{ flexGrow: 1, flexBasis: 110 * fontScale }}
+                fieldStyle={{ flexGrow: 1, flexBasis: 110 * textScale }}
               />
             ))}
           </Row>
