@@ -43,11 +43,15 @@ export async function restore(
           'This database is not empty. Restore into a new DATA_DIR or a new database.',
         );
       await loadSnapshot(tx, parts);
+      // Anyone may have gone invisible since, and only their own tap may show them again.
+      await tx.execute(sql`update users set visible = false where visible`);
       await settleSecret(tx, existingSecret(settings), newSecret);
     });
     await database.query('analyze');
   } finally {
     await database.close();
   }
-  console.log(`Restored ${file}. Applicants who were waiting will be asked for new photos.`);
+  console.log(
+    `Restored ${file}. Members start invisible, and applicants who were waiting will be asked for new photos.`,
+  );
 }

@@ -4,7 +4,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { AIRPORT } from './support/client';
 import { expectRefusal } from './support/command';
-import { clientOf, createCommunity, readLasting } from './support/community';
+import { clientOf, createCommunity, onceRestored, readLasting } from './support/community';
 import { createBlankSiteOn, createSite, createSiteOn, SECRET } from './support/site';
 import { createWorkload, NAMES } from './support/workload';
 
@@ -39,11 +39,12 @@ test.each([
   await expect(site.sql('delete from staff_log')).rejects.toThrow('append-only');
   await expect(site.sql(`update posts set author_id = id`)).rejects.toThrow('foreign key');
   const server = await site.serve({ SECRET });
-  expect(await readLasting(server, community)).toEqual(answers);
-  const [ada, staff, pending] = ['ada', 'staff', 'pending'].map((name) =>
+  expect(await readLasting(server, community)).toEqual(onceRestored(answers));
+  const [ada, bea, staff, pending] = ['ada', 'bea', 'staff', 'pending'].map((name) =>
     clientOf(server, community, name),
   );
-  await ada.must('reportPresence', { body: { airportIata: AIRPORT } });
+  expect(answers['ada: getMe'].visible).toBe(true);
+  await bea.must('reportPresence', { body: { airportIata: AIRPORT } });
   expect((await ada.must('getHome')).crew).toEqual([]);
   const barred = await site.signIn(server, community.barredEmail);
   expect((await barred.must('getMe')).status).toBe('suspended');

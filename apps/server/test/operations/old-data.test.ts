@@ -9,7 +9,7 @@ import manifest from '../../../../package.json';
 import { secretFor } from '../../src/commands/secret';
 import { buildServer } from '../../src/server';
 import { migrationsDir, openAt, runSql } from '../support/locations';
-import { readFleeting, readLasting } from './support/community';
+import { onceRestored, readFleeting, readLasting } from './support/community';
 import { createBlankSiteOn, SECRET, STAFF } from './support/site';
 
 const oldData = join(import.meta.dirname, '../old-data');
@@ -63,7 +63,9 @@ describe.each(releases.flatMap((release) => ['embedded', 'postgres'].map((on) =>
       const site = await createBlankSiteOn(engine);
       const restored = await site.run(['restore', file('backup.gz')], { SECRET });
       expect(restored).toMatchObject({ code: 0, stderr: '' });
-      expect(await readLasting(await serveAt(at, site), community)).toMatchObject(lasting);
+      expect(await readLasting(await serveAt(at, site), community)).toMatchObject(
+        onceRestored(lasting),
+      );
     });
   },
 );

@@ -80,6 +80,14 @@ export const readLasting = (server, community) =>
     ['staff', 'listHistory', { query: { only: 'decisions' } }],
   ]);
 
+/** Those answers after a restore, which shows nobody until their own tap. */
+export const onceRestored = (lasting) => ({
+  ...lasting,
+  ...Object.fromEntries(
+    ['ada: getMe', 'suspended: getMe'].map((key) => [key, { ...lasting[key], visible: false }]),
+  ),
+});
+
 /** What a backup leaves out. */
 export const readFleeting = (server, community) =>
   answersTo(server, community, [
