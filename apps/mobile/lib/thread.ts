@@ -11,6 +11,7 @@ export interface Heard {
 
 /** The member's own message, until the server has stored it. */
 export interface Unsent {
+  hangId: string;
   clientId: string;
   body: string;
 }

@@ -10,6 +10,7 @@ import { onResume } from '@/services/foreground';
 import { localNotifier } from '@/services/notifier';
 import { watchConnectivity } from '@/stores/connectivity';
 import { startLiveUpdates } from '@/stores/live-updates';
+import { startOutbox } from '@/stores/outbox';
 import { photoDraft } from '@/stores/photo-draft';
 import { startPresence } from '@/stores/presence';
 import { resumeSession } from '@/stores/session';
@@ -54,6 +55,9 @@ export function AppServices(): null {
     [accountId, isActive],
   );
 
-  useEffect(() => (isMember ? startPresence() : undefined), [accountId, isMember]);
+  useEffect(
+    () => (isMember ? stopAll(startPresence(), startOutbox()) : undefined),
+    [accountId, isMember],
+  );
   return null;
 }

@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { SendBox } from '@/components/forms/send-box';
 import { Banner } from '@/components/ui/banner';
 import { useSocketOpen } from '@/hooks/useSocket';
+import { sendTyped, setTyped, useOutbox } from '@/stores/outbox';
 import { showToast } from '@/stores/toasts';
 
-interface ComposerProps {
-  text: string;
-  onChange(text: string): void;
-  onSend(body: string): void;
-}
-
-export function Composer({ text, onChange, onSend }: ComposerProps): ReactNode {
+export function Composer({ hangId, onSent }: { hangId: string; onSent(): void }): ReactNode {
   const { t } = useTranslation();
   const isConnected = useSocketOpen();
+  const text = useOutbox(({ typed }) => typed[hangId] ?? '');
+
+  function send(body: string): void {
+    if (!isConnected) return showToast(t('thread.notConnected'), { tone: 'warning' });
+    sendTyped(hangId, body);
+    onSent();
+  }
+
   return (
     <>
       {!isConnected && (
@@ -33,10 +36,8 @@ export function Composer({ text, onChange, onSend }: ComposerProps): ReactNode {
         limit="message"
         value={text}
         unavailable={!isConnected}
-        onChangeText={onChange}
-        onSend={(body) =>
-          isConnected ? onSend(body) : showToast(t('thread.notConnected'), { tone: 'warning' })
-        }
+        onChangeText={(next) => setTyped(hangId, next)}
+        onSend={send}
       />
     </>
   );

@@ -11,10 +11,10 @@ import { Banner } from '@/components/ui/banner';
 import { ListScreen } from '@/components/ui/list-screen';
 import { EmptyState } from '@/components/ui/states';
 import { useMe } from '@/hooks/useMe';
-import { useOutbox } from '@/hooks/useOutbox';
 import { useThread } from '@/hooks/useThread';
 import { describeMoment } from '@/lib/hang-time';
 import { continuesRun, followsPause, type Unsent } from '@/lib/thread';
+import { useOutbox } from '@/stores/outbox';
 import { markRead } from '@/stores/threads';
 import { Composer } from './composer';
 import { OthersMessage, OwnMessage, ThreadLine } from './message-rows';
@@ -30,7 +30,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
   const me = useMe();
   const list = useRef<FlashListRef<Message | Unsent>>(null);
   const { messages, history } = useThread(hang.id);
-  const { text, setText, unsent, send } = useOutbox(hang.id);
+  const unsent = useOutbox((outbox) => outbox.unsent);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [opened, setOpened] = useState<PersonInContext | null>(null);
   const [reported, setReported] = useState<Reported | null>(null);
@@ -39,7 +39,10 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
     describeMoment(new Date(instant), hang.utcOffsetMinutes, now);
   const showNewest = useCallback(() => list.current?.scrollToEnd({ animated: false }), []);
 
-  const rows = useMemo(() => [...messages, ...unsent], [messages, unsent]);
+  const rows = useMemo(
+    () => [...messages, ...unsent.filter(({ hangId }) => hangId === hang.id)],
+    [messages, unsent, hang.id],
+  );
 
   const isFocused = useIsFocused();
   const lastSeq = messages.at(-1)?.seq;
@@ -115,14 +118,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
           isOver(state) ? (
             <Banner icon="lock" message={t(`thread.readOnly.${state}`)} />
           ) : (
-            <Composer
-              text={text}
-              onChange={setText}
-              onSend={(body) => {
-                send(body);
-                showNewest();
-              }}
-            />
+            <Composer hangId={hang.id} onSent={showNewest} />
           )
         }
       />

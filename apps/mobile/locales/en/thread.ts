@@ -9,6 +9,7 @@ export const thread = {
   message: 'Message',
   send: 'Send',
   sending: 'Sending…',
+  refused: 'Your message wasn’t sent. {{cause}}',
   reconnecting: 'Reconnecting…',
   notConnected: 'Still reconnecting. Your message stays here until you can send it.',
   readOnly: {

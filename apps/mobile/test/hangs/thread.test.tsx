@@ -79,6 +79,20 @@ test('an unsent message is sent again over a new link, under the same id', async
   expect(screen.getAllByText('On my way')).toHaveLength(1);
 });
 
+test('an unsent message goes out after a restart, without its thread being opened', async () => {
+  await openThread();
+  await fill('Message', 'Ten minutes late');
+  await press('Send');
+  await reopenApp('/');
+  const [first, second] = fakeSocket.sent('message');
+  expect(second).toEqual({ ...first, body: 'Ten minutes late' });
+
+  const message = aMessage(1, { body: first.body, userId: idOf(1) });
+  await emit({ type: 'sent', clientId: first.clientId, message });
+  await reopenApp('/');
+  expect(fakeSocket.sent('message')).toHaveLength(2);
+});
+
 test('refused messages all go back into the field, with the reason', async () => {
   await openThread();
   for (const text of ['One', 'Two']) {
@@ -90,7 +104,7 @@ test('refused messages all go back into the field, with the reason', async () =>
     for (const { clientId } of fakeSocket.sent('message'))
       fakeSocket.emit({ type: 'error', error, hangId, clientId });
   });
-  await screen.findByText('Too many tries. Try again in 20 seconds.');
+  await screen.findByText('Your message wasn’t sent. Too many tries. Try again in 20 seconds.');
   expect(screen.getByLabelText('Message')).toHaveProp('value', 'One\nTwo');
 });
 
