@@ -72,7 +72,13 @@ export async function buildHttp(context: Context, options: HttpOptions): Promise
   });
   readBodiesAsJson(app);
   // Fastify's own plugin for this builds the headers again on every request.
-  const addSecurityHeaders = helmet({ contentSecurityPolicy: contentPolicy });
+  const addSecurityHeaders = helmet({
+    contentSecurityPolicy: contentPolicy,
+    // These speak to Internet Explorer and Flash, and would cost roaming data on every answer.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
   app.addHook('onRequest', (request, reply, done) =>
     addSecurityHeaders(request.raw, reply.raw, () => done()),
   );

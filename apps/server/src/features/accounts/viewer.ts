@@ -8,7 +8,7 @@ import {
 } from '@crew-meetup/shared';
 import DataLoader from 'dataloader';
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Db } from '../../db/database';
 import { presence, sessions, users } from '../../db/schema';
 import { blockLists, blocksFrom, type Blocks } from '../../db/visibility';
@@ -42,8 +42,7 @@ export interface Viewers {
   load(tokenHash: string): Promise<Viewer | null>;
 }
 
-export const hashToken = (token: string): string =>
-  createHash('sha256').update(token).digest('hex');
+export const hashToken = (token: string): string => hash('sha256', token);
 
 export function bearerTokenHash(authorization = ''): string | null {
   const token = /^bearer +(\S+)$/i.exec(authorization)?.[1];
@@ -106,7 +105,7 @@ export function createViewers(db: Db, clock: () => Date, staff: ReadonlySet<stri
         .where(eq(sessions.tokenHash, hashes))
         .execute({ hashes: stale });
     }
-    return tokenHashes.map((hash) => viewers.get(hash) ?? null);
+    return tokenHashes.map((tokenHash) => viewers.get(tokenHash) ?? null);
   }
 
   // Requests that arrive during one query share the next. Nothing is cached.

@@ -1,5 +1,5 @@
 import { isLive, limits, type HangCard, type Page, type Person } from '@crew-meetup/shared';
-import { blockedEitherWay, everyoneBlocked } from '../../db/visibility';
+import { everyoneBlocked } from '../../db/visibility';
 import type { Member } from '../accounts/viewer';
 import type { Handler } from '../handler';
 import type { HangRecord } from '../hangs/records';
@@ -10,14 +10,17 @@ import type { AirportList } from './airport-lists';
 import type { CrewEntry } from './snapshots';
 import { knownAirport, requireAirport } from './whereabouts';
 
-const crewPage = ({ sorted }: AirportList<CrewEntry>, viewer: Member, offset = 0): Page<Person> =>
-  slicePage(sorted, offset, limits.page.size, ({ person }) =>
-    person.id === viewer.id || blockedEitherWay(viewer.blocks, person.id) ? null : person,
+function crewPage(
+  { sorted, byId }: AirportList<CrewEntry>,
+  viewer: Member,
+  offset = 0,
+): Page<Person> & { count: number } {
+  const unseen = new Set([viewer.id, ...everyoneBlocked(viewer.blocks)].map((id) => byId.get(id)));
+  unseen.delete(undefined);
+  const { items, nextCursor } = slicePage(sorted, offset, limits.page.size, (one) =>
+    unseen.has(one) ? null : one,
   );
-
-function crewCount({ byId }: AirportList<CrewEntry>, viewer: Member): number {
-  const unseen = new Set([viewer.id, ...everyoneBlocked(viewer.blocks)]);
-  return byId.size - [...unseen].filter((id) => byId.has(id)).length;
+  return { items, nextCursor, count: byId.size - unseen.size };
 }
 
 const hangsPage = (hangs: HangRecord[], outlook: Outlook, offset = 0): Page<HangCard> =>
@@ -36,7 +39,7 @@ export const getHome: Handler<'getHome'> = async (context, { viewer, claimedAirp
   const { name, city, timeZone } = knownAirport(iata);
   return {
     airport: { iata, name, city, clock: airportClock(timeZone, now) },
-    crewCount: crewCount(everyone, viewer),
+    crewCount: crew.count,
     crew: crew.items,
     crewCursor: crew.nextCursor,
     hangs: hangs.items,

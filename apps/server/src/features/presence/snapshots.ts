@@ -9,9 +9,7 @@ import { liveHangsAt, type HangRecord } from '../hangs/records';
 import { earlier } from '../time';
 import { cacheByAirport, type AirportList, type ListSource } from './airport-lists';
 
-export interface CrewEntry {
-  id: string;
-  person: Person;
+export interface CrewEntry extends Person {
   sortKey: string;
   lapsesAt: number;
 }
@@ -48,13 +46,13 @@ const crewIn = (db: Db): ListSource<CrewEntry> => ({
   async load(airportIata, now, ids) {
     const { lifetimeMs } = limits.presence;
     const rows = await selectCrew(db, { airportIata, seenAfter: earlier(now, lifetimeMs), ids });
-    return rows.map(({ person, lastSeenAt }) => ({
-      id: person.id,
-      person,
-      // Without its accent, É sorts with E.
-      sortKey: person.firstName.toLowerCase().normalize('NFD').replace(/\p{M}/gu, ''),
-      lapsesAt: lastSeenAt.getTime() + lifetimeMs,
-    }));
+    return rows.map(({ person, lastSeenAt }) =>
+      Object.assign(person, {
+        // Without its accent, É sorts with E.
+        sortKey: person.firstName.toLowerCase().normalize('NFD').replace(/\p{M}/gu, ''),
+        lapsesAt: lastSeenAt.getTime() + lifetimeMs,
+      }),
+    );
   },
   compare: (a, b) => ascending(a.sortKey, b.sortKey) || ascending(a.id, b.id),
   lapsesAt: ({ lapsesAt }) => lapsesAt,
