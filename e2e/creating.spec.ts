@@ -188,3 +188,9 @@ test('the limit of two is explained before the form, and a cancelled hang can be
   await published(page);
   await expect(words(page, '9 people including you · 8 spots')).toBeVisible();
 });
+
+test('unfolding the filters brings them into view', async ({ open, accounts }) => {
+  const page = await open(await accounts.member(), { path: '/hangs/new' });
+  await button(page, /^Who can join/).click();
+  await expect(field(page, 'Oldest age')).toBeInViewport({ ratio: 1 });
+});

@@ -193,3 +193,18 @@ test('a removed guest’s open thread closes at once', async ({ open, accounts, 
   await button(page, 'See the hang').click();
   await expect(words(page, 'This hang isn’t available to you.')).toBeVisible();
 });
+
+test('a thread shows where to meet, also after a change, and leads to its hang', async ({
+  open,
+  accounts,
+}) => {
+  const host = await accounts.member();
+  const guest = await accounts.member(BEN);
+  const hang = await host.host();
+  await guest.join(hang);
+  const page = await open(guest, { path: `/hangs/${hang.id}/thread`, at: null });
+  await expect(button(page, 'Meeting area: Arrivals café')).toBeVisible();
+  await host.api.changeHang({ params: hang, body: { areaText: 'West exit' } });
+  await button(page, 'Meeting area: West exit').click();
+  await expect(button(page, 'Leave hang')).toBeVisible();
+});

@@ -18,6 +18,7 @@ import { useOutbox } from '@/stores/outbox';
 import { markRead } from '@/stores/threads';
 import { Composer } from './composer';
 import { OthersMessage, OwnMessage, ThreadLine } from './message-rows';
+import { PinnedArea } from './pinned-area';
 
 const FOLLOW_NEWEST = {
   startRenderingFromBottom: true,
@@ -90,6 +91,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
           when: timeOf(hang.startAt),
           airport: hang.airportIata,
         })}
+        banner={!isOver(state) && <PinnedArea hang={hang} />}
         listRef={list}
         data={rows}
         keyExtractor={(row) => ('clientId' in row ? row.clientId : row.id)}

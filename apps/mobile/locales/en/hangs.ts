@@ -152,7 +152,7 @@ export const hangs = {
   remove: {
     action: 'Remove {{name}}',
     title: 'Remove {{name}}?',
-    body: 'They are told, and can’t join this hang again.',
+    body: 'They are told, and can’t join this hang again. They have seen the meeting area, so you may want to change it.',
     confirm: 'Remove',
   },
   mine: {

@@ -6,6 +6,7 @@ export const thread = {
   unread_other: '{{count}} new messages',
   outsider: 'Only for people in this hang',
   toHang: 'See the hang',
+  meetAt: 'Meeting area: {{area}}',
   message: 'Message',
   send: 'Send',
   sending: 'Sending…',

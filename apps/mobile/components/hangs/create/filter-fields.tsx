@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Card } from '@/components/ui/card';
 import { Divider, Row } from '@/components/ui/flex';
@@ -14,8 +14,14 @@ import { describeFilters } from '@/lib/hang-words';
 import { space } from '@/theme';
 import { useTextScale } from '@/theme/text-scale';
 
+interface FilterFieldsProps {
+  control: Control<HangDraft>;
+  /** They have been laid out, probably below the screen's edge. */
+  onUnfolded(): void;
+}
+
 /** Folded away behind a line that always says what is set. */
-export function FilterFields({ control }: { control: Control<HangDraft> }): ReactNode {
+export function FilterFields({ control, onUnfolded }: FilterFieldsProps): ReactNode {
   const { t } = useTranslation();
   const textScale = useTextScale();
   const isWoman = useMe().profile?.gender === 'woman';
@@ -42,7 +48,7 @@ export function FilterFields({ control }: { control: Control<HangDraft> }): Reac
         onPress={() => setOpen(!isOpen)}
       />
       {isOpen && (
-        <>
+        <View onLayout={onUnfolded}>
           <Divider />
           <SwitchRow
             title={t('hangs.filters.sameAirline')}
@@ -70,7 +76,7 @@ export function FilterFields({ control }: { control: Control<HangDraft> }): Reac
               />
             ))}
           </Row>
-        </>
+        </View>
       )}
     </Card>
   );

@@ -95,7 +95,10 @@ export function HangForm({ home, past }: { home: Home; past?: Hang }): ReactNode
       <SizeField size={maxSize} taken={1} onChange={(size) => form.setValue('maxSize', size)} />
       <Divider />
       <NoteField control={control} name="note" />
-      <FilterFields control={control} />
+      <FilterFields
+        control={control}
+        onUnfolded={() => scroll.current?.scrollToEnd({ animated: false })}
+      />
     </Screen>
   );
 }
