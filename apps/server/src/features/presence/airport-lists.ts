@@ -25,7 +25,8 @@ export interface AirportLists<Item> {
 interface Entry<Item> {
   /** The end of a chain of loads, so that an older read never lands on a newer one. */
   list: Promise<AirportList<Item>>;
-  changedIds: Set<string>;
+  /** By id, the time from which an item must be read again: when it lapses, or 0 after a change. */
+  dueAt: Map<string, number>;
   /** By `performance.now()`. */
   loadedAt: number;
   expiresAt: number;
@@ -46,17 +47,22 @@ export function cacheByAirport<Item extends { id: string }>(
     ttlAutopurge: true,
   });
 
-  async function load(entry: Pick<Entry<Item>, 'expiresAt'>, airportIata: string, ids?: string[]) {
+  async function load(
+    { dueAt, expiresAt }: Omit<Entry<Item>, 'list'>,
+    airportIata: string,
+    ids?: string[],
+  ): Promise<Item[]> {
     const items = await source.load(airportIata, clock(), ids);
     for (const item of items) {
-      entry.expiresAt = Math.min(entry.expiresAt, source.lapsesAt?.(item) ?? Infinity);
+      const lapsesAt = source.lapsesAt?.(item) ?? Infinity;
+      if (lapsesAt < (dueAt.get(item.id) ?? expiresAt)) dueAt.set(item.id, lapsesAt);
     }
     return items;
   }
 
   function start(airportIata: string, now: number): Entry<Item> {
     const entry = {
-      changedIds: new Set<string>(),
+      dueAt: new Map<string, number>(),
       loadedAt: performance.now(),
       expiresAt: now + LIFETIME_MS,
     };
@@ -67,9 +73,8 @@ export function cacheByAirport<Item extends { id: string }>(
     return Object.assign(entry, { list });
   }
 
-  function patch(entry: Entry<Item>, airportIata: string): void {
-    const ids = [...entry.changedIds];
-    entry.changedIds.clear();
+  function patch(entry: Entry<Item>, airportIata: string, ids: string[]): void {
+    for (const id of ids) entry.dueAt.delete(id);
     entry.list = entry.list.then(async (list) => {
       const { sorted, byId } = list;
       const fresh = await load(entry, airportIata, ids);
@@ -95,14 +100,14 @@ export function cacheByAirport<Item extends { id: string }>(
       let entry = entries.get(airportIata);
       if (!entry || now >= entry.expiresAt || events.mayHaveMissedSince(entry.loadedAt)) {
         entries.set(airportIata, (entry = start(airportIata, now)));
-      } else if (entry.changedIds.size > 0) {
-        patch(entry, airportIata);
       } else {
-        return entry.list;
+        const dueIds = [...entry.dueAt].filter(([, at]) => at <= now).map(([id]) => id);
+        if (dueIds.length === 0) return entry.list;
+        patch(entry, airportIata, dueIds);
       }
       entry.list.catch(() => entries.delete(airportIata));
       return entry.list;
     },
-    changed: (airportIata, id) => void entries.peek(airportIata)?.changedIds.add(id),
+    changed: (airportIata, id) => void entries.peek(airportIata)?.dueAt.set(id, 0),
   };
 }
