@@ -152,17 +152,18 @@ export function detailFor(hang: HangRecord, outlook: Outlook): Hang | null {
   if (!sight) return null;
   const card = toCard(hang, outlook, sight);
   const { blocked } = outlook.viewer.blocks;
+  // Spreads go last: fields added after one give V8 a new shape each time.
   return {
-    ...card,
     hostId: card.host?.id ?? null,
     note: sight.details ? hang.note : null,
     createdAt: hang.createdAt.toISOString(),
     members: (sight.details ? hang.seats : []).map((seat) => ({
-      ...(personIn(seat, hang, outlook, sight) ?? { id: null, firstName: null }),
       isHost: seat.userId === hang.hostId,
+      ...(personIn(seat, hang, outlook, sight) ?? { id: null, firstName: null }),
     })),
     canWait: card.refusal === 'full' && !refusalFor(hang, outlook, 'open'),
     waitingCount: card.relation === 'host' ? hang.waitingIds.length : null,
     blockedGuest: card.relation === 'guest' && hang.seats.some(({ userId }) => blocked.has(userId)),
+    ...card,
   };
 }
