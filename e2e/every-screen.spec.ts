@@ -1,7 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { button, expect, test } from './support';
 import { inspect, type Look } from './support/layout';
-import { setTheScene, tours } from './support/tour';
+import * as tours from './tours';
+import { setTheScene } from './tours/scene';
 
 const PHONES: Look[] = [
   { width: 390, height: 844, colorScheme: 'light' },
@@ -11,7 +12,7 @@ const DESK: Look = { width: 1280, height: 800, colorScheme: 'light' };
 
 test('the tours have every screen', () => {
   const toured = Object.values(tours)
-    .flat()
+    .flatMap(({ stops }) => stops)
     .map(([, , path]) => path.replace(/\?.*/, '').replace(/:\w+/, '[id]'));
   const untoured = readdirSync(new URL('../apps/mobile/app', import.meta.url), { recursive: true })
     .map(String)
@@ -22,7 +23,7 @@ test('the tours have every screen', () => {
   expect(untoured.sort()).toEqual(['/gallery', '/reverify']);
 });
 
-for (const [tour, stops] of Object.entries(tours)) {
+for (const [tour, { stops, wide, prepare }] of Object.entries(tours)) {
   for (const textSize of [100, 200]) {
     test(`${tour}: every screen fits and is accessible with text at ${textSize}%`, async ({
       open,
@@ -31,7 +32,8 @@ for (const [tour, stops] of Object.entries(tours)) {
     }) => {
       test.slow();
       const { people, ids } = await setTheScene(accounts, server);
-      const looks = [...PHONES, ...(tour === 'staff' ? [DESK] : [])].map((look) => ({
+      await prepare?.({ people, ids, accounts, server });
+      const looks = [...PHONES, ...(wide ? [DESK] : [])].map((look) => ({
         ...look,
         axe: textSize === 100,
       }));

@@ -1,4 +1,4 @@
-import { ageOn, type Hang, type HangCategory } from '@crew-meetup/shared';
+import { wholeYearsOld, type Hang, type HangCategory } from '@crew-meetup/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useNavigation } from 'expo-router';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
@@ -29,7 +29,7 @@ const resolverFor =
   (birthDate: string): Resolver<HangDraft> =>
   async (draft, context, options) => {
     const now = serverNow();
-    const check = zodResolver(hangRulesFor(ageOn(birthDate, now), now));
+    const check = zodResolver(hangRulesFor(wholeYearsOld(birthDate, now), now));
     const { errors } = await check(toHangInput(draft, now), context, options as never);
     return Object.keys(errors).length > 0 ? { values: {}, errors } : { values: draft, errors: {} };
   };

@@ -7,7 +7,7 @@ export type LocationAccess = 'granted' | 'not_asked' | 'denied';
 const FIX_TIMEOUT_MS = 15_000;
 
 /** With `ask`, the system's dialog is shown where it still can be. */
-export async function locationAccess(ask: boolean): Promise<LocationAccess> {
+export async function readLocationPermission(ask: boolean): Promise<LocationAccess> {
   const { status } = await (ask
     ? Location.requestForegroundPermissionsAsync()
     : Location.getForegroundPermissionsAsync());

@@ -7,6 +7,7 @@ import {
   type Problem,
 } from '@crew-meetup/shared';
 import type { z } from 'zod';
+import { mapValues } from 'es-toolkit';
 
 /** A refusal that the caller is meant to read. Any other error is a fault and gets logged. */
 export class Failure extends Error {
@@ -17,21 +18,30 @@ export class Failure extends Error {
     const [status, message] = errors[code];
     super(extra.message ?? message);
     this.status = status;
-    this.detail = { code, message, ...extra };
+    // A rule's refusal that names a field is that field's problem too.
+    const problems = extra.fields && mapValues(extra.fields, () => code);
+    this.detail = { code, message, ...(problems && { problems }), ...extra };
   }
 }
 
-function invalidFields(fields: Record<string, string>): Failure {
-  const message = Object.entries(fields)
-    .map(([field, text]) => `${field}: ${text}`)
-    .join('; ');
-  return new Failure('invalid_input', { message, fields });
+const LONGEST_ISSUE = 200;
+
+/** Each issue is a problem's code, or zod's own words for what only a program would get wrong. */
+function invalidFields(issues: Record<string, string>): Failure {
+  const fields = mapValues(issues, (issue) =>
+    isProblem(issue) ? problems[issue] : issue.slice(0, LONGEST_ISSUE),
+  );
+  return new Failure('invalid_input', {
+    message: Object.entries(fields)
+      .map(([field, text]) => `${field}: ${text}`)
+      .join('; '),
+    fields,
+    problems: mapValues(issues, (issue) => (isProblem(issue) ? issue : 'invalid_input')),
+  });
 }
 
 export const invalidField = (field: string, problem: Problem): Failure =>
-  invalidFields({ [field]: problems[problem] });
-
-const LONGEST_ISSUE = 200;
+  invalidFields({ [field]: problem });
 
 /** `name` labels an issue with the value as a whole. */
 export function parseInput<Schema extends z.ZodType>(
@@ -44,7 +54,7 @@ export function parseInput<Schema extends z.ZodType>(
   const fields: Record<string, string> = {};
   for (const { path, message } of result.error.issues) {
     const field = path.filter((step) => typeof step === 'string').join('.') || name;
-    fields[field] ??= isProblem(message) ? problems[message] : message.slice(0, LONGEST_ISSUE);
+    fields[field] ??= message;
   }
   throw invalidFields(fields);
 }

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { createContext, type Context, type ContextOptions } from './features/context';
+import type { Context } from './features/context';
+import { createContext, type ContextOptions } from './features/create-context';
 import { buildHttp, type HttpOptions } from './http';
 import { startSweeping } from './jobs/sweep';
 import { serveRealtime } from './realtime';

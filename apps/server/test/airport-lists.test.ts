@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { cacheByAirport } from '../src/features/presence/airport-lists';
+import { cacheByAirport } from '../src/features/home/airport-lists';
 
 function airportWith(lapses) {
   const airport = { now: 0, lapses, loads: [] };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { ageOn, countCharacters, hangStateAt, HOUR_MS, startSlots, wallTime } from '../src';
+import { wholeYearsOld, countCharacters, hangStateAt, HOUR_MS, startSlots, wallTime } from '../src';
 
 test.each([
   ['2009-01-06', '2027-01-06T00:00:00Z', 18],
@@ -8,7 +8,7 @@ test.each([
   ['2008-02-29', '2026-03-01T00:00:00Z', 18],
   ['2008-02-29', '2028-02-29T00:00:00Z', 20],
 ])('born %s, on %s the age is %i', (birthDate, now, age) => {
-  expect(ageOn(birthDate, new Date(now))).toBe(age);
+  expect(wholeYearsOld(birthDate, new Date(now))).toBe(age);
 });
 
 test.each([

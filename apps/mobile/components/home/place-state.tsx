@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { EmptyState, LoadingState } from '@/components/ui/states';
 import { usePlace } from '@/hooks/usePlace';
 import type { Place } from '@/lib/place';
-import { locationAccess } from '@/services/location';
+import { readLocationPermission } from '@/services/location';
 import { showToast } from '@/stores/toasts';
 
 const ICONS = {
@@ -31,7 +31,8 @@ export function PlaceState({ state, awayMessage, children }: PlaceStateProps): R
   async function act(): Promise<void> {
     if (state === 'denied') {
       // Android reports a lapsed "Only this time" as a refusal, though it would ask again.
-      if (Platform.OS === 'android' && (await locationAccess(true)) === 'granted') return recheck();
+      if (Platform.OS === 'android' && (await readLocationPermission(true)) === 'granted')
+        return recheck();
       // Coming back from Settings checks again. A page can't open a browser's settings.
       if (Platform.OS !== 'web') return openSettings();
       showToast(t('home.place.browserSettings'));

@@ -1,4 +1,4 @@
-import { errors as serverErrors, problems, type ErrorCode } from '@crew-meetup/shared/tables';
+import { errors as serverErrors, problems, type ErrorCode } from '@crew-meetup/shared';
 
 const codes = Object.fromEntries(
   Object.entries(serverErrors).map(([code, [, message]]) => [code, message]),

@@ -1,4 +1,4 @@
-import { createCodeSenders } from '../adapters/code-senders';
+import { createSenders } from '../adapters/senders';
 import { openDatabase } from '../db/open';
 import { buildServer } from '../server';
 import { migrationsDir, webRootOf } from './assets';
@@ -11,7 +11,7 @@ export async function serve(): Promise<void> {
   const settings = readServeSettings(process.env);
   const { HOST: host, PORT: port, STAFF: staff, TRUST_PROXY: proxies } = settings;
   const log = createLog(settings.LOG_LEVEL);
-  const senders = createCodeSenders({
+  const senders = createSenders({
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     smsGatewayUrl: settings.SMS_GATEWAY_URL,
@@ -25,6 +25,11 @@ export async function serve(): Promise<void> {
       secret: await secretFor(database.db, settings),
       staff,
       senders,
+      operator: {
+        supportEmail: settings.SUPPORT_EMAIL,
+        publicUrl: settings.PUBLIC_URL,
+        oldestApp: settings.OLDEST_APP,
+      },
       log,
       trustProxy: proxies.length > 0 ? proxies : undefined,
       webRoot: webRootOf('web'),

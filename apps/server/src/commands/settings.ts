@@ -55,6 +55,12 @@ const serveSettings = z.object({
     .regex(/^.*[^\s@]@[^\s@].*$/, 'must hold an email address')
     .optional(),
   SMS_GATEWAY_URL: url(/^https?:\/\//, 'https://gateway.example/send'),
+  SUPPORT_EMAIL: z.email('must be an email address').optional(),
+  PUBLIC_URL: url(/^https?:\/\//, 'https://crew.example'),
+  OLDEST_APP: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 0.2.0')
+    .optional(),
   BILLING: z.literal(
     'local',
     'must be set to "local", the only choice so far, which grants memberships without payment',
@@ -114,6 +120,9 @@ Settings, from the environment:
   STAFF                emails or phones of the staff, separated by commas
   SMTP_URL, MAIL_FROM  sends email codes, e.g. smtp://127.0.0.1:2525
   SMS_GATEWAY_URL      receives POST {"to", "text"} for phone codes
+  SUPPORT_EMAIL        where members write for help or to appeal
+  PUBLIC_URL           the service's own address, for the link in a notice's email
+  OLDEST_APP           phone apps older than this version ask to be updated
   BILLING              required; "local" grants memberships without payment
   TRUST_PROXY          proxies whose forwarded address is believed (none)
   LOG_LEVEL            info, warn or error (info)

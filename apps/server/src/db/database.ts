@@ -1,4 +1,5 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Logger } from 'pino';
 
 /** The database or a transaction on it. Inside a transaction, only its own handle may be used. */
 export type Db = PgDatabase<PgQueryResultHKT>;
@@ -19,4 +20,11 @@ export interface Database {
   /** Null on the embedded engine, which only one process can open. */
   channel: Channel | null;
   close(): Promise<void>;
+}
+
+export interface OpenOptions {
+  migrationsDir: string;
+  log: Logger;
+  /** Stops migrating at this schema version; 0 leaves the database as it is. */
+  upTo?: number;
 }

@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { PgDialect, type PgSession } from 'drizzle-orm/pg-core';
-import type { Db } from './database';
-import type { OpenOptions } from './open';
+import type { Db, OpenOptions } from './database';
 import { rowsOf } from './rows';
 
 /** A schema version is the time stamp of a migration. These are this release's, oldest first. */

@@ -1,8 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import type { Database } from './database';
+import type { Database, OpenOptions } from './database';
 import { migrate } from './migrations';
-import type { OpenOptions } from './open';
 import { postgresChannel } from './postgres-channel';
 
 const POOL_SIZE = 10;

@@ -1,14 +1,19 @@
-import { limits } from '@crew-meetup/shared';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
-import type { CodeSenders } from '../adapters/code-senders';
-import { connectEvents, type Events } from '../adapters/events';
-import { deriveKeys, type Keys } from '../adapters/keys';
-import { createRateLimits, type RateLimits } from '../adapters/rate-limits';
-import type { Database, Db } from '../db/database';
-import { staffIdentifier } from './accounts/identifier';
-import { createViewers, type Viewers } from './accounts/viewer';
-import { createSnapshots, type Snapshots } from './presence/snapshots';
+import type { Senders } from '../adapters/senders';
+import { type Events } from '../adapters/events';
+import { type Keys } from '../adapters/keys';
+import { type RateLimits } from '../adapters/rate-limits';
+import type { Db } from '../db/database';
+import { type Viewers } from './viewer';
+
+export interface OperatorDetails {
+  supportEmail?: string;
+  /** The service's own address, for links in emails. */
+  publicUrl?: string;
+  /** Phone apps older than this version ask to be updated. */
+  oldestApp?: string;
+}
 
 /** All that a feature may reach outside itself. There is one for each server. */
 export interface Context {
@@ -18,38 +23,25 @@ export interface Context {
   keys: Keys;
   events: Events;
   rates: RateLimits;
-  senders: CodeSenders;
+  senders: Senders;
   /** Normalised identifiers. */
   staff: ReadonlySet<string>;
+  operator: OperatorDetails;
   viewers: Viewers;
-  snapshots: Snapshots;
+  /** The members whom Home lists at an airport. */
+  listedCrew(airportIata: string): Promise<{ has(userId: string): boolean }>;
   /** Each account's latest airport, in memory only, to count how often it changes. */
   lastAirports: LRUCache<string, string>;
 }
 
-export interface ContextOptions extends Pick<Context, 'clock' | 'log' | 'senders'> {
-  database: Database;
-  secret: string;
-  /** Emails and phone numbers, as the operator typed them. */
-  staff: string[];
-}
-
-export async function createContext(options: ContextOptions): Promise<Context> {
-  const { database, clock, log, senders } = options;
-  const { db } = database;
-  const staff = new Set(options.staff.map(staffIdentifier));
-  const events = await connectEvents(database.channel, log);
-  return {
-    db,
-    clock,
-    log,
-    senders,
-    staff,
-    events,
-    keys: deriveKeys(options.secret),
-    rates: createRateLimits(database),
-    viewers: createViewers(db, clock, staff),
-    snapshots: createSnapshots(db, clock, events),
-    lastAirports: new LRUCache({ max: 200_000, ttl: limits.rate.airportChanges.perMs }),
+/** State that a feature keeps in memory, made when a server first needs it. */
+export function oncePerServer<State>(
+  create: (context: Context) => State,
+): (context: Context) => State {
+  const states = new WeakMap<Context, State>();
+  return (context) => {
+    let state = states.get(context);
+    if (state === undefined) states.set(context, (state = create(context)));
+    return state;
   };
 }

@@ -1,6 +1,6 @@
 import type { PhotoKind, Route, RouteName, RouteOutput, Routes } from '@crew-meetup/shared';
 import type { z } from 'zod';
-import type { Member, Viewer } from './accounts/viewer';
+import type { Member, Viewer } from './viewer';
 import type { Context } from './context';
 
 type Parsed<R, Key extends string> =

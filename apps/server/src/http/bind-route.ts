@@ -8,7 +8,7 @@ import {
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { parseInput } from '../failure';
-import { admit, bearerTokenHash, type Viewer } from '../features/accounts/viewer';
+import { admit, bearerTokenHash, type Viewer } from '../features/viewer';
 import type { Context } from '../features/context';
 import type { Call, HandlerOf } from '../features/handler';
 import { newIdFor } from '../features/new-id';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@crew-meetup/shared';
-import { sweepSignIns } from '../features/accounts/sweep';
+import { sweepSignIns } from '../features/sessions/sweep';
 import type { Context } from '../features/context';
-import { sweepThreads } from '../features/hangs/thread';
+import { sweepThreads } from '../features/thread/thread';
 import { sweepNotices } from '../features/notices/notices';
 import { sweepPresence } from '../features/presence/presence';
 import { sweepPhotos } from '../features/verification/photos';

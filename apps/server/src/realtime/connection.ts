@@ -1,6 +1,6 @@
 import { limits, serverFrameSchema, type ServerFrame } from '@crew-meetup/shared';
 import type { WebSocket } from 'ws';
-import type { Viewer } from '../features/accounts/viewer';
+import type { Viewer } from '../features/viewer';
 
 export interface Connection {
   socket: WebSocket;

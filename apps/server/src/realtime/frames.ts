@@ -1,8 +1,8 @@
 import { clientFrameSchema, closeCodes, limits, type ClientFrame } from '@crew-meetup/shared';
 import { Failure, parseInput } from '../failure';
 import { toFailure } from '../faults';
-import { admit } from '../features/accounts/viewer';
-import { postMessage, threadEndFor } from '../features/hangs/thread';
+import { admit } from '../features/viewer';
+import { postMessage, threadEndFor } from '../features/thread/thread';
 import { newIdFor } from '../features/new-id';
 import { claimAirport } from '../features/presence/whereabouts';
 import { readJson } from '../json';

@@ -2,7 +2,7 @@ import { BEARER_PROTOCOL, SOCKET_PATH } from '@crew-meetup/shared';
 import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { Failure } from '../failure';
-import { admit, bearerTokenHash, type Viewer } from '../features/accounts/viewer';
+import { admit, bearerTokenHash, type Viewer } from '../features/viewer';
 import type { Context } from '../features/context';
 
 export async function authorise({ viewers }: Context, request: IncomingMessage): Promise<Viewer> {

@@ -1,8 +1,8 @@
 import { closeCodes } from '@crew-meetup/shared';
 import type { WebSocket } from 'ws';
-import { isMember, type Viewer } from '../features/accounts/viewer';
+import { isMember, type Viewer } from '../features/viewer';
 import type { Context } from '../features/context';
-import { placeOf } from '../features/presence/whereabouts';
+import { presentOrClaimedAirport } from '../features/presence/whereabouts';
 import { isOpen, type Connection } from './connection';
 import { Groups } from './groups';
 import { Rooms } from './rooms';
@@ -76,7 +76,7 @@ export class Hub {
   locate(connection: Connection): void {
     const { viewer, claimedAirport } = connection;
     const listens = isOpen(connection) && isMember(viewer);
-    this.#listenAt(connection, listens ? placeOf(viewer, claimedAirport) : null);
+    this.#listenAt(connection, listens ? presentOrClaimedAirport(viewer, claimedAirport) : null);
   }
 
   #listenAt(connection: Connection, airportIata: string | null): void {

@@ -3,7 +3,7 @@ import type { Server } from 'node:http';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { Failure } from '../failure';
 import { toFailure } from '../faults';
-import type { Viewer } from '../features/accounts/viewer';
+import type { Viewer } from '../features/viewer';
 import type { Context } from '../features/context';
 import { isOpen } from './connection';
 import { receiveFrame } from './frames';

@@ -1,5 +1,5 @@
 import type { Context } from '../features/context';
-import { deliveriesAfter, threadEnds } from '../features/hangs/thread';
+import { deliveriesAfter, threadEnds } from '../features/thread/thread';
 import { sendToAll, type Connection } from './connection';
 
 interface Room {

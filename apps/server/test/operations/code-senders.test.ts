@@ -1,8 +1,13 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createCodeSenders } from '../../src/adapters/code-senders';
+import { createSenders } from '../../src/adapters/senders';
 import { Client } from './support/client';
 import { startPostOffice } from './support/post-office';
 import { createSiteOn } from './support/site';
+
+const aCode = (code) => ({
+  subject: `${code} is your Airline Crew Meetup sign-in code`,
+  text: code,
+});
 
 async function openPostOffice() {
   const office = await startPostOffice();
@@ -33,24 +38,24 @@ describe.each([
   test('a peer that never answers times out', async () => {
     const { office, settings } = await openPostOffice();
     office.beforeAnswer = () => new Promise(() => {});
-    const senders = createCodeSenders({ ...settings, timeoutMs: 200 });
-    await expect(senders[way](to, '123456')).rejects.toThrow(/ETIMEDOUT|TimeoutError/);
+    const senders = createSenders({ ...settings, timeoutMs: 200 });
+    await expect(senders[way](to, aCode('123456'))).rejects.toThrow(/ETIMEDOUT|TimeoutError/);
   });
 
   test('without its setting there is no sender', () => {
-    expect(createCodeSenders({})[way]).toBeNull();
+    expect(createSenders({})[way]).toBeNull();
   });
 });
 
 test("mail comes from MAIL_FROM, and the gateway's login travels as basic authentication", async () => {
   const { office, settings } = await openPostOffice();
-  const senders = createCodeSenders({
+  const senders = createSenders({
     ...settings,
     mailFrom: 'Crew <codes@crew.example>',
     smsGatewayUrl: office.gatewayUrl.replace('//', '//crew:p%40ss@'),
   });
-  await senders.email('ada@crew.example', '012345');
-  await senders.phone('+447400123456', '543210');
+  await senders.email('ada@crew.example', aCode('012345'));
+  await senders.phone('+447400123456', aCode('543210'));
   expect(office.received).toEqual([
     { to: 'ada@crew.example', text: expect.stringContaining('From: Crew <codes@crew.example>') },
     {

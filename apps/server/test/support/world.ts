@@ -42,7 +42,11 @@ export function useWorld() {
   const logged = [];
 
   async function start(options = {}) {
-    const deliver = async (to, code) => void world.codes.push({ to, code });
+    async function deliver(to, message) {
+      const code = /^\d+(?= is your)/.exec(message.subject)?.[0];
+      if (code) world.codes.push({ to, code });
+      else world.sent.push({ to, ...message });
+    }
     listening = undefined;
     server = await buildServer({
       // What crosses processes is tested with real ones, under operations/.
@@ -58,6 +62,8 @@ export function useWorld() {
 
   const world = {
     codes: [],
+    /** Every email and text but the codes. */
+    sent: [],
     nobody: callerFor(() => server),
     server: () => server,
     faults: () => logged.splice(0),
@@ -156,7 +162,7 @@ export function useWorld() {
   });
   beforeEach(async () => {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date(START) });
-    world.codes.length = 0;
+    world.codes.length = world.sent.length = 0;
     await world.empty();
     await start();
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { airportCode, done, instant, problem } from './fields';
+import { done, instant, problem } from './fields';
 import { entitlementSchema } from './membership';
 import { noticeSwitchesSchema } from './notices';
 import { profileInput, profileSchema } from './profile';
@@ -65,30 +65,7 @@ export const identifierInput = z.object({
 });
 export type IdentifierInput = z.output<typeof identifierInput>;
 
-export const deletionInput = z.object({
-  confirm: z
-    .string(problem('confirm_delete'))
-    .trim()
-    .toUpperCase()
-    .pipe(z.literal('DELETE', problem('confirm_delete'))),
-});
-
 export const accountRoutes = {
-  getHealth: {
-    method: 'GET',
-    path: '/health',
-    summary: 'Succeeds once the database answers.',
-    access: 'public',
-    output: done,
-    errors: ['busy'],
-  },
-  getService: {
-    method: 'GET',
-    path: '/service',
-    summary: 'Which ways of signing in are set up.',
-    access: 'public',
-    output: z.object({ email: z.boolean(), phone: z.boolean() }),
-  },
   startSignIn: {
     method: 'POST',
     path: '/auth/start',
@@ -139,20 +116,6 @@ export const accountRoutes = {
     output: meSchema,
     errors: ['nothing_to_restore'],
   },
-  setVisibility: {
-    method: 'PUT',
-    path: '/me/visibility',
-    summary:
-      'Show or hide yourself. The first choice also sets the default. With `airportIata`, going visible reports presence too.',
-    access: 'active',
-    body: z.object({
-      visible: z.boolean().optional(),
-      visibleByDefault: z.boolean().optional(),
-      airportIata: airportCode.optional(),
-    }),
-    output: meSchema,
-    errors: ['too_often'],
-  },
   setNoticeSwitches: {
     method: 'PUT',
     path: '/me/notifications',
@@ -160,13 +123,5 @@ export const accountRoutes = {
     access: 'active',
     body: noticeSwitchesSchema.partial(),
     output: meSchema,
-  },
-  deleteAccount: {
-    method: 'DELETE',
-    path: '/me',
-    summary: 'Delete the account. Posts, comments and messages stay, with no author.',
-    access: 'account',
-    body: deletionInput,
-    output: done,
   },
 } as const satisfies Record<string, Route>;

@@ -6,6 +6,8 @@ export const errorSchema = z.object({
   message: z.string(),
   /** What is wrong with each named input, in English. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** The same as codes: a problem's, or the error's own. */
+  problems: z.record(z.string(), z.string()).optional(),
   /** With `too_often`. */
   retryAfterSeconds: z.number().optional(),
   /** With `already_decided` and `held_by_other`: who got there first. */

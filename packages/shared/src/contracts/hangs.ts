@@ -9,7 +9,6 @@ import {
   pageOf,
   pageQuery,
   paragraphs,
-  position,
   problem,
 } from './fields';
 import { authorSchema, personSchema } from './profile';
@@ -123,29 +122,6 @@ export const hangChangeInput = hangFields
   .partial()
   .strict();
 
-export const messageKinds = [
-  'text',
-  'resized',
-  'area_changed',
-  'note_changed',
-  'cancelled',
-] as const;
-export type MessageKind = (typeof messageKinds)[number];
-
-export const messageSchema = z.object({
-  id: z.string(),
-  hangId: z.string(),
-  /** Rises within a hang. Hidden and blocked messages leave gaps. */
-  seq: z.number(),
-  kind: z.enum(messageKinds),
-  /** For `resized`, the new size; empty for the other lines that aren't `text`. */
-  body: z.string(),
-  userId: z.string().nullable(),
-  author: authorSchema,
-  sentAt: instant,
-});
-export type Message = z.output<typeof messageSchema>;
-
 const oneHang = { access: 'member', params: idParams } as const;
 
 export const hangRoutes = {
@@ -229,15 +205,6 @@ export const hangRoutes = {
     path: '/hangs/:id/waiting',
     summary: 'Stop waiting for a spot.',
     output: done,
-  },
-  listMessages: {
-    ...oneHang,
-    method: 'GET',
-    path: '/hangs/:id/messages',
-    summary:
-      'For participants: the latest page in reading order, with `nextCursor` leading to older ones. With `after`, the messages that follow that `seq`, and `nextCursor` is the next `after`.',
-    query: pageQuery.extend({ after: position.optional() }),
-    output: pageOf(messageSchema),
   },
   listMyHangs: {
     method: 'GET',

@@ -6,6 +6,10 @@ import { noticeRoutes } from './notices';
 import { presenceRoutes } from './presence';
 import { safetyRoutes } from './safety';
 import { verificationRoutes } from './verification';
+import { threadRoutes } from './thread';
+import { homeRoutes } from './home';
+import { serviceRoutes } from './service';
+import { ownDataRoutes } from './own-data';
 
 export const routes = {
   ...accountRoutes,
@@ -16,6 +20,10 @@ export const routes = {
   ...communityRoutes,
   ...safetyRoutes,
   ...membershipRoutes,
+  ...ownDataRoutes,
+  ...serviceRoutes,
+  ...homeRoutes,
+  ...threadRoutes,
 };
 
 export type Routes = typeof routes;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { errorSchema } from './error-body';
 import { airportCode, id, paragraphs, requestKey } from './fields';
-import { hangStateSchema, messageSchema } from './hangs';
+import { hangStateSchema } from './hangs';
 import { noticeSchema } from './notices';
+import { messageSchema } from './thread';
 
 export const SOCKET_PATH = '/socket';
 

@@ -1,4 +1,4 @@
-import type { AirportClock } from '../contracts/presence';
+import type { AirportClock } from '../contracts/home';
 import { limits, MINUTE_MS } from '../limits';
 
 const SLOT_MS = 15 * MINUTE_MS;

@@ -18,15 +18,18 @@ const selectLocked = prepare('lock_account', (db) =>
 export const lockAccount = async ({ tx }: Work, userId: string): Promise<Account> =>
   found((await selectLocked(tx, { userId }))[0]);
 
-type Standing = Pick<Account, 'status' | 'suspendedAt'>;
+type AccountStatus = Pick<Account, 'status' | 'suspendedAt'>;
 
 /** For a caller who was a member when the request came, and may have lost that since. */
-export function lapseOf({ status, suspendedAt }: Standing): 'suspended' | 'not_verified' | null {
+export function lapseOf({
+  status,
+  suspendedAt,
+}: AccountStatus): 'suspended' | 'not_verified' | null {
   if (suspendedAt) return 'suspended';
   return status === 'verified' ? null : 'not_verified';
 }
 
-export function assertStillMember(account: Standing): void {
+export function assertStillMember(account: AccountStatus): void {
   const lapse = lapseOf(account);
   if (lapse) throw new Failure(lapse);
 }

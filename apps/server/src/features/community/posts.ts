@@ -4,7 +4,7 @@ import type { Db } from '../../db/database';
 import { comments, posts, users } from '../../db/schema';
 import { asAuthor, writingShownTo } from '../../db/visibility';
 import { found } from '../../failure';
-import type { Member } from '../accounts/viewer';
+import type { Member } from '../viewer';
 import type { Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
 

@@ -1,7 +1,7 @@
 import { hangStateAt, isOver, type MessageKind } from '@crew-meetup/shared';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
-import { hangMembers, hangMessages, hangs, notices, users, type Standing } from '../../db/schema';
+import { hangMembers, hangMessages, hangs, notices, users, type SeatStatus } from '../../db/schema';
 import { hasBlocked } from '../../db/visibility';
 import { Failure, found } from '../../failure';
 import { notify } from '../notices/notices';
@@ -35,9 +35,9 @@ const upsertMembers = prepare('set_standings', (db) =>
     }),
 );
 
-export async function setStandings(
+export async function setSeatStatuses(
   { tx, now }: Work,
-  members: [hangId: string, userId: string, standing: Standing][],
+  members: [hangId: string, userId: string, standing: SeatStatus][],
 ): Promise<void> {
   if (members.length > 0) await upsertMembers(tx, { members: JSON.stringify(members), now });
 }
@@ -114,7 +114,11 @@ export async function cancel(work: Work, hang: HangRecord): Promise<HangRecord> 
 }
 
 /** Frees a seat or ends a wait. A removal stays on record. */
-export async function letGo(work: Work, hang: HangRecord, userId: string): Promise<HangRecord> {
+export async function releaseSeat(
+  work: Work,
+  hang: HangRecord,
+  userId: string,
+): Promise<HangRecord> {
   await work.tx
     .delete(hangMembers)
     .where(
@@ -128,7 +132,7 @@ export async function letGo(work: Work, hang: HangRecord, userId: string): Promi
 }
 
 export async function remove(work: Work, hang: HangRecord, userId: string): Promise<HangRecord> {
-  await setStandings(work, [[hang.id, userId, 'removed']]);
+  await setSeatStatuses(work, [[hang.id, userId, 'removed']]);
   await notify(work, [userId], { kind: 'hang_removed', hangId: hang.id });
   return announce(work, hang);
 }

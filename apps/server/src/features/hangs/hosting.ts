@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { hangs } from '../../db/schema';
 import { Failure, found, invalidField } from '../../failure';
 import { assertStillMember, lockAccount } from '../accounts/rows';
-import type { Member } from '../accounts/viewer';
+import type { Member } from '../viewer';
 import type { Context } from '../context';
 import type { Handler } from '../handler';
 import { notify } from '../notices/notices';
@@ -17,11 +17,11 @@ import {
   cancel,
   lockHang,
   remove,
-  setStandings,
+  setSeatStatuses,
 } from './changes';
-import { showHang } from './reading';
+import { hangDetailFor } from './reading';
 import { findHang, guestIds, isSeated, liveAt, type HangRecord } from './records';
-import { detailFor, outlookOf } from './views';
+import { detailFor, hangViewerOf } from './views';
 
 const OWN_FILTER_FIELD = {
   women_only: 'womenOnly',
@@ -33,7 +33,7 @@ export const createHang: Handler<'createHang'> = async (context, call) => {
   const { viewer, body, newId: id } = call;
   // First, since a retry may come after the start has passed or the host has left the airport.
   const repeated = await findHang(context.db, id);
-  if (repeated) return showHang(context, repeated, viewer);
+  if (repeated) return hangDetailFor(context, repeated, viewer);
 
   const now = context.clock();
   const startAt = new Date(body.startAt);
@@ -46,7 +46,7 @@ export const createHang: Handler<'createHang'> = async (context, call) => {
     ageMin: body.ageMin ?? null,
     ageMax: body.ageMax ?? null,
   };
-  const refusal = filterRefusal(filters, outlookOf(viewer, now).candidate);
+  const refusal = filterRefusal(filters, hangViewerOf(viewer, now).candidate);
   if (refusal) {
     const message = 'A host has to pass their own filters.';
     throw new Failure(refusal, { message, fields: { [OWN_FILTER_FIELD[refusal]]: message } });
@@ -69,11 +69,11 @@ export const createHang: Handler<'createHang'> = async (context, call) => {
       utcOffsetMinutes: tzOffset(airport.timeZone, startAt),
       createdAt: now,
     });
-    await setStandings(work, [[id, viewer.id, 'seated']]);
+    await setSeatStatuses(work, [[id, viewer.id, 'seated']]);
     const created = found(await findHang(tx, id));
     return announce(work, created, created);
   });
-  return showHang(context, hang, viewer);
+  return hangDetailFor(context, hang, viewer);
 };
 
 async function asHost(
@@ -83,11 +83,11 @@ async function asHost(
 ): Promise<Hang> {
   const changed = await transact(context, async (work) => {
     const hang = await lockHang(work, params.id);
-    found(detailFor(hang, outlookOf(viewer, work.now)));
+    found(detailFor(hang, hangViewerOf(viewer, work.now)));
     if (hang.hostId !== viewer.id) throw new Failure('not_host');
     return change(work, hang);
   });
-  return showHang(context, changed, viewer);
+  return hangDetailFor(context, changed, viewer);
 }
 
 export const changeHang: Handler<'changeHang'> = (context, call) =>

@@ -5,20 +5,20 @@ import type { Context } from '../context';
 import { DONE, type Call, type Handler } from '../handler';
 import { airportOf } from '../presence/whereabouts';
 import { transact } from '../transaction';
-import { assertNotOver, letGo, lockHangIfAny } from './changes';
-import { knock, type Knock } from './door';
-import { getHang, showHang } from './reading';
+import { assertNotOver, releaseSeat, lockHangIfAny } from './changes';
+import { requestSeat, type SeatRequest } from './seat-requests';
+import { getHang, hangDetailFor } from './reading';
 import { isSeated } from './records';
 import { refusalFor } from './views';
 
 async function askToBe(
-  wants: Knock['wants'],
+  wants: SeatRequest['wants'],
   context: Context,
   { viewer, params, claimedAirport }: Call<Routes['joinHang' | 'waitForSpot']>,
-  refusalOf: Knock['refusalOf'],
+  refusalOf: SeatRequest['refusalOf'],
 ): Promise<Hang> {
   const airportIata = await airportOf(context, viewer, claimedAirport);
-  const { hang, refusal } = await knock(context, {
+  const { hang, refusal } = await requestSeat(context, {
     viewer,
     hangId: params.id,
     airportIata,
@@ -26,17 +26,17 @@ async function askToBe(
     refusalOf,
   });
   // A hang that this viewer may not see is not found, whatever else stood in the way.
-  const shown = hang && (await showHang(context, hang, viewer, claimedAirport));
+  const shown = hang && (await hangDetailFor(context, hang, viewer, claimedAirport));
   if (refusal) throw new Failure(refusal);
   return found(shown);
 }
 
 export const joinHang: Handler<'joinHang'> = (context, call) =>
-  askToBe('seated', context, call, (hang, outlook) => {
-    const refusal = refusalFor(hang, outlook, hangStateAt(hang, outlook.now));
+  askToBe('seated', context, call, (hang, hangViewer) => {
+    const refusal = refusalFor(hang, hangViewer, hangStateAt(hang, hangViewer.now));
     // Last, so that a join that would fail anyway says nothing about who is in.
     const meetsBlock = hang.seats.some(({ userId }) =>
-      blockedEitherWay(outlook.viewer.blocks, userId),
+      blockedEitherWay(hangViewer.viewer.blocks, userId),
     );
     return refusal ?? (meetsBlock ? 'unavailable' : null);
   });
@@ -44,9 +44,9 @@ export const joinHang: Handler<'joinHang'> = (context, call) =>
 export const waitForSpot: Handler<'waitForSpot'> = async (context, call) => {
   // Not found for someone who may not see the hang, before they are counted as waiting.
   await getHang(context, { ...call });
-  return askToBe('waiting', context, call, (hang, outlook) => {
-    const state = hangStateAt(hang, outlook.now);
-    const refusal = refusalFor(hang, outlook, state === 'full' ? 'open' : state);
+  return askToBe('waiting', context, call, (hang, hangViewer) => {
+    const state = hangStateAt(hang, hangViewer.now);
+    const refusal = refusalFor(hang, hangViewer, state === 'full' ? 'open' : state);
     return refusal ?? (state === 'open' ? 'not_full' : null);
   });
 };
@@ -56,7 +56,7 @@ export const waitForSpot: Handler<'waitForSpot'> = async (context, call) => {
 export const stopWaiting: Handler<'stopWaiting'> = (context, { viewer, params }) =>
   transact(context, async (work) => {
     const hang = await lockHangIfAny(work, params.id);
-    if (hang?.waitingIds.includes(viewer.id)) await letGo(work, hang, viewer.id);
+    if (hang?.waitingIds.includes(viewer.id)) await releaseSeat(work, hang, viewer.id);
     return DONE;
   });
 
@@ -66,6 +66,6 @@ export const leaveHang: Handler<'leaveHang'> = (context, { viewer, params }) =>
     if (!hang || !isSeated(hang, viewer.id)) return DONE;
     if (hang.hostId === viewer.id) throw new Failure('host_cannot_leave');
     assertNotOver(hang, work.now);
-    await letGo(work, hang, viewer.id);
+    await releaseSeat(work, hang, viewer.id);
     return DONE;
   });

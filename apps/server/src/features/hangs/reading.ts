@@ -2,7 +2,7 @@ import type { Hang } from '@crew-meetup/shared';
 import { and, asc, desc, eq, not } from 'drizzle-orm';
 import { hangMembers, hangs } from '../../db/schema';
 import { found } from '../../failure';
-import type { Member } from '../accounts/viewer';
+import type { Member } from '../viewer';
 import type { Context } from '../context';
 import type { Handler } from '../handler';
 import { byOffset, PAGE_AND_ONE, toPage } from '../paging';
@@ -17,10 +17,10 @@ import {
   toRecord,
   type HangRecord,
 } from './records';
-import { cardFor, detailFor, outlookOf } from './views';
+import { cardFor, detailFor, hangViewerOf } from './views';
 
 /** Throws `not_found` for a hang that this viewer may not see. Not for use in a transaction. */
-export async function showHang(
+export async function hangDetailFor(
   context: Context,
   hang: HangRecord,
   viewer: Member,
@@ -28,17 +28,17 @@ export async function showHang(
 ): Promise<Hang> {
   // A hang that you are in works from anywhere.
   const at = isSeated(hang, viewer.id) ? null : await airportOf(context, viewer, claimedAirport);
-  const crew = at === hang.airportIata ? await context.snapshots.crew(at) : undefined;
-  return found(detailFor(hang, outlookOf(viewer, context.clock(), at, crew?.byId)));
+  const crew = at === hang.airportIata ? await context.listedCrew(at) : undefined;
+  return found(detailFor(hang, hangViewerOf(viewer, context.clock(), at, crew)));
 }
 
 export const getHang: Handler<'getHang'> = async (context, { viewer, params, claimedAirport }) =>
-  showHang(context, found(await findHang(context.db, params.id)), viewer, claimedAirport);
+  hangDetailFor(context, found(await findHang(context.db, params.id)), viewer, claimedAirport);
 
 export const listMyHangs: Handler<'listMyHangs'> = async ({ db, clock }, { viewer, query }) => {
   const { when, cursor: offset = 0 } = query;
-  const outlook = outlookOf(viewer, clock());
-  const upcoming = notOver(endedIfStartedBy(outlook.now));
+  const hangViewer = hangViewerOf(viewer, clock());
+  const upcoming = notOver(endedIfStartedBy(hangViewer.now));
   const rows = await db
     .select(hangColumns)
     .from(hangs)
@@ -47,5 +47,5 @@ export const listMyHangs: Handler<'listMyHangs'> = async ({ db, clock }, { viewe
     .orderBy((when === 'upcoming' ? asc : desc)(hangs.startAt), asc(hangs.id))
     .offset(offset)
     .limit(PAGE_AND_ONE);
-  return toPage(rows, byOffset(offset), (row) => found(cardFor(toRecord(row), outlook)));
+  return toPage(rows, byOffset(offset), (row) => found(cardFor(toRecord(row), hangViewer)));
 };

@@ -2,7 +2,7 @@ import { limits, type Person } from '@crew-meetup/shared';
 import { and, eq, getTableColumns, gt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepare, prepareAllOrSome } from '../../db/prepared';
-import { hangMembers, hangs, users, type Standing } from '../../db/schema';
+import { hangMembers, hangs, users, type SeatStatus } from '../../db/schema';
 import { asPerson, inGoodStanding } from '../../db/visibility';
 import { earlier } from '../time';
 
@@ -25,7 +25,7 @@ export interface HangRecord extends HangRow {
   startIso: string;
 }
 
-export type MemberRecord = SeatRecord & { standing: Standing };
+export type MemberRecord = SeatRecord & { standing: SeatStatus };
 
 const members = sql<MemberRecord[] | null>`(
   select json_agg(
@@ -44,9 +44,9 @@ export const hangColumns = {
 };
 
 export function toRecord(row: HangRow & { members: MemberRecord[] | null }): HangRecord {
-  const withStanding = (standing: Standing): MemberRecord[] =>
+  const withStatus = (standing: SeatStatus): MemberRecord[] =>
     row.members?.filter((member) => member.standing === standing) ?? [];
-  const seats = withStanding('seated');
+  const seats = withStatus('seated');
   // Field by field: a spread gives V8 a new shape each time, and Home reads these in a tight loop.
   return {
     id: row.id,
@@ -69,8 +69,8 @@ export function toRecord(row: HangRow & { members: MemberRecord[] | null }): Han
     createdAt: row.createdAt,
     seats,
     headcount: seats.length,
-    waitingIds: withStanding('waiting').map(({ userId }) => userId),
-    removedIds: withStanding('removed').map(({ userId }) => userId),
+    waitingIds: withStatus('waiting').map(({ userId }) => userId),
+    removedIds: withStatus('removed').map(({ userId }) => userId),
   };
 }
 

@@ -1,5 +1,5 @@
 import {
-  ageOn,
+  wholeYearsOld,
   filterRefusal,
   hangStateAt,
   isLive,
@@ -12,11 +12,11 @@ import {
   type Refusal,
 } from '@crew-meetup/shared';
 import { blockedEitherWay, hasBlocks } from '../../db/visibility';
-import type { Member } from '../accounts/viewer';
+import type { Member } from '../viewer';
 import { isSeated, type HangRecord, type SeatRecord } from './records';
 
 /** Who is looking at hangs, when, and from where. */
-export interface Outlook {
+export interface HangViewer {
   viewer: Member;
   candidate: Candidate;
   now: Date;
@@ -25,51 +25,60 @@ export interface Outlook {
   listed: { has(userId: string): boolean };
 }
 
-export function outlookOf(
+export function hangViewerOf(
   viewer: Member,
   now: Date,
   airportIata: string | null = null,
-  listed: Outlook['listed'] = new Set(),
-): Outlook {
+  listed: HangViewer['listed'] = new Set(),
+): HangViewer {
   const { gender, airlineCode, birthDate } = viewer.profile;
-  const candidate = { gender, airlineCode, age: ageOn(birthDate, now) };
+  const candidate = { gender, airlineCode, age: wholeYearsOld(birthDate, now) };
   return { viewer, candidate, now, airportIata, listed };
 }
 
-export function refusalFor(hang: HangRecord, outlook: Outlook, state: HangState): Refusal | null {
-  return joinRefusal(hang, outlook.candidate, {
+export function refusalFor(
+  hang: HangRecord,
+  hangViewer: HangViewer,
+  state: HangState,
+): Refusal | null {
+  return joinRefusal(hang, hangViewer.candidate, {
     state,
-    removed: hang.removedIds.includes(outlook.viewer.id),
-    atAirport: outlook.airportIata === hang.airportIata,
-    hasMembership: outlook.viewer.hasMembership,
+    removed: hang.removedIds.includes(hangViewer.viewer.id),
+    atAirport: hangViewer.airportIata === hang.airportIata,
+    hasMembership: hangViewer.viewer.hasMembership,
   });
 }
 
-interface Sight {
+interface HangAccess {
   state: HangState;
   seated: boolean;
   /** The place, the note and the people. */
   details: boolean;
 }
 
-const isNamed = (seat: SeatRecord, hang: HangRecord, outlook: Outlook, sight: Sight): boolean =>
-  sight.seated ||
-  (sight.details && (seat.userId === hang.hostId || outlook.listed.has(seat.userId)));
+const isNamed = (
+  seat: SeatRecord,
+  hang: HangRecord,
+  hangViewer: HangViewer,
+  access: HangAccess,
+): boolean =>
+  access.seated ||
+  (access.details && (seat.userId === hang.hostId || hangViewer.listed.has(seat.userId)));
 
 /** Null when the hang doesn't exist for this viewer. */
-function sightOf(hang: HangRecord, outlook: Outlook): Sight | null {
+function accessTo(hang: HangRecord, hangViewer: HangViewer): HangAccess | null {
   if (hang.hidden) return null;
-  const { viewer } = outlook;
-  const state = hangStateAt(hang, outlook.now);
+  const { viewer } = hangViewer;
+  const state = hangStateAt(hang, hangViewer.now);
   if (isSeated(hang, viewer.id)) return { state, seated: true, details: true };
 
   // Only someone who could take a seat learns where the hang is and who is going.
   const details =
     isLive(state) &&
-    outlook.airportIata === hang.airportIata &&
-    !filterRefusal(hang, outlook.candidate) &&
+    hangViewer.airportIata === hang.airportIata &&
+    !filterRefusal(hang, hangViewer.candidate) &&
     !hang.removedIds.includes(viewer.id);
-  const sight = { state, seated: false, details };
+  const access = { state, seated: false, details };
   // The viewer's own block counts only where it tells them nothing new, or toggling it would
   // locate an invisible guest.
   const { blocked, blockedBy } = viewer.blocks;
@@ -78,32 +87,33 @@ function sightOf(hang: HangRecord, outlook: Outlook): Sight | null {
     hang.seats.some(
       (seat) =>
         blockedBy.has(seat.userId) ||
-        (blocked.has(seat.userId) && isNamed(seat, hang, outlook, sight)),
+        (blocked.has(seat.userId) && isNamed(seat, hang, hangViewer, access)),
     );
-  return barred ? null : sight;
+  return barred ? null : access;
 }
 
 const personIn = (
   seat: SeatRecord,
   hang: HangRecord,
-  outlook: Outlook,
-  sight: Sight,
+  hangViewer: HangViewer,
+  access: HangAccess,
 ): Person | null =>
-  isNamed(seat, hang, outlook, sight) && !blockedEitherWay(outlook.viewer.blocks, seat.userId)
+  isNamed(seat, hang, hangViewer, access) &&
+  !blockedEitherWay(hangViewer.viewer.blocks, seat.userId)
     ? seat.person
     : null;
 
 /** The cards made of each record so far. Few differ, and one that is reused is serialised once. */
 const cardsOf = new WeakMap<HangRecord, HangCard[]>();
 
-function toCard(hang: HangRecord, outlook: Outlook, sight: Sight): HangCard {
-  const { id: viewerId } = outlook.viewer;
-  const { state } = sight;
+function toCard(hang: HangRecord, hangViewer: HangViewer, access: HangAccess): HangCard {
+  const { id: viewerId } = hangViewer.viewer;
+  const { state } = access;
   const first = hang.seats[0];
-  const areaText = sight.details ? hang.areaText : null;
-  const host = first?.userId === hang.hostId ? personIn(first, hang, outlook, sight) : null;
-  const relation = sight.seated ? (viewerId === hang.hostId ? 'host' : 'guest') : null;
-  const refusal = sight.seated ? null : refusalFor(hang, outlook, state);
+  const areaText = access.details ? hang.areaText : null;
+  const host = first?.userId === hang.hostId ? personIn(first, hang, hangViewer, access) : null;
+  const relation = access.seated ? (viewerId === hang.hostId ? 'host' : 'guest') : null;
+  const refusal = access.seated ? null : refusalFor(hang, hangViewer, state);
   const waiting = isLive(state) && hang.waitingIds.includes(viewerId);
 
   const cards = cardsOf.get(hang) ?? [];
@@ -142,26 +152,26 @@ function toCard(hang: HangRecord, outlook: Outlook, sight: Sight): HangCard {
   return card;
 }
 
-export function cardFor(hang: HangRecord, outlook: Outlook): HangCard | null {
-  const sight = sightOf(hang, outlook);
-  return sight && toCard(hang, outlook, sight);
+export function cardFor(hang: HangRecord, hangViewer: HangViewer): HangCard | null {
+  const access = accessTo(hang, hangViewer);
+  return access && toCard(hang, hangViewer, access);
 }
 
-export function detailFor(hang: HangRecord, outlook: Outlook): Hang | null {
-  const sight = sightOf(hang, outlook);
-  if (!sight) return null;
-  const card = toCard(hang, outlook, sight);
-  const { blocked } = outlook.viewer.blocks;
+export function detailFor(hang: HangRecord, hangViewer: HangViewer): Hang | null {
+  const access = accessTo(hang, hangViewer);
+  if (!access) return null;
+  const card = toCard(hang, hangViewer, access);
+  const { blocked } = hangViewer.viewer.blocks;
   // Spreads go last: fields added after one give V8 a new shape each time.
   return {
     hostId: card.host?.id ?? null,
-    note: sight.details ? hang.note : null,
+    note: access.details ? hang.note : null,
     createdAt: hang.createdAt.toISOString(),
-    members: (sight.details ? hang.seats : []).map((seat) => ({
+    members: (access.details ? hang.seats : []).map((seat) => ({
       isHost: seat.userId === hang.hostId,
-      ...(personIn(seat, hang, outlook, sight) ?? { id: null, firstName: null }),
+      ...(personIn(seat, hang, hangViewer, access) ?? { id: null, firstName: null }),
     })),
-    canWait: card.refusal === 'full' && !refusalFor(hang, outlook, 'open'),
+    canWait: card.refusal === 'full' && !refusalFor(hang, hangViewer, 'open'),
     waitingCount: card.relation === 'host' ? hang.waitingIds.length : null,
     blockedGuest: card.relation === 'guest' && hang.seats.some(({ userId }) => blocked.has(userId)),
     ...card,

@@ -2,13 +2,11 @@ import { limits, type Notice } from '@crew-meetup/shared';
 import { and, desc, eq, inArray, isNull, lt, lte, not, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { hangs, notices, verifications } from '../../db/schema';
-import { readMe } from '../accounts/me';
-import { lockAccount, updateAccount } from '../accounts/rows';
 import type { Context } from '../context';
 import { DONE, type Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
 import { earlier } from '../time';
-import { transact, type Work } from '../transaction';
+import { type Work } from '../transaction';
 
 type NoticeSubject = Pick<typeof notices.$inferInsert, 'kind' | 'hangId' | 'verificationId'>;
 
@@ -66,17 +64,6 @@ export const readNotices: Handler<'readNotices'> = async ({ db, clock }, { viewe
       and(eq(notices.userId, viewer.id), inArray(notices.id, body.ids), isNull(notices.readAt)),
     );
   return DONE;
-};
-
-export const setNoticeSwitches: Handler<'setNoticeSwitches'> = async (
-  context,
-  { viewer, body },
-) => {
-  await transact(context, async (work) => {
-    const { noticeSwitches } = await lockAccount(work, viewer.id);
-    await updateAccount(work, viewer.id, { noticeSwitches: { ...noticeSwitches, ...body } });
-  });
-  return readMe(context, viewer.id);
 };
 
 export async function sweepNotices({ db, clock }: Context): Promise<void> {

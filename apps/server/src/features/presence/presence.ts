@@ -1,13 +1,12 @@
-import { limits } from '@crew-meetup/shared';
+import { limits, type Routes } from '@crew-meetup/shared';
 import { eq, lte, sql } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
 import { presence, users } from '../../db/schema';
 import { found } from '../../failure';
-import { readMe } from '../accounts/me';
 import { assertStillMember, lockAccount, updateAccount, type Account } from '../accounts/rows';
-import { isMember } from '../accounts/viewer';
+import { isMember } from '../viewer';
 import type { Context } from '../context';
-import { DONE, type Handler } from '../handler';
+import { DONE, type Call, type Handler } from '../handler';
 import { earlier } from '../time';
 import { transact, type Work } from '../transaction';
 import { claimAirport } from './whereabouts';
@@ -93,7 +92,10 @@ const storeChoice = prepare('store_visibility', (db) => {
     .returning({ id: users.id, status: users.status, suspendedAt: users.suspendedAt });
 });
 
-export const setVisibility: Handler<'setVisibility'> = async (context, { viewer, body }) => {
+export async function storeVisibility(
+  context: Context,
+  { viewer, body }: Call<Routes['setVisibility']>,
+): Promise<void> {
   const showAt =
     body.visible && body.airportIata && isMember(viewer)
       ? await claimAirport(context, viewer.id, body.airportIata)
@@ -110,8 +112,7 @@ export const setVisibility: Handler<'setVisibility'> = async (context, { viewer,
       await writeRow(work, account.id, showAt, await findRow(work, account.id));
     }
   });
-  return readMe(context, viewer.id);
-};
+}
 
 /** Reads already ignore a lapsed row; this forgets it and tells the airport. */
 export async function sweepPresence(context: Context): Promise<void> {

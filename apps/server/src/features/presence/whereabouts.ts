@@ -1,6 +1,6 @@
 import { airportByCode, type Airport } from '@crew-meetup/shared/airports';
 import { Failure, invalidField } from '../../failure';
-import type { Viewer } from '../accounts/viewer';
+import type { Viewer } from '../viewer';
 import type { Context } from '../context';
 
 export function knownAirport(code: string, field = 'airportIata'): Airport {
@@ -27,17 +27,22 @@ export async function claimAirport(
  * The one answer to "where is this member". A visible member is where their presence row says.
  * An invisible one has no row, so their own claim counts, and it is neither stored nor logged.
  */
-export const placeOf = (viewer: Viewer, countedClaim: string | null): string | null =>
-  viewer.visible ? viewer.presentAt : countedClaim;
+export const presentOrClaimedAirport = (
+  viewer: Viewer,
+  countedClaim: string | null,
+): string | null => (viewer.visible ? viewer.presentAt : countedClaim);
 
-/** `placeOf`, for a claim that has not been counted yet. */
+/** `presentOrClaimedAirport`, for a claim that has not been counted yet. */
 export async function airportOf(
   context: Context,
   viewer: Viewer,
   claimed: string | null,
 ): Promise<string | null> {
   const counts = claimed !== null && !viewer.visible;
-  return placeOf(viewer, counts ? await claimAirport(context, viewer.id, claimed) : null);
+  return presentOrClaimedAirport(
+    viewer,
+    counts ? await claimAirport(context, viewer.id, claimed) : null,
+  );
 }
 
 export async function requireAirport(...where: Parameters<typeof airportOf>): Promise<string> {

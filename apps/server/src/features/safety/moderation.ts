@@ -3,7 +3,7 @@ import { and, asc, count, countDistinct, desc, eq, inArray, lte, min, sql } from
 import { comments, posts, reports, users } from '../../db/schema';
 import { Failure, found } from '../../failure';
 import { DONE, type Handler } from '../handler';
-import { hideHang, hideMessage } from '../hangs/departures';
+import { hideHang, hideMessage } from './hiding';
 import { byOffset, PAGE_AND_ONE, toPage } from '../paging';
 import { logStaffAction } from '../staff-log/log';
 import { transact, type Work } from '../transaction';

@@ -7,7 +7,7 @@ import { readComment } from '../community/comments';
 import { readPost } from '../community/posts';
 import type { Context } from '../context';
 import type { Call, Handler } from '../handler';
-import { showHang } from '../hangs/reading';
+import { hangDetailFor } from '../hangs/reading';
 import { findHang } from '../hangs/records';
 import { airportOf } from '../presence/whereabouts';
 
@@ -17,14 +17,19 @@ async function sharesContext(context: Context, call: Call<Routes['getPerson']>):
   const { viewer, params, query, claimedAirport } = call;
   if (query.via === 'airport') {
     const airportIata = await airportOf(context, viewer, claimedAirport);
-    return airportIata !== null && (await context.snapshots.crew(airportIata)).byId.has(params.id);
+    return airportIata !== null && (await context.listedCrew(airportIata)).has(params.id);
   }
   const viaId = found(query.viaId);
   if (query.via !== 'hang') {
     const read = query.via === 'post' ? readPost : readComment;
     return (await read(db, viewer, viaId)).author?.id === params.id;
   }
-  const hang = await showHang(context, found(await findHang(db, viaId)), viewer, claimedAirport);
+  const hang = await hangDetailFor(
+    context,
+    found(await findHang(db, viaId)),
+    viewer,
+    claimedAirport,
+  );
   if (hang.members.some(({ id }) => id === params.id)) return true;
   // Someone who wrote in the thread and then left can still be looked at, to block or report.
   const wrote = and(eq(hangMessages.hangId, viaId), eq(hangMessages.userId, params.id));

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { comments, hangMessages, posts, reports, users } from '../../db/schema';
 import { found } from '../../failure';
-import type { Member } from '../accounts/viewer';
+import type { Member } from '../viewer';
 import type { Handler } from '../handler';
 import { findHang, isSeated } from '../hangs/records';
 

@@ -2,7 +2,7 @@ import { asc, desc, isNotNull } from 'drizzle-orm';
 import { users } from '../../db/schema';
 import { found } from '../../failure';
 import { lockAccount, updateAccount } from '../accounts/rows';
-import { withdrawMember } from '../accounts/withdrawal';
+import { withdrawMember } from '../withdrawal/withdraw-member';
 import { DONE, type Handler } from '../handler';
 import { byOffset, PAGE_AND_ONE, toPage } from '../paging';
 import { logStaffAction } from '../staff-log/log';

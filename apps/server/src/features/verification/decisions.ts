@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { verifications } from '../../db/schema';
 import { Failure } from '../../failure';
 import { updateAccount, type Account } from '../accounts/rows';
-import { withdrawMember } from '../accounts/withdrawal';
+import { withdrawMember } from '../withdrawal/withdraw-member';
 import type { Handler } from '../handler';
 import { notify, withdrawReviewNotices } from '../notices/notices';
 import { logStaffAction } from '../staff-log/log';

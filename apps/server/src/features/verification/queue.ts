@@ -1,4 +1,4 @@
-import { ageOn, type QueueEntry, type ReviewItem } from '@crew-meetup/shared';
+import { wholeYearsOld, type QueueEntry, type ReviewItem } from '@crew-meetup/shared';
 import { and, asc, desc, eq, gt, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database';
@@ -102,7 +102,7 @@ export async function readReviewItem(
     ...toAttempt(submission),
     ...toEntry(submission, holderName, reviewerId, now),
     ...checks,
-    age: ageOn(submission.profile.birthDate, now),
+    age: wholeYearsOld(submission.profile.birthDate, now),
     earlierAttempts: earlierAttempts.map(toAttempt),
   };
 }

@@ -1,0 +1,53 @@
+import { done, idOf } from './common';
+
+export const aProfile = (changes = {}) => ({
+  displayName: 'Ana Silva',
+  birthDate: '1992-03-14',
+  gender: 'woman',
+  airlineCode: 'BAW',
+  role: 'cabin',
+  homeBaseIata: 'LHR',
+  ...changes,
+});
+
+/** Verified, visible and with a membership. */
+export const aMember = (changes = {}) => ({
+  id: idOf(1),
+  identifier: 'ana@example.com',
+  status: 'verified',
+  isStaff: false,
+  visible: true,
+  visibleByDefault: true,
+  visibilityChosen: true,
+  profile: aProfile(),
+  canRestoreProfile: false,
+  verification: null,
+  entitlement: { plan: 'annual', active: true, expiresAt: '2099-01-01T00:00:00.000Z' },
+  notifications: { review: true, hangs: true, spots: true },
+  ...changes,
+});
+
+export const anApplicant = (changes = {}) =>
+  aMember({
+    status: 'unverified',
+    visible: false,
+    visibilityChosen: false,
+    entitlement: { plan: 'none', active: false, expiresAt: null },
+    ...changes,
+  });
+
+export const aPerson = (changes = {}) => ({
+  id: idOf(2),
+  firstName: 'Ben',
+  airlineCode: 'DLH',
+  role: 'pilot',
+  homeBaseIata: 'FRA',
+  ...changes,
+});
+
+export const accountReplies = {
+  startSignIn: { resendAfterSeconds: 30 },
+  signOut: done,
+  getMe: aMember(),
+  getPlans: { plans: ['monthly', 'annual', 'founding'], foundingLeft: 500 },
+};

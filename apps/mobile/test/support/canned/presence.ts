@@ -1,0 +1,6 @@
+import { done } from './common';
+
+export const presenceReplies = {
+  reportPresence: { visible: true },
+  clearPresence: done,
+};

@@ -1,0 +1,62 @@
+import type { NoticeSwitches, Plan, Profile } from '@crew-meetup/shared';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { flag, instant } from './columns';
+
+/** The row goes with the account. */
+export const owner = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+/** The row outlives the account, as a former member's. */
+export const author = () => uuid().references(() => users.id, { onDelete: 'set null' });
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** A lower-case email or an E.164 phone number. */
+    identifier: text().notNull().unique(),
+    profile: jsonb().$type<Profile>(),
+    /** A suspension lies over this, so that lifting it restores what was there. */
+    status: text()
+      .$type<'unverified' | 'pending' | 'verified' | 'rejected'>()
+      .notNull()
+      .default('unverified'),
+    suspendedAt: instant(),
+    /** The submission that explains the status. */
+    verificationId: uuid(),
+    /** The latest approval that still stands. */
+    approvalId: uuid(),
+    visible: flag(),
+    /** Null until the member's first choice. */
+    visibleByDefault: boolean(),
+    noticeSwitches: jsonb().$type<Partial<NoticeSwitches>>().notNull().default({}),
+    plan: text().$type<Plan>(),
+    planExpiresAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    index()
+      .on(t.suspendedAt)
+      .where(sql`suspended_at is not null`),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: text().primaryKey(), userId: owner(), lastUsedAt: instant().notNull() },
+  (t) => [index().on(t.userId), index().on(t.lastUsedAt)],
+);
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    identifierHash: text().notNull(),
+    codeHash: text().notNull(),
+    tries: integer().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index().on(t.identifierHash)],
+);

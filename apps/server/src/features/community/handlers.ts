@@ -1,0 +1,2 @@
+export { createComment, listComments } from './comments';
+export { createPost, getPost, listPosts } from './posts';

@@ -1,0 +1,1 @@
+export { getHome, listAirportHangs, listCrew } from './home';

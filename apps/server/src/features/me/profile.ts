@@ -1,0 +1,45 @@
+import { changedFields, needsReview } from '@crew-meetup/shared';
+import { Failure, found } from '../../failure';
+import type { Handler } from '../handler';
+import { announceHangsOf } from '../hangs/departures';
+import { announcePresence } from '../presence/presence';
+import { transact } from '../transaction';
+import { findSubmission, replaceSnapshot } from '../verification/records';
+import { readMe, restorableApprovalId } from './me';
+import { lockAccount, updateAccount } from '../accounts/rows';
+import { checkProfile } from '../accounts/check-profile';
+
+export const putProfile: Handler<'putProfile'> = async (context, { viewer, body: profile }) => {
+  checkProfile(profile, context.clock());
+  await transact(context, async (work) => {
+    const { status, profile: before, verificationId } = await lockAccount(work, viewer.id);
+    if (before && changedFields(before, profile).length === 0) return;
+    if (before && status === 'verified' && needsReview(before, profile)) {
+      throw new Failure('needs_review');
+    }
+    await updateAccount(work, viewer.id, {
+      profile,
+      verificationId:
+        status === 'pending'
+          ? await replaceSnapshot(work, found(verificationId), profile)
+          : verificationId,
+    });
+    await announcePresence(work, viewer.id);
+    await announceHangsOf(work, viewer.id);
+  });
+  return readMe(context, viewer.id);
+};
+
+export const restoreProfile: Handler<'restoreProfile'> = async (context, { viewer }) => {
+  await transact(context, async (work) => {
+    const approvalId = restorableApprovalId(await lockAccount(work, viewer.id));
+    if (!approvalId) throw new Failure('nothing_to_restore');
+    const { profile } = found(await findSubmission(work.tx, approvalId));
+    await updateAccount(work, viewer.id, {
+      profile,
+      status: 'verified',
+      verificationId: approvalId,
+    });
+  });
+  return readMe(context, viewer.id);
+};

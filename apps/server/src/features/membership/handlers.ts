@@ -1,0 +1,2 @@
+export { getFounding, getPlans, setFoundingCap } from './founding';
+export { recordPurchase } from './purchases';

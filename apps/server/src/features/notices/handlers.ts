@@ -1,0 +1,1 @@
+export { listNotices, readNotices } from './notices';

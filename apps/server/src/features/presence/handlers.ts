@@ -1,0 +1,1 @@
+export { clearPresence, reportPresence } from './presence';

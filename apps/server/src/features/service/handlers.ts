@@ -1,0 +1,2 @@
+export { getService } from './details';
+export { getHealth } from './health';

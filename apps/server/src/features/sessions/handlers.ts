@@ -1,0 +1,2 @@
+export { signOut } from './sessions';
+export { finishSignIn, startSignIn } from './sign-in';

@@ -1,0 +1,85 @@
+import { HOUR_MS, limits } from '@crew-meetup/shared';
+import DataLoader from 'dataloader';
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { presence, sessions, users } from '../../db/schema';
+import { blockLists, blocksFrom } from '../../db/visibility';
+import { hostingCount } from '../hangs/records';
+import { hasMembership } from '../membership/entitlement';
+import { earlier } from '../time';
+import type { Viewer, Viewers } from '../viewer';
+
+/** A session's last use is written this coarsely, so that reads stay reads. */
+const TOUCH_EVERY_MS = HOUR_MS;
+
+export function createViewers(db: Db, clock: () => Date, staff: ReadonlySet<string>): Viewers {
+  const { id, identifier, profile, status, suspendedAt, visible, planExpiresAt } =
+    getTableColumns(users);
+  const hashes = sql`any(${sql.placeholder('hashes')})`;
+  const select = db
+    .select({
+      ...{ id, identifier, profile, status, suspendedAt, visible, planExpiresAt },
+      ...blockLists,
+      tokenHash: sessions.tokenHash,
+      lastUsedAt: sessions.lastUsedAt,
+      presentAt: presence.airportIata,
+      hostingCount: hostingCount(users.id, sql.placeholder('now')),
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      presence,
+      and(eq(presence.userId, users.id), gt(presence.lastSeenAt, sql.placeholder('seenAfter'))),
+    )
+    .where(eq(sessions.tokenHash, hashes))
+    .prepare('viewers');
+
+  async function loadAll(tokenHashes: readonly string[]): Promise<(Viewer | null)[]> {
+    const now = clock();
+    const seenAfter = earlier(now, limits.presence.lifetimeMs);
+    const rows = await select.execute({ hashes: tokenHashes, now, seenAfter });
+    const viewers = new Map<string, Viewer>();
+    const stale: string[] = [];
+    for (const row of rows) {
+      const idleMs = now.getTime() - row.lastUsedAt.getTime();
+      if (idleMs >= limits.sessionIdleMs) continue;
+      if (idleMs >= TOUCH_EVERY_MS) stale.push(row.tokenHash);
+      viewers.set(row.tokenHash, {
+        id: row.id,
+        tokenHash: row.tokenHash,
+        profile: row.profile,
+        verified: row.status === 'verified',
+        suspended: row.suspendedAt !== null,
+        isStaff: staff.has(row.identifier),
+        hasMembership: hasMembership(row, now),
+        visible: row.visible,
+        presentAt: row.presentAt,
+        blocks: blocksFrom(row),
+        hostingCount: row.hostingCount,
+      });
+    }
+    if (stale.length > 0) {
+      await db
+        .update(sessions)
+        .set({ lastUsedAt: now })
+        .where(eq(sessions.tokenHash, hashes))
+        .execute({ hashes: stale });
+    }
+    return tokenHashes.map((tokenHash) => viewers.get(tokenHash) ?? null);
+  }
+
+  // Requests that arrive during one query share the next. Nothing is cached.
+  let underWay: Promise<unknown> = Promise.resolve();
+  return new DataLoader(
+    (tokenHashes: readonly string[]) => {
+      const loading = loadAll(tokenHashes);
+      underWay = loading.catch(() => undefined);
+      return loading;
+    },
+    {
+      cache: false,
+      maxBatchSize: 200,
+      batchScheduleFn: (dispatch) => void underWay.then(() => setImmediate(dispatch)),
+    },
+  );
+}

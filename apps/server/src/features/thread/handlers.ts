@@ -1,0 +1,1 @@
+export { listMessages } from './thread';

@@ -1,0 +1,9 @@
+export { tour as account } from './account';
+export { tour as baseAndSettings } from './base-and-settings';
+export { tour as hangs } from './hangs';
+export { tour as home } from './home';
+export { tour as moderation } from './moderation';
+export { tour as notices } from './notices';
+export { tour as review } from './review';
+export { tour as safety } from './safety';
+export { tour as verification } from './verification';

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { instant, pageOf, pageQuery } from './fields';
+import { hangCardSchema } from './hangs';
+import { personSchema } from './profile';
+import type { Route } from './route';
+
+/** Phones lack time-zone data, so the server sends offsets, with a clock change that is near. */
+const airportClockSchema = z.object({
+  utcOffsetMinutes: z.number(),
+  change: z.object({ at: instant, utcOffsetMinutes: z.number() }).nullable(),
+});
+export type AirportClock = z.output<typeof airportClockSchema>;
+
+const homeSchema = z.object({
+  airport: z.object({
+    iata: z.string(),
+    name: z.string(),
+    city: z.string(),
+    clock: airportClockSchema,
+  }),
+  crewCount: z.number(),
+  /** By first name, since any other order could tell who arrived when. */
+  crew: z.array(personSchema),
+  crewCursor: z.string().nullable(),
+  /** Soonest first, full ones last. */
+  hangs: z.array(hangCardSchema),
+  hangsCursor: z.string().nullable(),
+  /** How many live hangs the viewer hosts, at any airport. */
+  hostingCount: z.number(),
+});
+export type Home = z.output<typeof homeSchema>;
+
+const atAirport = {
+  method: 'GET',
+  access: 'member',
+  airport: true,
+  sharedItems: true,
+  errors: ['not_at_airport', 'too_often'],
+} as const;
+
+export const homeRoutes = {
+  getHome: {
+    ...atAirport,
+    path: '/home',
+    summary: 'Your airport with the first page of its visible crew and of its live hangs.',
+    output: homeSchema,
+  },
+  listCrew: {
+    ...atAirport,
+    path: '/home/crew',
+    summary: 'More crew, from `crewCursor`. People come and go, so a page can repeat someone.',
+    query: pageQuery,
+    output: pageOf(personSchema),
+  },
+  listAirportHangs: {
+    ...atAirport,
+    path: '/home/hangs',
+    summary: 'More hangs, from `hangsCursor`. A page can repeat one.',
+    query: pageQuery,
+    output: pageOf(hangCardSchema),
+  },
+} as const satisfies Record<string, Route>;
