@@ -7,7 +7,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup/before-tests.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|p-limit|yocto-queue))',
     '/node_modules/@react-native/babel-preset/',
   ],
 });

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('AboutScreen');
+export { AboutScreen as default } from '@/components/settings/about-screen';

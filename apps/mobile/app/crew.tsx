@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('CrewScreen');
+export { CrewScreen as default } from '@/components/home/crew-screen';

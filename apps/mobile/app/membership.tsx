@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('MembershipScreen');
+export { MembershipScreen as default } from '@/components/membership/membership-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('ProfileSetupScreen');
+export { ProfileSetupScreen as default } from '@/components/profile/profile-setup-screen';

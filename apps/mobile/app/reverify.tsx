@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('ReverifyScreen');
+export { ReverifyScreen as default } from '@/components/verification/reverify-screen';

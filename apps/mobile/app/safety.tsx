@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('SafetyGuide');
+export { SafetyGuide as default } from '@/components/safety/safety-guide';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('SignInScreen');
+export { SignInScreen as default } from '@/components/sign-in/sign-in-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('SuspendedScreen');
+export { SuspendedScreen as default } from '@/components/sign-in/suspended-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('VerificationScreen');
+export { VerificationScreen as default } from '@/components/verification/verification-screen';

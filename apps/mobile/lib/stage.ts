@@ -11,11 +11,12 @@ const startPaths = {
 
 export type Stage = keyof typeof startPaths;
 
-export function stageOf(me: Me | null): Stage {
+export function stageOf(me: Me | undefined): Stage {
   if (!me) return 'signedOut';
   if (me.status === 'suspended') return 'suspended';
   if (me.status === 'verified') return 'member';
   return me.profile ? 'applicant' : 'newcomer';
 }
 
-export const startPathOf = (me: Me | null): (typeof startPaths)[Stage] => startPaths[stageOf(me)];
+export const startPathOf = (me: Me | undefined): (typeof startPaths)[Stage] =>
+  startPaths[stageOf(me)];

@@ -5,57 +5,47 @@ import { reportCrash } from './crash-reports';
 const ROOT = 'account/';
 const FORMAT = 'v1';
 
-let prefix: string | null = null;
-const values = new Map<string, string>();
-
 async function storedKeys(start: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
 }
 
-/**
- * What the device keeps for the signed-in account, as JSON. It is read into memory once, so that a
- * screen's first render has it. While no account is open, writes go nowhere.
- */
-export const accountStorage = {
-  async open(accountId: string): Promise<void> {
-    const start = `${ROOT}${FORMAT}/${accountId}/`;
-    values.clear();
-    try {
-      for (const [key, text] of await AsyncStorage.multiGet(await storedKeys(start))) {
-        if (text !== null) values.set(key.slice(start.length), text);
-      }
-    } catch (error) {
-      reportCrash(error);
-    }
-    prefix = start;
-  },
-
-  read: <Value>(name: string): Value | undefined =>
-    parseJson(values.get(name)) as Value | undefined,
-
+/** What the device keeps for one account, as JSON. */
+export interface AccountStorage {
+  read<Value>(name: string): Value | undefined;
   /** `undefined` removes the entry. */
-  write(name: string, value: unknown): void {
-    if (prefix === null) return;
-    if (value === undefined) {
-      values.delete(name);
-      AsyncStorage.removeItem(prefix + name).catch(reportCrash);
-    } else {
-      const text = JSON.stringify(value);
-      if (text === values.get(name)) return;
-      values.set(name, text);
-      AsyncStorage.setItem(prefix + name, text).catch(reportCrash);
-    }
-  },
+  write(name: string, value: unknown): void;
+  /** From here on writes go nowhere, so that a late one can't outlive a wipe. */
+  close(): void;
+}
 
-  close(): void {
-    prefix = null;
-    values.clear();
-  },
+/** Reads it all into memory, so that a screen's first render has it. */
+export async function openAccountStorage(accountId: string): Promise<AccountStorage> {
+  const prefix = `${ROOT}${FORMAT}/${accountId}/`;
+  const stored = await storedKeys(prefix)
+    .then((keys) => AsyncStorage.multiGet(keys))
+    .catch(reportCrash);
+  const texts = new Map(stored ?? []);
+  let isOpen = true;
+  return {
+    read: <Value>(name: string) => parseJson(texts.get(prefix + name)) as Value | undefined,
+    write(name, value) {
+      const key = prefix + name;
+      const text = value === undefined ? null : JSON.stringify(value);
+      if (!isOpen || text === (texts.get(key) ?? null)) return;
+      texts.set(key, text);
+      (text === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, text)).catch(
+        reportCrash,
+      );
+    },
+    close() {
+      isOpen = false;
+      texts.clear();
+    },
+  };
+}
 
-  /** Every account's entries go, so that an interrupted sign-out leaves nothing for long. */
-  async wipe(): Promise<void> {
-    values.clear();
-    const stored = await storedKeys(ROOT);
-    if (stored.length > 0) await AsyncStorage.multiRemove(stored);
-  },
-};
+/** Every account's entries go, so that an interrupted sign-out leaves nothing for long. */
+export async function wipeAccountStorage(): Promise<void> {
+  const stored = await storedKeys(ROOT);
+  if (stored.length > 0) await AsyncStorage.multiRemove(stored);
+}

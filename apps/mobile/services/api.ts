@@ -1,24 +1,25 @@
 import {
-  errorBodySchema,
+  errorSchema,
   requestFor,
   routes,
   type AnyRouteInput,
-  type HttpRequest,
+  type ErrorCode,
   type Route,
   type RouteInput,
   type RouteOutput,
   type Routes,
 } from '@crew-meetup/shared';
-import { createEmitter } from '@/lib/emitter';
+import { z } from 'zod';
 import { Failure } from '@/lib/failure';
 import { parseJson } from '@/lib/json';
+import { parseKnownItems } from '@/lib/known-items';
 import { correctClock } from './clock';
-import { credentials } from './credentials';
 import { sendHttp, type HttpAnswer } from './http';
-import { serverAddress } from './server-address';
 
-/** How each request ended: null for a success. Connectivity and the session follow it. */
-export const outcomes = createEmitter<Failure | null>();
+/** A newer server's error is still a refusal, with its own sentence. */
+const anyErrorBody = z.object({
+  error: errorSchema.extend({ code: z.custom<ErrorCode>((code) => typeof code === 'string') }),
+});
 
 function readAnswer(route: Route, { status, body, date }: HttpAnswer): unknown {
   if (typeof body !== 'string') {
@@ -30,40 +31,13 @@ function readAnswer(route: Route, { status, body, date }: HttpAnswer): unknown {
   if (json === undefined) throw new Failure('offline');
 
   if (status < 300 && route.output !== 'jpeg') {
-    const output = route.output.safeParse(json);
-    if (!output.success) throw new Failure('server');
+    const output = parseKnownItems(route.output, json);
+    if (output === undefined) throw new Failure('server');
     correctClock(date);
-    return output.data;
+    return output;
   }
-  const detail = errorBodySchema.safeParse(json).data?.error;
+  const detail = anyErrorBody.safeParse(json).data?.error;
   throw new Failure(detail && status < 500 ? 'refused' : 'server', detail);
-}
-
-/**
- * One authenticated request, with its answer checked. `send` gets an absolute URL, and throws a
- * `Failure` when no answer comes. An upload passes its own, which reports progress.
- */
-export async function exchange<R extends Route>(
-  route: R,
-  input: RouteInput<R>,
-  send: (request: HttpRequest) => Promise<HttpAnswer>,
-): Promise<RouteOutput<R>> {
-  const session = route.access === 'public' ? undefined : credentials.current();
-  if (session === null) throw new Failure('abandoned');
-  const request = requestFor(route, input as AnyRouteInput, session?.token);
-  const url = serverAddress() + request.url;
-
-  const [result] = await Promise.allSettled([
-    send({ ...request, url }).then((answer) => readAnswer(route, answer)),
-  ]);
-  // A late answer must neither reach the next person's screens nor end their session.
-  if (session && session !== credentials.current()) throw new Failure('abandoned');
-  if (result.status === 'rejected') {
-    if (result.reason instanceof Failure) outcomes.emit(result.reason);
-    throw result.reason;
-  }
-  outcomes.emit(null);
-  return result.value as RouteOutput<R>;
 }
 
 type Call<R extends Route, Input = RouteInput<R> & { signal?: AbortSignal }> = (
@@ -71,10 +45,54 @@ type Call<R extends Route, Input = RouteInput<R> & { signal?: AbortSignal }> = (
 ) => Promise<RouteOutput<R>>;
 
 /** One function for each route, as in `api.joinHang({ params: { id }, airport })`. */
-export const api = Object.fromEntries(
-  Object.entries<Route>(routes).map(([name, route]) => [
+export type Api = { [Name in Exclude<keyof Routes, 'submitPhotos'>]: Call<Routes[Name]> } & {
+  /** Any route. An upload passes its own `send`, which reports progress. */
+  exchange<R extends Route>(
+    route: R,
+    input: RouteInput<R> & { signal?: AbortSignal },
+    send?: typeof sendHttp,
+  ): Promise<RouteOutput<R>>;
+};
+
+interface ApiOptions {
+  address: string;
+  token?: string;
+  /** Aborted when the session ends. */
+  ended?: AbortSignal;
+  /** How each request ended: null for a success. */
+  onOutcome?(failure: Failure | null): void;
+  /** Gets an absolute URL, and throws a `Failure` when no answer comes. */
+  send?: typeof sendHttp;
+}
+
+export function createApi(options: ApiOptions): Api {
+  const { address, token, ended, onOutcome } = options;
+
+  async function exchange(
+    route: Route,
+    input: AnyRouteInput & { signal?: AbortSignal } = {},
+    send = options.send ?? sendHttp,
+  ): Promise<unknown> {
+    if (ended?.aborted) throw new Failure('abandoned');
+    const request = requestFor(route, input, route.access === 'public' ? null : token);
+    const [result] = await Promise.allSettled([
+      send({ ...request, url: address + request.url }, input.signal).then((answer) =>
+        readAnswer(route, answer),
+      ),
+    ]);
+    // A late answer must neither reach the next person's screens nor end their session.
+    if (ended?.aborted) throw new Failure('abandoned');
+    if (result.status === 'rejected') {
+      if (result.reason instanceof Failure) onOutcome?.(result.reason);
+      throw result.reason;
+    }
+    onOutcome?.(null);
+    return result.value;
+  }
+
+  const calls = Object.entries<Route>(routes).map(([name, route]) => [
     name,
-    (input: { signal?: AbortSignal } = {}) =>
-      exchange(route, input, (request) => sendHttp(request, input.signal)),
-  ]),
-) as unknown as { [Name in Exclude<keyof Routes, 'submitPhotos'>]: Call<Routes[Name]> };
+    (input?: AnyRouteInput) => exchange(route, input),
+  ]);
+  return { ...Object.fromEntries(calls), exchange };
+}

@@ -7,25 +7,12 @@ export interface Credentials {
   accountId: string;
 }
 
-let current: Credentials | null = null;
-
 export const credentials = {
-  current: (): Credentials | null => current,
-
-  async restore(): Promise<Credentials | null> {
+  async restore(): Promise<Credentials | undefined> {
     // Android throws when its keystore has lost the key; signing in again replaces the entry.
     const stored = await vault.read(KEY).catch(() => null);
-    current = (parseJson(stored) ?? null) as Credentials | null;
-    return current;
+    return parseJson(stored) as Credentials | undefined;
   },
-
-  async save(next: Credentials): Promise<void> {
-    await vault.write(KEY, JSON.stringify(next));
-    current = next;
-  },
-
-  async clear(): Promise<void> {
-    current = null;
-    await vault.remove(KEY);
-  },
+  save: (next: Credentials): Promise<void> => vault.write(KEY, JSON.stringify(next)),
+  clear: (): Promise<void> => vault.remove(KEY),
 };

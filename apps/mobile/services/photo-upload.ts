@@ -6,7 +6,7 @@ import {
   type Profile,
 } from '@crew-meetup/shared';
 import { Failure } from '@/lib/failure';
-import { exchange } from './api';
+import type { Api } from './api';
 import { TIMEOUT_MS, type HttpAnswer } from './http';
 import { appendPhoto } from './photo-files';
 
@@ -49,13 +49,14 @@ interface Submission {
 }
 
 export async function uploadPhotos(
+  api: Api,
   { photos, profile, idempotencyKey }: Submission,
   onProgress: OnProgress,
 ): Promise<void> {
   const form = new FormData();
   if (profile) form.append('profile', JSON.stringify(profile));
   for (const kind of photoKinds) appendPhoto(form, kind, photos[kind]);
-  await exchange(routes.submitPhotos, { idempotencyKey }, (request) =>
+  await api.exchange(routes.submitPhotos, { idempotencyKey }, (request) =>
     sendForm(request, form, onProgress),
   );
 }

@@ -1,73 +1,83 @@
 import { serverFrameSchema, type ClientFrame, type ServerFrame } from '@crew-meetup/shared';
-import { createEmitter } from '@/lib/emitter';
+import { createEmitter, type Emitter } from '@/lib/emitter';
 import { parseJson } from '@/lib/json';
-import { credentials } from './credentials';
-import { openLink, type Link } from './socket-link';
+import type { Link, LinkListener } from './socket-link';
 
 const PING_EVERY_MS = 20_000;
 
-const frames = createEmitter<ServerFrame>();
-const openChanges = createEmitter<boolean>();
-const losses = createEmitter();
-
-let link: Link | undefined;
-let isOpen = false;
-let awaitingPong = false;
-let heartbeat: ReturnType<typeof setInterval> | undefined;
-
-function setOpen(next: boolean): void {
-  if (next === isOpen) return;
-  isOpen = next;
-  awaitingPong = false;
-  clearInterval(heartbeat);
-  if (next) heartbeat = setInterval(ping, PING_EVERY_MS);
-  openChanges.emit(next);
-}
-
-/** A link that died in a tunnel or a lift never closes by itself. */
-function ping(): void {
-  if (awaitingPong) {
-    socket.connect();
-    losses.emit();
-  } else {
-    awaitingPong = true;
-    socket.send({ type: 'ping' });
-  }
-}
-
-export const socket = {
-  /** Starts afresh with the current session, dropping any link and its backoff. */
-  connect(): void {
-    socket.disconnect();
-    const session = credentials.current();
-    if (!session) return;
-    link = openLink(session.token, {
-      onOpen: () => setOpen(true),
-      onClose() {
-        setOpen(false);
-        losses.emit();
-      },
-      onText(text) {
-        awaitingPong = false;
-        // Frames that a newer server adds are skipped.
-        const frame = serverFrameSchema.safeParse(parseJson(text)).data;
-        if (frame) frames.emit(frame);
-      },
-    });
-  },
-
-  disconnect(): void {
-    link?.close();
-    link = undefined;
-    setOpen(false);
-  },
-
+export interface Socket {
+  /** Starts afresh, dropping any link and its backoff. */
+  connect(): void;
+  disconnect(): void;
   /** False when the socket is down: nothing is queued. */
-  send: (frame: ClientFrame): boolean => isOpen && link?.send(JSON.stringify(frame)) === true,
-  isOpen: (): boolean => isOpen,
-  onFrame: frames.on,
+  send(frame: ClientFrame): boolean;
+  isOpen(): boolean;
+  onFrame: Emitter<ServerFrame>['on'];
   /** The server forgets subscriptions with the link, so send them again on each `true`. */
-  onOpenChange: openChanges.on,
+  onOpenChange: Emitter<boolean>['on'];
   /** The link dropped or its handshake failed, for a reason that the platform doesn't give. */
-  onLoss: losses.on,
-};
+  onLoss: Emitter<void>['on'];
+}
+
+export function createSocket(openLink: (listener: LinkListener) => Link): Socket {
+  const frames = createEmitter<ServerFrame>();
+  const openChanges = createEmitter<boolean>();
+  const losses = createEmitter();
+
+  let link: Link | undefined;
+  let isOpen = false;
+  let awaitingPong = false;
+  let heartbeat: ReturnType<typeof setInterval> | undefined;
+
+  function setOpen(next: boolean): void {
+    if (next === isOpen) return;
+    isOpen = next;
+    awaitingPong = false;
+    clearInterval(heartbeat);
+    if (next) heartbeat = setInterval(ping, PING_EVERY_MS);
+    openChanges.emit(next);
+  }
+
+  /** A link that died in a tunnel or a lift never closes by itself. */
+  function ping(): void {
+    if (awaitingPong) {
+      socket.connect();
+      losses.emit();
+    } else {
+      awaitingPong = true;
+      socket.send({ type: 'ping' });
+    }
+  }
+
+  const socket: Socket = {
+    connect(): void {
+      socket.disconnect();
+      link = openLink({
+        onOpen: () => setOpen(true),
+        onClose() {
+          setOpen(false);
+          losses.emit();
+        },
+        onText(text) {
+          awaitingPong = false;
+          // Frames that a newer server adds are skipped.
+          const frame = serverFrameSchema.safeParse(parseJson(text)).data;
+          if (frame) frames.emit(frame);
+        },
+      });
+    },
+
+    disconnect(): void {
+      link?.close();
+      link = undefined;
+      setOpen(false);
+    },
+
+    send: (frame: ClientFrame): boolean => isOpen && link?.send(JSON.stringify(frame)) === true,
+    isOpen: (): boolean => isOpen,
+    onFrame: frames.on,
+    onOpenChange: openChanges.on,
+    onLoss: losses.on,
+  };
+  return socket;
+}

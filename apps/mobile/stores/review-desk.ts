@@ -1,8 +1,9 @@
 import type { Decision } from '@crew-meetup/shared';
 import { createStore, type StoreApi } from 'zustand';
-import { describeFailure, Failure, failureKind } from '@/lib/failure';
+import { Failure, failureKind } from '@/lib/failure';
+import { describeFailure } from '@/lib/failure-words';
 import { t } from '@/lib/i18n';
-import { api } from '@/services/api';
+import { type Api } from '@/services/api';
 import { createReviewLine, newLeaseEnd, type Leased } from './review-line';
 import { showToast } from './toasts';
 
@@ -51,8 +52,8 @@ function explain(error: unknown, name: string = t('review.lost.someone')): void 
 }
 
 /** One sitting of one reviewer. */
-export function createReviewDesk(): ReviewDesk {
-  const line = createReviewLine();
+export function createReviewDesk(api: Api): ReviewDesk {
+  const line = createReviewLine(api);
   const state = createStore<DeskState>(() => ({ isLoading: true, isUndoing: false, skipped: [] }));
   const sending = new Set<Promise<void>>();
   let isOpen = false;

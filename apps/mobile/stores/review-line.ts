@@ -8,7 +8,7 @@ import {
 import { createStore, type StoreApi } from 'zustand';
 import { failureCode, failureKind } from '@/lib/failure';
 import { toJpegUri } from '@/lib/jpeg-uri';
-import { api } from '@/services/api';
+import { type Api } from '@/services/api';
 import { serverNow } from '@/services/clock';
 
 /** A leased submission. Its photos are data URIs, held in memory only. */
@@ -39,7 +39,7 @@ export const newLeaseEnd = (): number => serverNow().getTime() + leaseMs;
 const isStillHeld = ({ heldUntil }: Leased): boolean => heldUntil > serverNow().getTime();
 
 /** The submissions that one reviewer holds, with their photos fetched ahead. */
-export function createReviewLine(): ReviewLine {
+export function createReviewLine(api: Api): ReviewLine {
   const store = createStore<Leased[]>(() => []);
   const change = (next: (line: Leased[]) => Leased[]): void => store.setState(next, true);
   const without = (id: string): Leased[] => store.getState().filter(({ item }) => item.id !== id);

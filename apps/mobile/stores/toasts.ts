@@ -15,14 +15,15 @@ let lastId = 0;
 
 export const useToasts = create<{ toasts: ToastMessage[] }>(() => ({ toasts: [] }));
 
-/** Shows a message at the top of the screen. Saying the same again replaces it. */
-export function showToast(message: string, options: ToastOptions = {}): void {
+/** Shows a message at the top of the screen. Saying the same again replaces it. Returns its id. */
+export function showToast(message: string, options: ToastOptions = {}): number {
   useToasts.setState(({ toasts }) => ({
     toasts: [
       ...toasts.filter((toast) => toast.message !== message),
       { ...options, id: ++lastId, message },
     ].slice(-MOST_AT_ONCE),
   }));
+  return lastId;
 }
 
 export function dismissToast(id: number): void {

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
-import { localBilling } from '@/services/local-billing';
 import {
+  account,
   aMember,
   fakeDevice,
   fakeServer,
@@ -54,7 +54,7 @@ describe.each(readdirSync(`${__dirname}/old-data`))('what %s holds still opens',
     fakeServer.reply('recordPurchase', aMember().entitlement);
     await openOffline('/');
     await goOnline();
-    await localBilling.restore();
+    await account().billing.restore();
     expect(fakeServer.calls('setVisibility').at(-1).body).toEqual({ visible: false });
     expect(fakeSocket.sent('message')[0]).toMatchObject({ body: 'On my way' });
     expect(fakeServer.calls('recordPurchase')).toMatchObject([{ body: { plan: 'monthly' } }]);

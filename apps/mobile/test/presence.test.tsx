@@ -1,8 +1,7 @@
 import { limits } from '@crew-meetup/shared';
 import { act, waitFor } from 'expo-router/testing-library';
-import { checkPlace, usePlaceStore } from '@/stores/presence';
-import { goInvisible, isVisible } from '@/stores/visibility';
 import {
+  account,
   aMember,
   diskContents,
   fakeDevice,
@@ -19,7 +18,7 @@ import {
 const { checkEveryMs, fixAgeMs } = limits.presence;
 const reports = () => fakeServer.calls('reportPresence').map(({ body }) => body.airportIata);
 const placeIs = (state, airport = null) =>
-  waitFor(() => expect(usePlaceStore.getState().place).toEqual({ state, airport }));
+  waitFor(() => expect(account().presence.state.getState().place).toEqual({ state, airport }));
 
 test('a visible member reports the airport’s code, again later, and clears it on leaving', async () => {
   await openApp();
@@ -60,7 +59,7 @@ test('permission is asked for only on request', async () => {
   Object.assign(fakeDevice, { permission: 'undetermined', answer: 'denied' });
   await openApp();
   await placeIs('not_asked');
-  await act(() => checkPlace({ ask: true }));
+  await act(() => account().presence.checkPlace({ ask: true }));
   await placeIs('denied');
 });
 
@@ -68,11 +67,11 @@ test('going invisible offline holds at once, survives a restart and is sent late
   await openApp();
   await placeIs('at_airport', 'LHR');
   await goOffline();
-  await act(goInvisible);
-  expect(isVisible()).toBe(false);
+  await act(account().presence.goInvisible);
+  expect(account().presence.isVisible()).toBe(false);
 
   await reopenApp();
-  expect(isVisible()).toBe(false);
+  expect(account().presence.isVisible()).toBe(false);
   fakeServer.reply('setVisibility', () => {
     fakeServer.reply('getMe', aMember({ visible: false }));
     return aMember({ visible: false });
@@ -80,7 +79,7 @@ test('going invisible offline holds at once, survives a restart and is sent late
   await goOnline();
   await passTime(checkEveryMs);
   expect(await diskContents()).not.toContain('queuedHide');
-  expect(isVisible()).toBe(false);
+  expect(account().presence.isVisible()).toBe(false);
   expect(reports()).toEqual(['LHR']);
 });
 
@@ -89,5 +88,5 @@ test('on reopening, the last airport is known before any reply', async () => {
   await placeIs('at_airport', 'LHR');
   fakeServer.delay('*');
   await reopenApp();
-  expect(usePlaceStore.getState().place.airport).toBe('LHR');
+  expect(account().presence.state.getState().place.airport).toBe('LHR');
 });

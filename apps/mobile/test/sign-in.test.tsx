@@ -48,7 +48,12 @@ test('a wrong code is explained, and a new one can be sent after the wait', asyn
 });
 
 test('without a text gateway, phone sign-in says so and offers email', async () => {
-  fakeServer.reply('getService', { email: true, phone: false });
+  fakeServer.reply('getService', {
+    email: true,
+    phone: false,
+    supportEmail: null,
+    oldestApp: null,
+  });
   await openApp('/sign-in?method=phone', { me: null });
   await screen.findByText(/Sign-in by phone isn’t set up here/);
   await press('Use email instead');

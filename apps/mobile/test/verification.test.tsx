@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { signOut } from '@/stores/session';
+import { deviceSession } from '@/hooks/account';
 import {
   aMember,
   anApplicant,
@@ -168,7 +168,7 @@ test('a photo that the server can’t read has to be retaken', async () => {
 
 test.each([
   ['the server turns out to have them', () => accountBecomes(withSubmission('pending'))],
-  ['the member signs out', () => act(signOut)],
+  ['the member signs out', () => act(deviceSession.signOut)],
 ])('kept photos go when %s', async (_when, happen) => {
   await openApp('/', { me: anApplicant() });
   await takeBoth();

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('MemberTabs');
+export { MemberTabs as default } from '@/components/navigation/member-tabs';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('FeedScreen');
+export { FeedScreen as default } from '@/components/community/feed-screen';

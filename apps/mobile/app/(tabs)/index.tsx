@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('HomeScreen');
+export { HomeScreen as default } from '@/components/home/home-screen';

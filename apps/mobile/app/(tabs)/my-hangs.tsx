@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('MyHangsScreen');
+export { MyHangsScreen as default } from '@/components/hangs/my-hangs-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('SettingsTab');
+export { SettingsTab as default } from '@/components/settings/settings-screen';

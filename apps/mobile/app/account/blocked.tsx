@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('BlockedScreen');
+export { BlockedScreen as default } from '@/components/people/blocked-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('DeletionScreen');
+export { DeletionScreen as default } from '@/components/settings/deletion-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('AccountScreen');
+export { AccountScreen as default } from '@/components/settings/settings-screen';

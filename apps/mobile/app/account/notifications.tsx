@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('NoticesScreen');
+export { NoticesScreen as default } from '@/components/notices/notices-screen';

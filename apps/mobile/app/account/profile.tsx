@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('ProfileEditorScreen');
+export { ProfileEditorScreen as default } from '@/components/profile/profile-editor-screen';

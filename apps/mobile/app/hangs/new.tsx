@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('CreateHangScreen');
+export { CreateHangScreen as default } from '@/components/hangs/create/create-hang-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('PostScreen');
+export { PostScreen as default } from '@/components/community/post-screen';

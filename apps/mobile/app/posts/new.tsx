@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('NewPostScreen');
+export { NewPostScreen as default } from '@/components/community/new-post-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('FoundingScreen');
+export { FoundingScreen as default } from '@/components/moderation/founding-screen';

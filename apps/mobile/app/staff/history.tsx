@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('HistoryScreen');
+export { HistoryScreen as default } from '@/components/review/history-screen';

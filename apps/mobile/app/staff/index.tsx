@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('ConsoleScreen');
+export { ConsoleScreen as default } from '@/components/review/console-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('QueueScreen');
+export { QueueScreen as default } from '@/components/review/queue-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('ReportsScreen');
+export { ReportsScreen as default } from '@/components/moderation/reports-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('ReviewScreen');
+export { ReviewScreen as default } from '@/components/review/review-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('SuspensionsScreen');
+export { SuspensionsScreen as default } from '@/components/moderation/suspensions-screen';

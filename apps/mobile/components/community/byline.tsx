@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import type { NamedPerson } from '@/hooks/usePeople';
+import type { NamedPerson } from '@/hooks/people';
 import { timeAgo } from '@/lib/dates';
 import { size, space } from '@/theme';
 

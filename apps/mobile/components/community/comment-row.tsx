@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import type { NamedPerson } from '@/hooks/usePeople';
+import type { NamedPerson } from '@/hooks/people';
 import { space } from '@/theme';
 import { AVATAR_SIZE, Byline } from './byline';
 

@@ -6,13 +6,13 @@ import { PagedScreen } from '@/components/data/paged-screen';
 import { AddButton } from '@/components/ui/add-button';
 import { PillChoice } from '@/components/ui/pills';
 import { EmptyState } from '@/components/ui/states';
-import { rememberPost, useFeed } from '@/hooks/useCommunity';
-import { useMe } from '@/hooks/useMe';
-import { requireMembership } from '@/hooks/useMembership';
-import { useNow } from '@/hooks/useNow';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
-import { useReference } from '@/hooks/useReference';
-import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
+import { useMe } from '@/hooks/account';
+import { useFeed, useRememberPost } from '@/hooks/community';
+import { requireMembership } from '@/hooks/membership';
+import { useNow } from '@/hooks/now';
+import { requireOnline, useOnline } from '@/hooks/online';
+import { useReference } from '@/hooks/reference';
+import { useRefreshOnFocus } from '@/hooks/refresh';
 import { keys } from '@/lib/query-keys';
 import { PostCard } from './post-card';
 
@@ -25,6 +25,7 @@ export function FeedScreen(): ReactNode {
   const now = useNow();
   const [filter, setFilter] = useState<PostType | 'all'>('all');
   const type = filter === 'all' ? undefined : filter;
+  const rememberPost = useRememberPost();
   const feed = useFeed(type);
   useRefreshOnFocus(keys.feeds);
 

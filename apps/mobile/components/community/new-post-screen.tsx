@@ -1,55 +1,26 @@
 import { postInput, postTypes } from '@crew-meetup/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import { DraftNote } from '@/components/data/draft-note';
 import { FormPills } from '@/components/forms/form-pills';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { rememberPost } from '@/hooks/useCommunity';
-import { discardDraft, savedDraft, useFormDraft } from '@/hooks/useDraft';
-import { useMe } from '@/hooks/useMe';
-import { requireMembership } from '@/hooks/useMembership';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
-import { useWrite } from '@/hooks/useWrite';
-import { api } from '@/services/api';
-import { showToast } from '@/stores/toasts';
+import { useMe } from '@/hooks/account';
+import { usePostForm } from '@/hooks/community';
+import { useOnline } from '@/hooks/online';
 import { POST_LOOKS } from './post-type';
-
-const DRAFT = 'post';
-type PostValues = z.output<typeof postInput>;
 
 export function NewPostScreen(): ReactNode {
   const { t } = useTranslation();
   const base = useMe().profile?.homeBaseIata ?? '';
   const isOnline = useOnline();
-  const navigation = useNavigation();
   const asked = postInput.shape.type.catch('tip').parse(useLocalSearchParams().type);
-  const form = useForm<PostValues>({
-    resolver: zodResolver(postInput),
-    defaultValues: { type: asked, title: '', body: '', ...savedDraft<PostValues>(DRAFT) },
-  });
+  const { form, submit, isPending, draft } = usePostForm(asked);
   const { control } = form;
-  useFormDraft(DRAFT, form);
   const type = useWatch({ control, name: 'type' });
-  const publish = useWrite(
-    (body: PostValues, idempotencyKey) => api.createPost({ body, idempotencyKey }),
-    {
-      form,
-      onSuccess(post) {
-        discardDraft(DRAFT);
-        rememberPost(post);
-        showToast(t('community.composer.published'), { tone: 'good' });
-        if (navigation.isFocused()) router.replace(`/posts/${post.id}`);
-      },
-    },
-  );
-  const send = form.handleSubmit(
-    (values) => requireOnline() && requireMembership() && publish.run(values),
-  );
 
   return (
     <Screen
@@ -58,12 +29,13 @@ export function NewPostScreen(): ReactNode {
       footer={
         <Button
           label={t('community.composer.publish')}
-          busy={publish.isPending}
+          busy={isPending}
           unavailable={!isOnline}
-          onPress={send}
+          onPress={submit}
         />
       }
     >
+      <DraftNote draft={draft} />
       <FormPills
         control={control}
         name="type"

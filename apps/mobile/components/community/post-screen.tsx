@@ -8,18 +8,19 @@ import { PagedScreen } from '@/components/data/paged-screen';
 import { QueryState } from '@/components/data/query-state';
 import { useLeave } from '@/components/navigation/use-leave';
 import { MiniProfile, type PersonInContext } from '@/components/people/mini-profile';
-import { ReportingSheet, type Reported } from '@/components/safety/reporting-sheet';
+import { ReportingSheet } from '@/components/safety/reporting-sheet';
 import { Divider, Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
-import { useComments, usePost } from '@/hooks/useCommunity';
-import { useMe } from '@/hooks/useMe';
-import { useNow } from '@/hooks/useNow';
-import { requireOnline } from '@/hooks/useOnline';
+import { useMe } from '@/hooks/account';
+import { useComments, usePost } from '@/hooks/community';
+import { useNow } from '@/hooks/now';
+import { requireOnline } from '@/hooks/online';
+import type { Reported } from '@/hooks/people';
+import { usePullRefresh } from '@/hooks/refresh';
 import { keys } from '@/lib/query-keys';
-import { refresh } from '@/stores/query-client';
 import { Byline } from './byline';
 import { CommentBox } from './comment-box';
 import { CommentRow } from './comment-row';
@@ -33,6 +34,7 @@ export function PostScreen(): ReactNode {
   const leave = useLeave();
   const query = usePost(id);
   const comments = useComments(id);
+  const refresh = usePullRefresh(keys.post(id), keys.comments(id));
   const [person, setPerson] = useState<PersonInContext | null>(null);
   const [reported, setReported] = useState<Reported | null>(null);
   const list = useRef<FlashListRef<PostComment>>(null);
@@ -97,7 +99,7 @@ export function PostScreen(): ReactNode {
           />
         )}
         empty={<Text color="muted">{t('community.post.noComments')}</Text>}
-        onRefresh={() => requireOnline() && refresh(keys.post(id), keys.comments(id))}
+        onRefresh={refresh}
         footer={<CommentBox postId={id} onSent={comments.addSent} />}
       />
       <MiniProfile

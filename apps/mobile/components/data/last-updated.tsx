@@ -1,12 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
-import { useNow } from '@/hooks/useNow';
-import { useOnline } from '@/hooks/useOnline';
+import { useNow } from '@/hooks/now';
+import { probeServer, useOnline } from '@/hooks/online';
 import { timeAgo } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { toServerTime } from '@/services/clock';
-import { probeServer } from '@/stores/connectivity';
 import { space } from '@/theme';
 
 interface LastUpdatedProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/hooks/online';
 import { space } from '@/theme';
 
 /** For the `banner` of a screen that has no query of its own to give to `LastUpdated`. */

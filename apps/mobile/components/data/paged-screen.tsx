@@ -1,8 +1,8 @@
 import type { Page } from '@crew-meetup/shared';
 import type { ComponentProps, ReactNode } from 'react';
 import { ListScreen } from '@/components/ui/list-screen';
-import { requireOnline } from '@/hooks/useOnline';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { requireOnline } from '@/hooks/online';
+import type { PagedQuery } from '@/hooks/paged-query';
 import { LastUpdated } from './last-updated';
 import { QueryState } from './query-state';
 

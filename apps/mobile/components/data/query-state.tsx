@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
-import { useOnline } from '@/hooks/useOnline';
-import { describeFailure, failureCode } from '@/lib/failure';
-import { probeServer } from '@/stores/connectivity';
+import { probeServer, useOnline } from '@/hooks/online';
+import { failureCode } from '@/lib/failure';
+import { describeFailure } from '@/lib/failure-words';
 
 type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
   refetch(): unknown;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Counter } from '@/components/ui/counter';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import { useFormField, type FormFieldProps } from '@/hooks/useFormField';
+import { useFormField, type FormFieldProps } from '@/hooks/form-field';
 
 type Props<Values extends FieldValues, Sent> = FormFieldProps<Values, Sent> &
   Omit<TextFieldProps, 'value' | 'error'> & {

@@ -6,7 +6,7 @@ import { Counter } from '@/components/ui/counter';
 import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import { describeProblem } from '@/lib/failure';
+import { describeProblem } from '@/lib/failure-words';
 import { size } from '@/theme';
 
 const COUNTER_FROM = 0.8;

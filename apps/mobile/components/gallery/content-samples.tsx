@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/stores/toasts';
 import { textPresets, tones, type TextPreset, type Tone } from '@/theme';
 
-const pressed = (): void => showToast('Pressed');
+const pressed = (): void => void showToast('Pressed');
 
 export function ContentSamples(): ReactNode {
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Point } from '@/components/ui/point';
 import { Sheet } from '@/components/ui/sheet';
-import { markAdviceSeen, useFirstJoin } from '@/stores/first-join';
+import { useFirstJoin } from '@/hooks/hang-joining';
 
 const TIPS = [
   { name: 'public', icon: 'mapMarker' },
@@ -16,7 +16,7 @@ const TIPS = [
 /** Opens once, when one of the screen's hangs shows the member's first seat. */
 export function FirstJoinAdvice({ hangs }: { hangs: HangCard[] }): ReactNode {
   const { t } = useTranslation();
-  const hangId = useFirstJoin((store) => store.hangId);
+  const { hangId, markAdviceSeen } = useFirstJoin();
   const isFocused = useIsFocused();
   return (
     <Sheet

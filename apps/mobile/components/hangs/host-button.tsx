@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '@/components/ui/add-button';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { requireMembership } from '@/hooks/useMembership';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
+import { requireMembership } from '@/hooks/membership';
+import { requireOnline, useOnline } from '@/hooks/online';
 
 function openForm(again?: string): void {
   if (!requireOnline() || !requireMembership()) return;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/form-text-field';
-import type { FormFieldProps } from '@/hooks/useFormField';
+import type { FormFieldProps } from '@/hooks/form-field';
 
 export function AreaField<Values extends FieldValues, Sent>(
   field: FormFieldProps<Values, Sent>,

@@ -20,7 +20,7 @@ export function SizeField({ size, taken, onChange }: SizeFieldProps): ReactNode 
   const { t } = useTranslation();
   const label = t('hangs.form.size');
   const explainLimit = (end: 'min' | 'max'): void =>
-    showToast(
+    void showToast(
       end === 'min' && taken > limits.hang.size.min
         ? t('hangs.detail.belowHeadcount', { count: taken })
         : t('errors.problems.size_out_of_range'),

@@ -6,12 +6,9 @@ import { Avatar } from '@/components/ui/avatar';
 import { ItemRow } from '@/components/ui/item-row';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useCrewFacts } from '@/hooks/useCrewFacts';
-import { useHome } from '@/hooks/useHome';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { usePlace } from '@/hooks/usePlace';
-import { keys } from '@/lib/query-keys';
-import { api } from '@/services/api';
+import { useCrewList, useHome } from '@/hooks/home';
+import { usePlace } from '@/hooks/presence';
+import { useCrewFacts } from '@/hooks/profile';
 import { PlaceState } from './place-state';
 
 /** Everyone who is visible at the member's airport. */
@@ -21,11 +18,7 @@ export function CrewScreen(): ReactNode {
   const [opened, setOpened] = useState<PersonInContext | null>(null);
   const { airport } = usePlace();
   const { state, query: home } = useHome();
-  const list = usePagedQuery(
-    keys.moreCrew(airport),
-    (cursor) => api.listCrew({ airport, query: { cursor } }),
-    { enabled: state === 'at_airport' },
-  );
+  const list = useCrewList(airport, state === 'at_airport');
 
   if (state !== 'at_airport') {
     return (

@@ -1,7 +1,7 @@
 import type { HangCard } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { NewMessages } from '@/components/thread/new-messages';
-import { useMyHangs } from '@/hooks/useMyHangs';
+import { useMyHangs } from '@/hooks/hangs';
 import { hangAsOf } from '@/lib/hang-time';
 
 /**

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { EmptyState, LoadingState } from '@/components/ui/states';
-import { usePlace } from '@/hooks/usePlace';
+import { usePlace } from '@/hooks/presence';
 import type { Place } from '@/lib/place';
 import { readLocationPermission } from '@/services/location';
 import { showToast } from '@/stores/toasts';

@@ -6,9 +6,8 @@ import { Column, Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { useOnline } from '@/hooks/useOnline';
-import { usePlace } from '@/hooks/usePlace';
-import { useVisibility } from '@/hooks/useVisibility';
+import { useOnline } from '@/hooks/online';
+import { usePlace, useVisibility } from '@/hooks/presence';
 import { space } from '@/theme';
 
 /** A question until the member has chosen once, and a switch from then on. */

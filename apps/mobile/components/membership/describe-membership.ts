@@ -1,5 +1,5 @@
 import type { Entitlement } from '@crew-meetup/shared';
-import { isCurrent } from '@/hooks/useMembership';
+import { isCurrent } from '@/hooks/membership';
 import { longDate } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 

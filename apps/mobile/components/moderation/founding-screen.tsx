@@ -1,9 +1,6 @@
-import { foundingCapInput, type Founding } from '@crew-meetup/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { Founding } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { LastUpdated } from '@/components/data/last-updated';
 import { QueryState } from '@/components/data/query-state';
 import { FormTextField } from '@/components/forms/form-text-field';
@@ -12,27 +9,13 @@ import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useFounding } from '@/hooks/useModeration';
-import { useOnline } from '@/hooks/useOnline';
-import { useWrite } from '@/hooks/useWrite';
-import { keys } from '@/lib/query-keys';
-import { parseWholeNumber } from '@/lib/whole-number';
-import { api } from '@/services/api';
-import { showToast } from '@/stores/toasts';
-
-const typedCap = z.object({
-  cap: z.string().transform(parseWholeNumber).pipe(foundingCapInput.shape.cap),
-});
+import { useFounding, useFoundingCapForm } from '@/hooks/membership';
+import { useOnline } from '@/hooks/online';
 
 function CapForm({ cap, sold, foundingLeft }: Founding): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const form = useForm({ resolver: zodResolver(typedCap), values: { cap: String(cap) } });
-  const save = useWrite((body: { cap: number }) => api.setFoundingCap({ body }), {
-    refresh: [keys.founding, keys.plans],
-    onSuccess: () => showToast(t('moderation.founding.saved'), { tone: 'good' }),
-  });
-  const submit = form.handleSubmit((values) => save.run(values));
+  const { form, submit, isPending } = useFoundingCapForm(cap);
   const progress = t('moderation.founding.sold', { sold, cap });
   return (
     <>
@@ -53,12 +36,7 @@ function CapForm({ cap, sold, foundingLeft }: Founding): ReactNode {
         inputMode="numeric"
         onSubmitEditing={submit}
       />
-      <Button
-        label={t('common.save')}
-        busy={save.isPending}
-        unavailable={!isOnline}
-        onPress={submit}
-      />
+      <Button label={t('common.save')} busy={isPending} unavailable={!isOnline} onPress={submit} />
     </>
   );
 }

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/useMe';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
+import { useMe } from '@/hooks/account';
+import { requireOnline, useOnline } from '@/hooks/online';
 import { timeAgo } from '@/lib/dates';
 import { space } from '@/theme';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PagedScreen } from '@/components/data/paged-screen';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { EmptyState } from '@/components/ui/states';
-import { useReportQueue, useResolution, type Resolution } from '@/hooks/useModeration';
-import { useNow } from '@/hooks/useNow';
+import { useReportQueue, useResolution, type Resolution } from '@/hooks/moderation';
+import { useNow } from '@/hooks/now';
 import { ReportCard } from './report-card';
 
 export function ReportsScreen(): ReactNode {

@@ -5,12 +5,9 @@ import { PagedScreen } from '@/components/data/paged-screen';
 import { PersonActionRow } from '@/components/people/person-action-row';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { EmptyState } from '@/components/ui/states';
-import { useSuspensions } from '@/hooks/useModeration';
-import { useNow } from '@/hooks/useNow';
-import { useWrite } from '@/hooks/useWrite';
+import { useLiftSuspension, useSuspensions } from '@/hooks/moderation';
+import { useNow } from '@/hooks/now';
 import { timeAgo } from '@/lib/dates';
-import { keys } from '@/lib/query-keys';
-import { api } from '@/services/api';
 import { showToast } from '@/stores/toasts';
 
 export function SuspensionsScreen(): ReactNode {
@@ -19,12 +16,9 @@ export function SuspensionsScreen(): ReactNode {
   const [asked, setAsked] = useState<Suspension>();
   const nameOf = ({ displayName }: Suspension): string =>
     displayName ?? t('moderation.suspensions.unnamed');
-  const lift = useWrite(({ id }: Suspension) => api.liftSuspension({ params: { userId: id } }), {
-    refresh: [keys.staff, keys.content],
-    onSuccess(_, lifted) {
-      showToast(t('moderation.suspensions.done', { name: nameOf(lifted) }), { tone: 'good' });
-      setAsked(undefined);
-    },
+  const lift = useLiftSuspension((lifted) => {
+    showToast(t('moderation.suspensions.done', { name: nameOf(lifted) }), { tone: 'good' });
+    setAsked(undefined);
   });
   return (
     <>

@@ -4,7 +4,7 @@ import { PagedScreen } from '@/components/data/paged-screen';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useBlockedPeople, useUnblock, type NamedPerson } from '@/hooks/usePeople';
+import { useBlockedPeople, useUnblock, type NamedPerson } from '@/hooks/people';
 import { PersonActionRow } from './person-action-row';
 
 export function BlockedScreen(): ReactNode {

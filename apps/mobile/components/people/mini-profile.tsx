@@ -11,9 +11,9 @@ import { Column, Row } from '@/components/ui/flex';
 import { Sheet } from '@/components/ui/sheet';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/useMe';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
-import { useBlock, usePerson, type NamedPerson } from '@/hooks/usePeople';
+import { useMe } from '@/hooks/account';
+import { requireOnline, useOnline } from '@/hooks/online';
+import { useBlock, usePerson, type NamedPerson } from '@/hooks/people';
 import { failureCode } from '@/lib/failure';
 import { PersonFacts } from './person-facts';
 

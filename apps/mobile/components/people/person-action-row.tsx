@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { ItemRow } from '@/components/ui/item-row';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
+import { requireOnline, useOnline } from '@/hooks/online';
 
 interface PersonActionRowProps {
   name: string;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { ItemRow } from '@/components/ui/item-row';
-import { useReference } from '@/hooks/useReference';
+import { useReference } from '@/hooks/reference';
 
 /** The base is where they are rostered from. Where they are now is never shown. */
 export function PersonFacts({ airlineCode, role, homeBaseIata }: Person): ReactNode {

@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/field';
 import { Column, Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useFormField } from '@/hooks/useFormField';
+import { useFormField } from '@/hooks/form-field';
 import { dateOf, digitsOf, partsOf, type DateParts } from '@/lib/birth-date';
 
 /** Three named boxes: 03/04 means different days to different crews, and a wheel is slow. */

@@ -2,7 +2,7 @@ import { changedFields, type Profile } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
-import { useProfileWords } from '@/hooks/useProfileWords';
+import { useProfileWords } from '@/hooks/profile';
 
 interface ProfileChangesProps {
   before: Profile;

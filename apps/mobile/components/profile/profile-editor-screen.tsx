@@ -2,25 +2,19 @@ import { needsReview, type Me, type Profile } from '@crew-meetup/shared';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNote } from '@/components/data/draft-note';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { goBack } from '@/components/ui/frame';
 import { Screen } from '@/components/ui/screen';
-import { discardDraft, savedDraft, useFormDraft } from '@/hooks/useDraft';
-import { useMe } from '@/hooks/useMe';
-import { useOnline } from '@/hooks/useOnline';
-import { useProfileForm } from '@/hooks/useProfileForm';
-import { useWrite } from '@/hooks/useWrite';
-import { keys } from '@/lib/query-keys';
-import { api } from '@/services/api';
-import { photoDraft } from '@/stores/photo-draft';
-import { setMe } from '@/stores/session';
+import { useMe } from '@/hooks/account';
+import { useOnline } from '@/hooks/online';
+import { useProfileForm } from '@/hooks/profile';
+import { usePhotoDraft } from '@/hooks/verification';
 import { showToast } from '@/stores/toasts';
 import { ProfileChanges } from './profile-changes';
 import { ProfileFields } from './profile-fields';
-
-const DRAFT = 'profile';
 
 export function ProfileEditorScreen(): ReactNode {
   const { profile, status } = useMe();
@@ -35,42 +29,27 @@ function ProfileEditor({ profile, status }: { profile: Profile; status: Me['stat
   const { t } = useTranslation();
   const isOnline = useOnline();
   const isVerified = status === 'verified';
-  const [unsaved, setUnsaved] = useState(
-    () => savedDraft<Profile>(DRAFT) ?? (isVerified ? photoDraft.read('profile') : undefined),
-  );
+  const photoDraft = usePhotoDraft();
   const [toReview, setToReview] = useState<Profile>();
-  const form = useProfileForm({ ...profile, ...unsaved });
-  useFormDraft(DRAFT, form);
-
-  function forgetUnsaved(): void {
-    discardDraft(DRAFT);
-    if (isVerified) photoDraft.discard();
-    setUnsaved(undefined);
-  }
-
-  const save = useWrite((body: Profile) => api.putProfile({ body }), {
-    form,
-    refresh: [keys.me, keys.content],
-    onSuccess(me) {
-      forgetUnsaved();
-      setMe(me);
-      showToast(t('profile.edit.saved'), { tone: 'good' });
-      goBack();
+  const { form, submit, isPending, draft } = useProfileForm({
+    draftName: 'profile',
+    initial: profile,
+    shouldSend(next) {
+      const isReviewed = isVerified && needsReview(profile, next);
+      if (isReviewed) setToReview(next);
+      return !isReviewed;
     },
+    onSuccess() {
+      if (isVerified) photoDraft.discard();
+      showToast(t('profile.edit.saved'), { tone: 'good' });
+    },
+    onDone: goBack,
   });
-  const submit = form.handleSubmit((next) =>
-    isVerified && needsReview(profile, next) ? setToReview(next) : save.run(next),
-  );
-
-  function discard(): void {
-    form.reset(profile);
-    forgetUnsaved();
-  }
 
   function takePhotos(): void {
     // From here on the change is kept with its photos, and goes when they are sent.
     photoDraft.write('profile', toReview);
-    discardDraft(DRAFT);
+    draft.discard();
     setToReview(undefined);
     router.push('/reverify');
   }
@@ -81,20 +60,13 @@ function ProfileEditor({ profile, status }: { profile: Profile; status: Me['stat
       footer={
         <Button
           label={t('common.save')}
-          busy={save.isPending}
+          busy={isPending}
           unavailable={!isOnline}
           onPress={submit}
         />
       }
     >
-      {unsaved && (
-        <Banner
-          tone="warning"
-          icon="edit"
-          message={t('profile.edit.unsaved')}
-          action={{ label: t('profile.edit.discard'), onPress: discard }}
-        />
-      )}
+      <DraftNote draft={draft} />
       {isVerified && <Banner icon="shieldCheck" message={t('profile.edit.reviewed')} />}
       {status === 'pending' && <Banner icon="hourglass" message={t('profile.edit.pending')} />}
       <ProfileFields form={form} />

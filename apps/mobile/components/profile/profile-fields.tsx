@@ -5,9 +5,9 @@ import { FormPills } from '@/components/forms/form-pills';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Column } from '@/components/ui/flex';
 import { SearchPicker } from '@/components/ui/search-picker';
-import { useFormField } from '@/hooks/useFormField';
-import type { ProfileForm } from '@/hooks/useProfileForm';
-import { useReference } from '@/hooks/useReference';
+import { useFormField } from '@/hooks/form-field';
+import type { ProfileForm } from '@/hooks/profile';
+import { useReference } from '@/hooks/reference';
 import { BirthDateField } from './birth-date-field';
 
 export function ProfileFields({ form: { control } }: { form: ProfileForm }): ReactNode {

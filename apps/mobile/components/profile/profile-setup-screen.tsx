@@ -1,51 +1,28 @@
-import type { Profile } from '@crew-meetup/shared';
 import { router } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { DraftNote } from '@/components/data/draft-note';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { discardDraft, savedDraft, useFormDraft } from '@/hooks/useDraft';
-import { useMe } from '@/hooks/useMe';
-import { useProfileForm } from '@/hooks/useProfileForm';
-import { useWrite } from '@/hooks/useWrite';
-import { api } from '@/services/api';
-import { setMe, signOut } from '@/stores/session';
+import { signOut, useMe } from '@/hooks/account';
+import { useProfileForm } from '@/hooks/profile';
 import { space } from '@/theme';
 import { ProfileFields } from './profile-fields';
-
-const DRAFT = 'profile-setup';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const scroll = useRef<ScrollView>(null);
-  const form = useProfileForm(savedDraft<Profile>(DRAFT));
-  useFormDraft(DRAFT, form);
-  const save = useWrite((body: Profile) => api.putProfile({ body }), {
-    form,
-    onSuccess(account) {
-      discardDraft(DRAFT);
-      setMe(account);
-    },
-  });
-  const submit = (): Promise<unknown> =>
-    form.handleSubmit(
-      (profile) => save.run(profile),
-      // A wrong text field takes the focus. The choices below them have to be scrolled to.
-      ({ displayName, birthDate }) => displayName ?? birthDate ?? scroll.current?.scrollToEnd(),
-    )();
+  const { form, submit, isPending, draft } = useProfileForm({ draftName: 'profile-setup' });
 
   return (
     <Screen
       title={t('profile.setup.title')}
       subtitle={t('profile.setup.step')}
       back={false}
-      scrollRef={scroll}
       action={
         <IconButton
           icon="settings"
@@ -53,7 +30,7 @@ export function ProfileSetupScreen(): ReactNode {
           onPress={() => router.push('/account')}
         />
       }
-      footer={<Button label={t('common.continue')} busy={save.isPending} onPress={submit} />}
+      footer={<Button label={t('common.continue')} busy={isPending} onPress={submit} />}
     >
       {me.isStaff && (
         <Banner
@@ -65,6 +42,7 @@ export function ProfileSetupScreen(): ReactNode {
         />
       )}
       <Banner tone="accent" icon="lock" message={t('profile.setup.privacy')} />
+      <DraftNote draft={draft} />
       <ProfileFields form={form} />
       <Column gap="xs" style={{ marginTop: space.lg }}>
         <Text preset="caption" color="muted" center>

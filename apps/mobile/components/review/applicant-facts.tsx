@@ -1,12 +1,12 @@
 import { profileSchema, type ReviewItem } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row } from '@/components/ui/flex';
 import { Bullet } from '@/components/ui/bullet';
+import { Column, Row } from '@/components/ui/flex';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useProfileWords } from '@/hooks/useProfileWords';
+import { useProfileWords } from '@/hooks/profile';
 import { dateAndTime } from '@/lib/dates';
 
 // No ticks, which would read as checks that were already made.

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/ui/flex';
 import { Tag } from '@/components/ui/tag';
 import { Text, type TextProps } from '@/components/ui/text';
-import { useProfileWords } from '@/hooks/useProfileWords';
+import { useProfileWords } from '@/hooks/profile';
 
 interface ApplicantSummaryProps {
   entry: QueueEntry;

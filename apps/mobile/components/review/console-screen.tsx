@@ -9,8 +9,8 @@ import { ItemRow } from '@/components/ui/item-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Tag } from '@/components/ui/tag';
-import { useReportQueue } from '@/hooks/useModeration';
-import { useReviewQueue } from '@/hooks/useReviewLists';
+import { useReportQueue } from '@/hooks/moderation';
+import { useReviewQueue } from '@/hooks/review';
 import { QueueSummary } from './queue-summary';
 
 const SECTIONS = [

@@ -6,9 +6,9 @@ import { Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWideWindow } from '@/components/ui/use-wide-window';
-import { useHotkeys } from '@/hooks/useHotkeys';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
-import type { DeskView } from '@/hooks/useReviewDesk';
+import { useHotkeys } from '@/hooks/hotkeys';
+import { requireOnline, useOnline } from '@/hooks/online';
+import type { DeskView } from '@/hooks/review-desk';
 import { showToast } from '@/stores/toasts';
 import { space } from '@/theme';
 

@@ -9,7 +9,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { PillChoice } from '@/components/ui/pills';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useStaffHistory } from '@/hooks/useReviewLists';
+import { useStaffHistory } from '@/hooks/review';
 import { dateAndTime } from '@/lib/dates';
 import { space, type Tone } from '@/theme';
 import { RevokeSheet, type Approval } from './revoke-sheet';

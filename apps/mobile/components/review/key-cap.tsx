@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useWideWindow } from '@/components/ui/use-wide-window';
-import { HAS_HOTKEYS } from '@/hooks/useHotkeys';
+import { HAS_HOTKEYS } from '@/hooks/hotkeys';
 import { makeStyles, space } from '@/theme';
 
 /** Keys are advertised only where a keyboard is likely. */

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useWideWindow } from '@/components/ui/use-wide-window';
-import { useHotkeys } from '@/hooks/useHotkeys';
+import { useHotkeys } from '@/hooks/hotkeys';
 import { AT_REST, MOST_ZOOM, moved, turned, zoomed, type Pose } from '@/lib/photo-pose';
 import type { Leased } from '@/stores/review-line';
 import { makeStyles, radius, space } from '@/theme';

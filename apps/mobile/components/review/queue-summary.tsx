@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/now';
 import { timeAgo } from '@/lib/dates';
 
 interface QueueSummaryProps {

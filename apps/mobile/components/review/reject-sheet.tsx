@@ -1,6 +1,5 @@
 import { firstNameOf, rejectionInput, type Decision, type ReviewItem } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Button } from '@/components/ui/button';
@@ -8,17 +7,12 @@ import { Column, Divider } from '@/components/ui/flex';
 import { ItemRow } from '@/components/ui/item-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { discardDraft, savedDraft, useFormDraft } from '@/hooks/useDraft';
-import { useHotkeys } from '@/hooks/useHotkeys';
-import { requireOnline } from '@/hooks/useOnline';
+import { useHotkeys } from '@/hooks/hotkeys';
+import { requireOnline } from '@/hooks/online';
+import { useRejectionWords } from '@/hooks/review';
 import { composeReason, presetReasons, presetTitle, type PresetReason } from '@/lib/rejection';
 import { size } from '@/theme';
 import { KeyCap, useShowsKeys } from './key-cap';
-
-interface Words {
-  reason: string;
-  note: string;
-}
 
 interface RejectSheetProps {
   item: ReviewItem;
@@ -30,10 +24,8 @@ interface RejectSheetProps {
 export function RejectSheet({ item, onReject, onClose }: RejectSheetProps): ReactNode {
   const { t } = useTranslation();
   const showsKeys = useShowsKeys();
-  const draft = `rejection/${item.id}`;
-  const [isWriting, setIsWriting] = useState(() => savedDraft(draft) !== undefined);
-  const form = useForm<Words>({ defaultValues: { reason: '', note: '', ...savedDraft(draft) } });
-  useFormDraft(draft, form);
+  const { form, draft } = useRejectionWords(item.id);
+  const [isWriting, setIsWriting] = useState(draft.kept !== null);
 
   function send(preset?: PresetReason): void {
     const { reason, note } = form.getValues();
@@ -43,10 +35,10 @@ export function RejectSheet({ item, onReject, onClose }: RejectSheetProps): Reac
     });
     form.clearErrors();
     for (const { path, message } of error?.issues ?? []) {
-      form.setError(path[0] as keyof Words, { message }, { shouldFocus: true });
+      form.setError(path[0] as 'reason' | 'note', { message }, { shouldFocus: true });
     }
     if (!data || !requireOnline()) return;
-    discardDraft(draft);
+    draft.discard();
     onReject({ state: 'rejected', ...data });
   }
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileChanges } from '@/components/profile/profile-changes';
 import { Banner } from '@/components/ui/banner';
-import { useNow } from '@/hooks/useNow';
-import { requireOnline } from '@/hooks/useOnline';
-import { describeFailure } from '@/lib/failure';
+import { useNow } from '@/hooks/now';
+import { requireOnline } from '@/hooks/online';
+import { describeFailure } from '@/lib/failure-words';
 import type { ReviewDesk } from '@/stores/review-desk';
 import type { Leased } from '@/stores/review-line';
 

@@ -1,14 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useMeIfAny } from '@/hooks/account';
 import { stageOf } from '@/lib/stage';
-import { useSessionStore } from '@/stores/session-state';
 import { useTheme } from '@/theme';
 
 /** A closed route falls back to the first open one, so each stage's start comes first. */
 export function GuardedStack(): ReactNode {
   const { colors } = useTheme();
-  const stage = useSessionStore(({ me }) => stageOf(me));
-  const isStaff = useSessionStore(({ me }) => me?.isStaff === true);
+  const me = useMeIfAny();
+  const stage = stageOf(me);
+  const isStaff = me?.isStaff === true;
   const isActive = stage !== 'signedOut' && stage !== 'suspended';
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>

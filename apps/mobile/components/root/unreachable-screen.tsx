@@ -3,20 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState } from '@/components/ui/states';
+import { signOut } from '@/hooks/account';
+import { probeServer } from '@/hooks/online';
+import { usePullRefresh } from '@/hooks/refresh';
 import { keys } from '@/lib/query-keys';
-import { probeServer } from '@/stores/connectivity';
-import { refresh } from '@/stores/query-client';
-import { signOut } from '@/stores/session';
 
 export function UnreachableScreen(): ReactNode {
   const { t } = useTranslation();
+  const refreshMe = usePullRefresh(keys.me);
   return (
     <Screen>
       <ErrorState
         icon="offline"
         tone="warning"
         message={t('errors.kinds.offline')}
-        onRetry={() => probeServer().then(() => refresh(keys.me))}
+        onRetry={() => probeServer().then(refreshMe)}
         style={{ marginVertical: 'auto' }}
       >
         <Button variant="ghost" label={t('signIn.signOut')} onPress={signOut} />

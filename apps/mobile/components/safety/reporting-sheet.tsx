@@ -1,25 +1,16 @@
-import { reportInput, reportReasons, type ReportTarget } from '@crew-meetup/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { reportReasons } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import { DraftNote } from '@/components/data/draft-note';
 import { FormPills } from '@/components/forms/form-pills';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { discardDraft, savedDraft, useFormDraft } from '@/hooks/useDraft';
-import { useOnline } from '@/hooks/useOnline';
-import { useWrite } from '@/hooks/useWrite';
-import { api } from '@/services/api';
-import { showToast } from '@/stores/toasts';
-
-export interface Reported {
-  targetType: ReportTarget;
-  targetId: string;
-}
+import { useOnline } from '@/hooks/online';
+import { useReportForm, type Reported } from '@/hooks/people';
 
 interface ReportingSheetProps {
   /** Null while the sheet is closed. */
@@ -28,9 +19,6 @@ interface ReportingSheetProps {
   onClose: () => void;
 }
 
-const answers = reportInput.pick({ reason: true, note: true });
-type Answers = z.output<typeof answers>;
-
 export function ReportingSheet({ target, onClose }: ReportingSheetProps): ReactNode {
   return target && <ReportForm key={target.targetId} target={target} onClose={onClose} />;
 }
@@ -38,26 +26,13 @@ export function ReportingSheet({ target, onClose }: ReportingSheetProps): ReactN
 function ReportForm({ target, onClose }: ReportingSheetProps & { target: Reported }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const draft = `report/${target.targetId}`;
-  const form = useForm<Answers>({
-    resolver: zodResolver(answers),
-    defaultValues: { note: '', ...savedDraft<Answers>(draft) },
-  });
-  const { control } = form;
-  useFormDraft(draft, form);
+  const {
+    form: { control },
+    submit,
+    isPending,
+    draft,
+  } = useReportForm(target, onClose);
   const reason = useWatch({ control, name: 'reason' });
-  const send = useWrite(
-    (values: Answers, idempotencyKey) =>
-      api.createReport({ body: { ...target, ...values }, idempotencyKey }),
-    {
-      form,
-      onSuccess() {
-        discardDraft(draft);
-        showToast(t('safety.report.sent'), { tone: 'good' });
-        onClose();
-      },
-    },
-  );
   return (
     <Sheet
       open
@@ -66,12 +41,13 @@ function ReportForm({ target, onClose }: ReportingSheetProps & { target: Reporte
       footer={
         <Button
           label={t('safety.report.send')}
-          busy={send.isPending}
+          busy={isPending}
           unavailable={!isOnline}
-          onPress={form.handleSubmit((values) => send.run(values))}
+          onPress={submit}
         />
       }
     >
+      <DraftNote draft={draft} />
       <Text color="muted">{t('safety.report.intro')}</Text>
       <FormPills
         control={control}

@@ -1,19 +1,13 @@
-import { deletionInput } from '@crew-meetup/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Point } from '@/components/ui/point';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/useMe';
-import { useOnline } from '@/hooks/useOnline';
-import { useWrite } from '@/hooks/useWrite';
-import { api } from '@/services/api';
-import { endSession } from '@/stores/session';
-import { showToast } from '@/stores/toasts';
+import { useMe } from '@/hooks/account';
+import { useOnline } from '@/hooks/online';
+import { useDeletionForm } from '@/hooks/own-data';
 
 const POINTS = [
   ['removed', 'trash'],
@@ -26,14 +20,7 @@ export function DeletionScreen(): ReactNode {
   const { t } = useTranslation();
   const isSuspended = useMe().status === 'suspended';
   const isOnline = useOnline();
-  const form = useForm({ resolver: zodResolver(deletionInput), defaultValues: { confirm: '' } });
-  const deletion = useWrite((body: { confirm: string }) => api.deleteAccount({ body }), {
-    async onSuccess() {
-      await endSession();
-      showToast(t('settings.deletion.done'));
-    },
-  });
-  const submit = form.handleSubmit((values) => deletion.run(values));
+  const { form, submit, isPending } = useDeletionForm();
   return (
     <Screen
       title={t('settings.deletion.title')}
@@ -50,7 +37,7 @@ export function DeletionScreen(): ReactNode {
           <Button
             variant="destructive"
             label={t('settings.deletion.submit')}
-            busy={deletion.isPending}
+            busy={isPending}
             unavailable={!isOnline}
             onPress={submit}
           />

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useReference } from '@/hooks/useReference';
+import { useReference } from '@/hooks/reference';
 import type { Tone } from '@/theme';
 
 const STATUS_TONES: Record<Me['status'], Tone> = {

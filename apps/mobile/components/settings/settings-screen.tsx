@@ -7,8 +7,8 @@ import { ItemRow, type ItemRowProps } from '@/components/ui/item-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useMe } from '@/hooks/useMe';
-import { useVisibilityDefault } from '@/hooks/useSettings';
+import { useMe } from '@/hooks/account';
+import { useVisibilityDefault } from '@/hooks/presence';
 import { ProfileCard } from './profile-card';
 import { SignOutRow } from './sign-out-row';
 

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ItemRow } from '@/components/ui/item-row';
-import { useMe } from '@/hooks/useMe';
-import { useOnline } from '@/hooks/useOnline';
-import { signOut } from '@/stores/session';
+import { signOut, useMe } from '@/hooks/account';
+import { useOnline } from '@/hooks/online';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();

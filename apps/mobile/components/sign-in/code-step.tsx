@@ -8,11 +8,11 @@ import { FormTextField } from '@/components/forms/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Introduction } from '@/components/ui/introduction';
 import { Screen } from '@/components/ui/screen';
-import { useBackButton } from '@/hooks/useBackButton';
-import { useNow } from '@/hooks/useNow';
-import { sendCode, signInWithCode, type SentCode } from '@/hooks/useSignIn';
-import { useWrite } from '@/hooks/useWrite';
-import { describeFailure } from '@/lib/failure';
+import { useBackButton } from '@/hooks/back-button';
+import { useNow } from '@/hooks/now';
+import { sendCode, signInWithCode, type SentCode } from '@/hooks/sign-in';
+import { useWrite } from '@/hooks/write';
+import { describeFailure } from '@/lib/failure-words';
 import { showToast } from '@/stores/toasts';
 import { textPresets } from '@/theme';
 

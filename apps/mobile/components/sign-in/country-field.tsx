@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SearchPicker } from '@/components/ui/search-picker';
-import { useFormField } from '@/hooks/useFormField';
-import { useReference } from '@/hooks/useReference';
+import { useFormField } from '@/hooks/form-field';
+import { useReference } from '@/hooks/reference';
 
 /** For a number typed without its calling code. */
 export function CountryField({ control }: { control: Control<IdentifierInput> }): ReactNode {

@@ -1,24 +1,13 @@
-import { emailInput, phoneInput, type IdentifierInput } from '@crew-meetup/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { getLocales } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Introduction } from '@/components/ui/introduction';
 import { Screen } from '@/components/ui/screen';
-import { useService } from '@/hooks/useService';
-import { sendCode, type SentCode, type SignInMethod } from '@/hooks/useSignIn';
-import { useWrite } from '@/hooks/useWrite';
+import { useService } from '@/hooks/service';
+import { useIdentifierForm, type SentCode, type SignInMethod } from '@/hooks/sign-in';
 import { CountryField } from './country-field';
-
-const schemas: Record<SignInMethod, z.ZodType<IdentifierInput, IdentifierInput>> = {
-  email: z.object({ email: emailInput }),
-  phone: z.object({ phone: phoneInput, country: z.string().optional() }),
-};
 
 const keypads = {
   email: { inputMode: 'email', autoComplete: 'email' },
@@ -36,31 +25,14 @@ export function IdentifierStep({ firstMethod, lastSent, onSent }: IdentifierStep
   const service = useService();
   const [method, setMethod] = useState(firstMethod);
   const other = method === 'email' ? 'phone' : 'email';
-  const form = useForm<IdentifierInput>({
-    resolver: zodResolver(schemas[method]),
-    defaultValues: {
-      email: '',
-      phone: '',
-      country: getLocales()[0]?.regionCode ?? undefined,
-      ...lastSent?.to,
-    },
-  });
-  const send = useWrite(
-    // Someone who only went back to check the address still has a code on its way.
-    async (to: IdentifierInput) =>
-      lastSent && JSON.stringify(to) === JSON.stringify(lastSent.to) ? lastSent : sendCode(to),
-    { form, onSuccess: onSent },
-  );
-  const submit = form.handleSubmit((to) => send.run(to));
+  const { form, submit, isPending } = useIdentifierForm(method, lastSent, onSent);
   const isAvailable = service?.[method] !== false;
 
   return (
     <Screen
       title={t('signIn.title')}
       footer={
-        isAvailable && (
-          <Button label={t('signIn.sendCode')} busy={send.isPending} onPress={submit} />
-        )
+        isAvailable && <Button label={t('signIn.sendCode')} busy={isPending} onPress={submit} />
       }
     >
       <Introduction title={t(`signIn.${method}.heading`)} body={t(`signIn.${method}.body`)} />

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import type { SentCode } from '@/hooks/useSignIn';
+import type { SentCode } from '@/hooks/sign-in';
 import { CodeStep } from './code-step';
 import { IdentifierStep } from './identifier-step';
 

@@ -4,19 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useWrite } from '@/hooks/useWrite';
-import { api } from '@/services/api';
-import { setMe, signOut } from '@/stores/session';
-import { showToast } from '@/stores/toasts';
+import { signOut } from '@/hooks/account';
+import { useSuspensionCheck } from '@/hooks/moderation';
 
 export function SuspendedScreen(): ReactNode {
   const { t } = useTranslation();
-  const check = useWrite(() => api.getMe(), {
-    onSuccess(me) {
-      setMe(me);
-      if (me.status === 'suspended') showToast(t('signIn.suspended.still'));
-    },
-  });
+  const check = useSuspensionCheck();
   return (
     <Screen title={t('common.appName')} back={false}>
       <EmptyState

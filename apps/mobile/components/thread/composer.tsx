@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SendBox } from '@/components/forms/send-box';
 import { Banner } from '@/components/ui/banner';
-import { useSocketOpen } from '@/hooks/useSocket';
-import { sendTyped, setTyped, useOutbox } from '@/stores/outbox';
+import { useSocketOpen } from '@/hooks/socket';
+import { useTypedMessage } from '@/hooks/thread';
 import { showToast } from '@/stores/toasts';
 
 export function Composer({ hangId, onSent }: { hangId: string; onSent(): void }): ReactNode {
   const { t } = useTranslation();
   const isConnected = useSocketOpen();
-  const text = useOutbox(({ typed }) => typed[hangId] ?? '');
+  const { text, setText, sendText } = useTypedMessage(hangId);
 
   function send(body: string): void {
-    if (!isConnected) return showToast(t('thread.notConnected'), { tone: 'warning' });
-    sendTyped(hangId, body);
+    if (!isConnected) return void showToast(t('thread.notConnected'), { tone: 'warning' });
+    sendText(body);
     onSent();
   }
 
@@ -36,7 +36,7 @@ export function Composer({ hangId, onSent }: { hangId: string; onSent(): void })
         limit="message"
         value={text}
         unavailable={!isConnected}
-        onChangeText={(next) => setTyped(hangId, next)}
+        onChangeText={setText}
         onSend={send}
       />
     </>

@@ -6,16 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { QueryState } from '@/components/data/query-state';
 import { MiniProfile, type PersonInContext } from '@/components/people/mini-profile';
-import { ReportingSheet, type Reported } from '@/components/safety/reporting-sheet';
+import { ReportingSheet } from '@/components/safety/reporting-sheet';
 import { Banner } from '@/components/ui/banner';
 import { ListScreen } from '@/components/ui/list-screen';
 import { EmptyState } from '@/components/ui/states';
-import { useMe } from '@/hooks/useMe';
-import { useThread } from '@/hooks/useThread';
+import { useMe } from '@/hooks/account';
+import type { Reported } from '@/hooks/people';
+import { useMarkRead, useThread, useUnsent } from '@/hooks/thread';
 import { describeMoment } from '@/lib/hang-time';
 import { continuesRun, followsPause, type Unsent } from '@/lib/thread';
-import { useOutbox } from '@/stores/outbox';
-import { markRead } from '@/stores/threads';
 import { Composer } from './composer';
 import { OthersMessage, OwnMessage, ThreadLine } from './message-rows';
 import { PinnedArea } from './pinned-area';
@@ -31,7 +30,8 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
   const me = useMe();
   const list = useRef<FlashListRef<Message | Unsent>>(null);
   const { messages, history } = useThread(hang.id);
-  const unsent = useOutbox((outbox) => outbox.unsent);
+  const unsent = useUnsent();
+  const markRead = useMarkRead();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [opened, setOpened] = useState<PersonInContext | null>(null);
   const [reported, setReported] = useState<Reported | null>(null);
@@ -49,7 +49,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
   const lastSeq = messages.at(-1)?.seq;
   useEffect(() => {
     if (isFocused && lastSeq !== undefined) markRead(hang.id, lastSeq);
-  }, [hang.id, isFocused, lastSeq]);
+  }, [markRead, hang.id, isFocused, lastSeq]);
 
   // The keyboard takes its room from the end of the list.
   useEffect(() => {

@@ -6,9 +6,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/useMe';
-import { useThread } from '@/hooks/useThread';
-import { useReadUpTo } from '@/stores/threads';
+import { useMe } from '@/hooks/account';
+import { useReadUpTo, useThread } from '@/hooks/thread';
 import { makeStyles, radius, space } from '@/theme';
 
 interface NewMessagesProps {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/data/query-state';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useHang } from '@/hooks/useHang';
-import { useNow } from '@/hooks/useNow';
+import { useHang } from '@/hooks/hangs';
+import { useNow } from '@/hooks/now';
 import { hangAsOf } from '@/lib/hang-time';
 import { Conversation } from './conversation';
 

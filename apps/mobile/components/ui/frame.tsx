@@ -8,8 +8,8 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { currentMe } from '@/hooks/account';
 import { startPathOf } from '@/lib/stage';
-import { currentMe } from '@/stores/session-state';
 import { followScroll } from '@/stores/tab-bar';
 import { makeStyles, size, space, textScales } from '@/theme';
 import { IconButton } from './icon-button';

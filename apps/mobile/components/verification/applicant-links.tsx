@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/flex';
 import { ItemRow } from '@/components/ui/item-row';
-import { useMe } from '@/hooks/useMe';
-import { useProfileWords } from '@/hooks/useProfileWords';
+import { useMe } from '@/hooks/account';
+import { useProfileWords } from '@/hooks/profile';
 
 /** What stays open while the rest of the app is locked. Settings is in the header. */
 export function ApplicantLinks(): ReactNode {

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { useOnline } from '@/hooks/useOnline';
-import type { PhotoCapture } from '@/hooks/usePhotoCapture';
-import type { PhotoSubmission } from '@/hooks/usePhotoSubmission';
-import { describeFailure } from '@/lib/failure';
+import { useOnline } from '@/hooks/online';
+import type { PhotoCapture, PhotoSubmission } from '@/hooks/verification';
+import { describeFailure } from '@/lib/failure-words';
 
 /** What went wrong with the camera or the upload. */
 export function CaptureTrouble({

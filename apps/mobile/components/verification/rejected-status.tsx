@@ -1,19 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Bullet } from '@/components/ui/bullet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
-import { Bullet } from '@/components/ui/bullet';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useOnline } from '@/hooks/useOnline';
-import { useWrite } from '@/hooks/useWrite';
-import { keys } from '@/lib/query-keys';
+import { useOnline } from '@/hooks/online';
+import { useRestoreProfile } from '@/hooks/verification';
 import { adviceFor } from '@/lib/rejection';
-import { api } from '@/services/api';
-import { photoDraft } from '@/stores/photo-draft';
-import { setMe } from '@/stores/session';
-import { showToast } from '@/stores/toasts';
 import { space } from '@/theme';
 
 export function RejectedStatus({ reason }: { reason: string }): ReactNode {
@@ -51,14 +46,7 @@ export function RejectedStatus({ reason }: { reason: string }): ReactNode {
 export function RestoreProfileButton(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const restore = useWrite(() => api.restoreProfile(), {
-    refresh: [keys.me],
-    onSuccess(me) {
-      photoDraft.discard();
-      setMe(me);
-      showToast(t('verification.rejected.restored'), { tone: 'good' });
-    },
-  });
+  const restore = useRestoreProfile();
   return (
     <Button
       variant="secondary"

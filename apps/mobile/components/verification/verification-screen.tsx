@@ -8,12 +8,11 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useBackButton } from '@/hooks/useBackButton';
-import { useMe } from '@/hooks/useMe';
-import { requireOnline } from '@/hooks/useOnline';
+import { useMe } from '@/hooks/account';
+import { useBackButton } from '@/hooks/back-button';
+import { usePullRefresh } from '@/hooks/refresh';
+import { usePhotoDraft } from '@/hooks/verification';
 import { keys } from '@/lib/query-keys';
-import { photoDraft } from '@/stores/photo-draft';
-import { refresh } from '@/stores/query-client';
 import { ApplicantLinks } from './applicant-links';
 import { CaptureSteps } from './capture-steps';
 import { PendingStatus } from './pending-status';
@@ -27,6 +26,8 @@ export function VerificationScreen(): ReactNode {
 
 function Application({ me: { verification, canRestoreProfile } }: { me: Me }): ReactNode {
   const { t } = useTranslation();
+  const refresh = usePullRefresh(keys.me);
+  const photoDraft = usePhotoDraft();
   const [isRetaking, setIsRetaking] = useState(
     () => (photoDraft.read('selfie') ?? photoDraft.read('shooting')) !== undefined,
   );
@@ -71,7 +72,7 @@ function Application({ me: { verification, canRestoreProfile } }: { me: Me }): R
       back={false}
       action={settings}
       banner={<OfflineNote message={t('verification.offline')} />}
-      onRefresh={() => requireOnline() && refresh(keys.me)}
+      onRefresh={refresh}
       footer={
         needsPhotos && (
           <Button icon="camera" label={t('verification.rejected.resubmit')} onPress={retake} />

@@ -7,6 +7,23 @@ const codes = Object.fromEntries(
 export const errors = {
   codes,
   problems,
+  unknownOutcome: '{{cause}} We can’t tell whether this went through, and trying again is safe.',
+  draft: {
+    unsent: 'This is a draft that you haven’t sent.',
+    unconfirmed:
+      'We can’t tell whether this draft went through. Sending it again won’t make a copy.',
+    discard: 'Discard',
+    publishedTitle: 'Your earlier version went through',
+    publishedBody: 'Others can read it as it was before these changes.',
+    replace: 'Replace it',
+    keepBoth: 'Keep both',
+  },
+  support: 'Need help? Write to',
+  noMailApp: 'No mail app opened. The address is {{address}}.',
+  outdated: {
+    title: 'Update the app',
+    body: 'This version is too old for the service. Get the latest from your app store. Your account and drafts are kept.',
+  },
   kinds: {
     offline: 'Can’t reach Crew Meetup. Check your connection and try again.',
     timeout: 'That took too long. Check your connection and try again.',

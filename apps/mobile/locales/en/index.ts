@@ -11,7 +11,7 @@ import { profile } from './profile';
 import { review } from './review';
 import { safety } from './safety';
 import { settings } from './settings';
-import { signIn } from './signIn';
+import { signIn } from './sign-in';
 import { thread } from './thread';
 import { verification } from './verification';
 

@@ -1,8 +1,8 @@
 import { HOUR_MS, limits, MINUTE_MS } from '@crew-meetup/shared';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
-import { checkPlace } from '@/stores/presence';
 import {
+  account,
   aHang,
   aHome,
   aMember,
@@ -124,7 +124,7 @@ test('after a flight, the last airport is gone before the new fix arrives', asyn
   await openApp('/', { me: aMember({ visible: false }) });
   await screen.findByText('London Heathrow Airport');
   jest.setSystemTime(Date.now() + limits.presence.lifetimeMs + HOUR_MS);
-  act(() => void checkPlace());
+  act(() => void account().presence.checkPlace());
   expect(screen.getByText('Finding your airport…')).toBeOnTheScreen();
   await passTime();
 });
@@ -178,7 +178,7 @@ test('who hosted what at an airport leaves the disk once those hangs have all st
   await openApp();
   await screen.findByRole('button', { name: JOIN });
   fakeDevice.position = positions.centralLondon;
-  await act(() => checkPlace());
+  await act(() => account().presence.checkPlace());
   await passTime(1);
   expect(await diskContents()).toContain('Flat whites');
 

@@ -3,9 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 import { credentials } from '@/services/credentials';
-import { queryClient } from '@/stores/query-client';
-import { endSession } from '@/stores/session';
-import { useSessionStore } from '@/stores/session-state';
+import { deviceSession } from '@/hooks/account';
+import { clearToasts } from '@/stores/toasts';
 import { aMember } from './canned-replies';
 import { fakeDevice } from './fake-device';
 import { fakeServer } from './fake-server';
@@ -35,10 +34,22 @@ export async function fill(label, text) {
   await act(async () => void fireEvent.changeText(input, text));
 }
 
+/** What the app holds and runs for whoever is signed in. */
+export const account = () => deviceSession.state.getState().account;
+
+const hasStarted = () =>
+  deviceSession.state.getState().isRestored &&
+  (!account() || account().currentMe() !== undefined || account().isUnreachable());
+
+function dropMemory() {
+  deviceSession.stop();
+  clearToasts();
+  onlineManager.setOnline(true);
+}
+
 async function launch(url) {
-  useSessionStore.setState({ phase: 'starting', me: null });
   renderRouter('./app', { initialUrl: url });
-  await waitFor(() => expect(useSessionStore.getState().phase).not.toMatch(/starting|resuming/));
+  await waitFor(() => expect(hasStarted()).toBe(true));
   await passTime();
 }
 
@@ -55,9 +66,14 @@ export async function openApp(url = '/', { me = aMember() } = {}) {
 export async function reopenApp(url = '/') {
   await passTime(1);
   screen.unmount();
-  queryClient.clear();
+  dropMemory();
   jest.clearAllTimers();
-  onlineManager.setOnline(true);
+  await launch(url);
+}
+
+/** As when Android recreates the activity: the screens go, and memory stays. */
+export async function remountApp(url = '/') {
+  screen.unmount();
   await launch(url);
 }
 
@@ -82,9 +98,8 @@ export const diskContents = async () =>
 
 // Testing Library has unmounted the last test's app by now.
 beforeEach(async () => {
-  await endSession();
+  dropMemory();
   await AsyncStorage.clear();
-  onlineManager.setOnline(true);
   fakeServer.reset();
   fakeSocket.reset();
   fakeDevice.reset();

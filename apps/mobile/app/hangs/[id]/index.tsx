@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('HangScreen');
+export { HangScreen as default } from '@/components/hangs/detail/hang-screen';

@@ -1,3 +1,1 @@
-import { fromMainPart } from '@/components/root/from-main-part';
-
-export default fromMainPart('ThreadScreen');
+export { ThreadScreen as default } from '@/components/thread/thread-screen';

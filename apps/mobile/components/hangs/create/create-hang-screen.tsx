@@ -5,10 +5,10 @@ import { QueryState } from '@/components/data/query-state';
 import { PlaceState } from '@/components/home/place-state';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useHang } from '@/hooks/useHang';
-import { useHome } from '@/hooks/useHome';
-import { useMe } from '@/hooks/useMe';
-import { isCurrent } from '@/hooks/useMembership';
+import { useMe } from '@/hooks/account';
+import { useHang } from '@/hooks/hangs';
+import { useHome } from '@/hooks/home';
+import { isCurrent } from '@/hooks/membership';
 import { HangForm } from './hang-form';
 
 /** Whatever would stop the hang is said before the form is filled in. */

@@ -8,7 +8,7 @@ import { Divider, Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
 import { ItemRow } from '@/components/ui/item-row';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useMe } from '@/hooks/useMe';
+import { useMe } from '@/hooks/account';
 import type { HangDraft } from '@/lib/hang-draft';
 import { describeFilters } from '@/lib/hang-words';
 import { space } from '@/theme';

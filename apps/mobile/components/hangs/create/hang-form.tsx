@@ -1,9 +1,10 @@
 import { hangCategories, limits, type Hang, type Home } from '@crew-meetup/shared';
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
-import { useWatch, type FieldErrors } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { DraftNote } from '@/components/data/draft-note';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/flex';
@@ -11,10 +12,9 @@ import { PillChoice } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useHangForm } from '@/hooks/useHangForm';
-import { useOnline } from '@/hooks/useOnline';
-import { useVisibility } from '@/hooks/useVisibility';
-import type { HangDraft } from '@/lib/hang-draft';
+import { useHangForm } from '@/hooks/hang-form';
+import { useOnline } from '@/hooks/online';
+import { useVisibility } from '@/hooks/presence';
 import { AreaField, NoteField } from '../place-fields';
 import { SizeField } from '../size-field';
 import { FilterFields } from './filter-fields';
@@ -26,13 +26,13 @@ export function HangForm({ home, past }: { home: Home; past?: Hang }): ReactNode
   const { visible } = useVisibility();
   const scroll = useRef<ScrollView>(null);
   const { airport } = home;
-  const { form, chooseCategory, publish } = useHangForm(airport.iata, past);
+  const { form, chooseCategory, submit, isPending, draft } = useHangForm(airport.iata, past);
   const { control } = form;
   const [category, maxSize] = useWatch({ control, name: ['category', 'maxSize'] });
   const frame = { title: t('hangs.createHang'), subtitle: `${airport.iata} · ${airport.name}` };
 
   // The hang that is being published may itself be what reaches the limit.
-  if (home.hostingCount >= limits.hang.livePerHost && !publish.isPending) {
+  if (home.hostingCount >= limits.hang.livePerHost && !isPending) {
     return (
       <Screen {...frame}>
         <EmptyState
@@ -43,13 +43,6 @@ export function HangForm({ home, past }: { home: Home; past?: Hang }): ReactNode
         />
       </Screen>
     );
-  }
-
-  // A wrong text field takes the focus, but the time and a folded filter can't.
-  function reveal({ startAt, title, areaText, note }: FieldErrors<HangDraft>): void {
-    if (title ?? areaText ?? note) return;
-    if (startAt) scroll.current?.scrollTo({ y: 0 });
-    else scroll.current?.scrollToEnd();
   }
 
   return (
@@ -65,13 +58,14 @@ export function HangForm({ home, past }: { home: Home; past?: Hang }): ReactNode
           )}
           <Button
             label={t('hangs.form.publish')}
-            busy={publish.isPending}
+            busy={isPending}
             unavailable={!isOnline}
-            onPress={() => form.handleSubmit((draft) => publish.run(draft), reveal)()}
+            onPress={submit}
           />
         </>
       }
     >
+      <DraftNote draft={draft} />
       <PillChoice
         label={t('hangs.form.category')}
         options={hangCategories.map((value) => ({

@@ -1,21 +1,12 @@
-import { hangFields, type Hang } from '@crew-meetup/shared';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { Hang } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { discardDraft, savedDraft, useFormDraft } from '@/hooks/useDraft';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
-import { useWrite } from '@/hooks/useWrite';
-import { api } from '@/services/api';
-import { HANG_VIEWS, showHang } from '@/stores/hang-cache';
+import { useHangEditForm } from '@/hooks/hang-form';
+import { requireOnline, useOnline } from '@/hooks/online';
 import { AreaField, NoteField } from '../place-fields';
-
-const editable = hangFields.pick({ areaText: true, note: true });
-type Edits = z.output<typeof editable>;
 
 export function EditHang({ hang }: { hang: Hang }): ReactNode {
   const { t } = useTranslation();
@@ -40,25 +31,7 @@ export function EditHang({ hang }: { hang: Hang }): ReactNode {
 function EditSheet({ hang, onClose }: { hang: Hang; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const draft = `hang-edit/${hang.id}`;
-  const form = useForm<Edits>({
-    resolver: zodResolver(editable),
-    defaultValues: {
-      areaText: hang.areaText ?? '',
-      note: hang.note ?? '',
-      ...savedDraft<Edits>(draft),
-    },
-  });
-  useFormDraft(draft, form);
-  const save = useWrite((body: Edits) => api.changeHang({ params: { id: hang.id }, body }), {
-    form,
-    refresh: HANG_VIEWS,
-    async onSuccess(changed) {
-      discardDraft(draft);
-      await showHang(changed);
-      onClose();
-    },
-  });
+  const { form, submit, isPending } = useHangEditForm(hang, onClose);
   return (
     <Sheet
       open
@@ -67,9 +40,9 @@ function EditSheet({ hang, onClose }: { hang: Hang; onClose(): void }): ReactNod
       footer={
         <Button
           label={t('common.save')}
-          busy={save.isPending}
+          busy={isPending}
           unavailable={!isOnline}
-          onPress={form.handleSubmit((edits) => save.run(edits))}
+          onPress={submit}
         />
       }
     >

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { useCancelHang, useLeaveHang } from '@/hooks/useHangActions';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
-import type { Write } from '@/hooks/useWrite';
+import { useCancelHang, useLeaveHang } from '@/hooks/hangs';
+import { requireOnline, useOnline } from '@/hooks/online';
+import type { Write } from '@/hooks/write';
 
 export function CancelHang({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
-import { useResize } from '@/hooks/useResize';
+import { useResize } from '@/hooks/hangs';
 import { Seats } from '../seats';
 import { SizeField } from '../size-field';
 

@@ -10,13 +10,12 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ItemRow } from '@/components/ui/item-row';
 import { Screen } from '@/components/ui/screen';
-import { useHang } from '@/hooks/useHang';
-import { useNow } from '@/hooks/useNow';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
-import { usePlace } from '@/hooks/usePlace';
+import { useHang, useListedHang } from '@/hooks/hangs';
+import { useNow } from '@/hooks/now';
+import { requireOnline, useOnline } from '@/hooks/online';
+import { usePlace } from '@/hooks/presence';
 import { failureCode } from '@/lib/failure';
 import { hangAsOf } from '@/lib/hang-time';
-import { listedHang } from '@/stores/hang-cache';
 import { FirstJoinAdvice } from '../first-join-advice';
 import { EditHang } from './edit-hang';
 import { CancelHang, LeaveHang } from './ending-buttons';
@@ -36,7 +35,8 @@ export function HangScreen(): ReactNode {
 
   const detail = query.data;
   const isGone = failureCode(query.error) === 'not_found';
-  const known = detail ?? (isGone ? undefined : listedHang(id, airport));
+  const listed = useListedHang(id, airport);
+  const known = detail ?? (isGone ? undefined : listed);
   if (!known) {
     return (
       <Screen title={t('hangs.detail.fallbackTitle')}>

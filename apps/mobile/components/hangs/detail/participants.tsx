@@ -10,11 +10,11 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ItemRow } from '@/components/ui/item-row';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Tag } from '@/components/ui/tag';
-import { useCrewFacts } from '@/hooks/useCrewFacts';
-import { useRemoveGuest } from '@/hooks/useHangActions';
-import { useMe } from '@/hooks/useMe';
-import { requireOnline, useOnline } from '@/hooks/useOnline';
-import type { NamedPerson } from '@/hooks/usePeople';
+import { useMe } from '@/hooks/account';
+import { useRemoveGuest } from '@/hooks/hangs';
+import { requireOnline, useOnline } from '@/hooks/online';
+import type { NamedPerson } from '@/hooks/people';
+import { useCrewFacts } from '@/hooks/profile';
 
 interface ParticipantsProps {
   hang: HangCard;
