@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idParams, instant, line, pageOf, pageQuery, paragraphs } from './fields';
+import { done, idParams, instant, line, pageOf, pageQuery, paragraphs } from './fields';
 import { authorSchema } from './profile';
 import type { Route } from './route';
 
@@ -66,6 +66,14 @@ export const communityRoutes = {
     params: idParams,
     output: postSchema,
   },
+  deletePost: {
+    method: 'DELETE',
+    path: '/posts/:id',
+    summary: 'Delete your own post, and its comments with it.',
+    access: 'member',
+    params: idParams,
+    output: done,
+  },
   listComments: {
     method: 'GET',
     path: '/posts/:id/comments',
@@ -85,5 +93,13 @@ export const communityRoutes = {
     creates: true,
     rate: 'comments',
     output: commentSchema,
+  },
+  deleteComment: {
+    method: 'DELETE',
+    path: '/comments/:id',
+    summary: 'Delete your own comment.',
+    access: 'member',
+    params: idParams,
+    output: done,
   },
 } as const satisfies Record<string, Route>;

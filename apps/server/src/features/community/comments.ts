@@ -5,7 +5,7 @@ import { comments, users } from '../../db/schema';
 import { asAuthor, writingShownTo } from '../../db/visibility';
 import { found } from '../../failure';
 import type { Member } from '../viewer';
-import type { Handler } from '../handler';
+import { DONE, type Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
 import { readPost } from './posts';
 
@@ -48,4 +48,10 @@ export const createComment: Handler<'createComment'> = async ({ db, clock }, cal
     .values({ ...body, id: newId, postId: params.id, authorId: viewer.id, createdAt: clock() })
     .onConflictDoNothing();
   return readComment(db, viewer, newId);
+};
+
+export const deleteComment: Handler<'deleteComment'> = async ({ db }, { viewer, params }) => {
+  const own = and(eq(comments.id, params.id), eq(comments.authorId, viewer.id));
+  found((await db.delete(comments).where(own).returning({ id: comments.id }))[0]);
+  return DONE;
 };

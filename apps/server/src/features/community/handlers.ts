@@ -1,2 +1,2 @@
-export { createComment, listComments } from './comments';
-export { createPost, getPost, listPosts } from './posts';
+export { createComment, deleteComment, listComments } from './comments';
+export { createPost, deletePost, getPost, listPosts } from './posts';

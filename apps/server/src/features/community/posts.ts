@@ -5,7 +5,7 @@ import { comments, posts, users } from '../../db/schema';
 import { asAuthor, writingShownTo } from '../../db/visibility';
 import { found } from '../../failure';
 import type { Member } from '../viewer';
-import type { Handler } from '../handler';
+import { DONE, type Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
 
 async function selectPosts(
@@ -52,4 +52,10 @@ export const createPost: Handler<'createPost'> = async ({ db, clock }, { viewer,
     .values({ ...body, id: newId, baseIata, authorId: viewer.id, createdAt: clock() })
     .onConflictDoNothing();
   return readPost(db, viewer, newId);
+};
+
+export const deletePost: Handler<'deletePost'> = async ({ db }, { viewer, params }) => {
+  const own = and(eq(posts.id, params.id), eq(posts.authorId, viewer.id));
+  found((await db.delete(posts).where(own).returning({ id: posts.id }))[0]);
+  return DONE;
 };
