@@ -18,12 +18,16 @@ export const users = pgTable(
     /** A lower-case email or an E.164 phone number. */
     identifier: text().notNull().unique(),
     profile: jsonb().$type<Profile>(),
+    /** When the first profile was saved, which accepts the house rules. */
+    rulesAcceptedAt: instant(),
     /** A suspension lies over this, so that lifting it restores what was there. */
     status: text()
       .$type<'unverified' | 'pending' | 'verified' | 'rejected'>()
       .notNull()
       .default('unverified'),
     suspendedAt: instant(),
+    /** Written by staff, for the member to read. */
+    suspensionReason: text(),
     /** The submission that explains the status. */
     verificationId: uuid(),
     /** The latest approval that still stands. */
@@ -40,6 +44,7 @@ export const users = pgTable(
     index()
       .on(t.suspendedAt)
       .where(sql`suspended_at is not null`),
+    index('users_birth_date').on(sql`(profile ->> 'birthDate')`),
   ],
 );
 
