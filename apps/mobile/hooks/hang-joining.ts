@@ -22,29 +22,28 @@ export function useWaitForSpot(id: string): Write<void, unknown> {
   });
 }
 
-/** One tap: it takes the seat, leads to Membership, or says what stands in the way. */
-export function useJoin(
-  hang: HangCard,
-  onSeated?: (hang: HangCard) => void,
-): { join(): void; isJoining: boolean } {
-  const { api, presence, queryClient, storage } = useAccount();
-  const { id } = hang;
+interface Joining {
+  join(): void;
+  isJoining: boolean;
+}
+
+/** A toast's offer to hear of the next free spot. */
+function useOfferToWait(id: string, isWaiting: boolean): Parameters<typeof showToast>[1] {
   const wait = useWaitForSpot(id);
-  const offerToWait = hang.waiting
-    ? {}
-    : {
-        action: {
-          label: t('hangs.waiting.askShort'),
-          onPress: () => requireMembership() && void wait.run(),
-        },
-      };
+  const onPress = (): void => void (requireMembership() && wait.run());
+  return isWaiting ? {} : { action: { label: t('hangs.waiting.askShort'), onPress } };
+}
+
+/** One tap: it takes the seat, leads to Membership, or says what the server put in the way. */
+export function useJoinById(id: string, isWaiting = true): Joining {
+  const { api, presence, queryClient, storage } = useAccount();
+  const offerToWait = useOfferToWait(id, isWaiting);
   const seat = useWrite(
     () => api.joinHang({ params: { id }, airport: presence.currentAirport() }),
     {
       async onSuccess(joined) {
         await cacheHang(queryClient, joined);
         AccessibilityInfo.announceForAccessibility(t('hangs.relations.guest'));
-        onSeated?.(joined);
       },
       refresh: HANG_VIEWS,
       onFailure({ detail }) {
@@ -58,14 +57,21 @@ export function useJoin(
   );
 
   function join(): void {
-    const refusal = describeRefusal(hang);
-    if (refusal) return void showToast(refusal, hang.refusal === 'full' ? offerToWait : {});
     if (!requireOnline() || !requireMembership()) return;
     if (!storage.read(ADVICE_SEEN)) storage.write(FIRST_JOIN, id);
     void seat.run();
   }
 
   return { join, isJoining: seat.isPending };
+}
+
+/** For a hang on screen, whose known refusal is said without asking the server. */
+export function useJoin(hang: HangCard): Joining {
+  const { join, isJoining } = useJoinById(hang.id, hang.waiting);
+  const offerToWait = useOfferToWait(hang.id, hang.waiting);
+  const refusal = describeRefusal(hang);
+  if (!refusal) return { join, isJoining };
+  return { join: () => showToast(refusal, hang.refusal === 'full' ? offerToWait : {}), isJoining };
 }
 
 /** The hang whose seat brings up the safety advice, even if the join's own reply is lost. */

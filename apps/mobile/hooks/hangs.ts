@@ -44,7 +44,7 @@ export function useRemoveGuest(id: string): Write<string, Hang> {
 
 // These two answer without the hang, so they stay busy until it has been fetched again.
 
-export function useLeaveHang({ id, title }: HangCard): Write<void, unknown> {
+export function useLeaveHang({ id, title }: Pick<HangCard, 'id' | 'title'>): Write<void, unknown> {
   const { api, refresh } = useAccount();
   return useWrite(() => api.leaveHang({ params: { id } }), {
     refresh: HANG_VIEWS,

@@ -1,54 +1,37 @@
 import type { Message } from '@crew-meetup/shared';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
+import { describeFailure } from '@/lib/failure-words';
 import { keys } from '@/lib/query-keys';
-import { mergeThread, type Heard, type HistoryPage, type Unsent } from '@/lib/thread';
-import type { Api } from '@/services/api';
+import type { CachedThread, Unsent } from '@/lib/thread';
+import { showToast } from '@/stores/toasts';
 import { useAccount } from './account';
-import { usePagedQuery, type PagedQuery } from './paged-query';
-import { useSocketFrames } from './socket';
 
 interface Thread {
+  query: UseQueryResult<CachedThread>;
   messages: Message[];
-  history: PagedQuery<HistoryPage>;
+  loadOlder(): void;
 }
 
-async function fetchHistory(
-  api: Api,
-  id: string,
-  cursor: string | undefined,
-): Promise<HistoryPage> {
-  const askedAt = Date.now();
-  return { ...(await api.listMessages({ params: { id }, query: { cursor } })), askedAt };
-}
+const NO_MESSAGES: Message[] = [];
 
-/** A participant's view of a thread: its history over REST, and what follows over the socket. */
+/** A participant's view of a thread, which stays current while it is shown. */
 export function useThread(hangId: string): Thread {
-  const { api, refresh, threads } = useAccount();
-  const [heard, setHeard] = useState<Heard[]>([]);
-  const history = usePagedQuery(keys.messages(hangId), (cursor) =>
-    fetchHistory(api, hangId, cursor),
-  );
-  const askedAt = history.firstPage?.askedAt;
-  const messages = useMemo(
-    () => (askedAt === undefined ? [] : mergeThread(history.items, askedAt, heard)),
-    [history.items, askedAt, heard],
-  );
-
+  const { threads } = useAccount();
+  const query = useQuery({
+    queryKey: keys.messages(hangId),
+    queryFn: () => threads.fetchAfresh(hangId),
+  });
   useEffect(() => threads.follow(hangId), [threads, hangId]);
 
-  useSocketFrames((frame) => {
-    if (frame.type === 'subscribed' && frame.hangId === hangId) {
-      // The socket carries only what comes after `lastSeq`.
-      if (frame.lastSeq > (messages.at(-1)?.seq ?? 0)) void refresh(keys.messages(hangId));
-    } else if (frame.type === 'message' || frame.type === 'sent') {
-      const message = frame.type === 'sent' ? frame.message : frame;
-      const entry = { message, at: Date.now() };
-      if (message.hangId === hangId) setHeard((earlier) => [...earlier, entry]);
-    }
-  });
+  function loadOlder(): void {
+    const cursor = query.data?.olderCursor;
+    if (cursor)
+      threads.loadOlder(hangId, cursor).catch((error) => showToast(describeFailure(error)));
+  }
 
-  return { messages, history };
+  return { query, messages: query.data?.messages ?? NO_MESSAGES, loadOlder };
 }
 
 export function useReadUpTo(hangId: string): number {

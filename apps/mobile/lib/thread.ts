@@ -1,12 +1,10 @@
-import { MINUTE_MS, type Message, type Page } from '@crew-meetup/shared';
+import { limits, MINUTE_MS, type Message } from '@crew-meetup/shared';
 
-/** A page of history, with the device's time at which it was asked for. */
-export type HistoryPage = Page<Message> & { askedAt: number };
-
-/** A message that came over the socket. */
-export interface Heard {
-  message: Message;
-  at: number;
+/** The newest part of a thread, as the cache holds it: what was fetched and what came live. */
+export interface CachedThread {
+  messages: Message[];
+  /** Leads to the messages before these. */
+  olderCursor: string | null;
 }
 
 /** The member's own message, until the server has stored it. */
@@ -16,19 +14,21 @@ export interface Unsent {
   body: string;
 }
 
-/**
- * Each message once, in order. History has the last word on whatever was heard before it was asked
- * for, so a message that has since been hidden or blocked goes.
- */
-export function mergeThread(history: Message[], askedAt: number, heard: Heard[]): Message[] {
-  const newer = heard.filter(({ at }) => at >= askedAt).map(({ message }) => message);
-  const bySeq = new Map([...newer, ...history].map((message) => [message.seq, message]));
-  return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+/** Each message once, in order. */
+export function withMessages(thread: CachedThread, more: Message[]): CachedThread {
+  const bySeq = new Map([...more, ...thread.messages].map((message) => [message.seq, message]));
+  return { ...thread, messages: [...bySeq.values()].sort((a, b) => a.seq - b.seq) };
 }
+
+/** What the disk keeps. The way to older messages comes back with the next fetch. */
+export const savedThread = ({ messages }: CachedThread): CachedThread => ({
+  messages: messages.slice(-limits.page.size),
+  olderCursor: null,
+});
 
 const PAUSE_MS = 10 * MINUTE_MS;
 
-/** A message gets the time above it when it follows a silence. */
+/** A message or a line gets the time above it when it follows a silence. */
 export const followsPause = (message: Message, previous: Message | undefined): boolean =>
   !previous || Date.parse(message.sentAt) - Date.parse(previous.sentAt) > PAUSE_MS;
 

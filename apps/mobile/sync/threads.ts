@@ -1,19 +1,75 @@
-import { createStore, type StoreApi } from 'zustand';
-import type { Unsubscribe } from '@/lib/emitter';
+import { messageSchema, type Message, type ServerFrame } from '@crew-meetup/shared';
+import pLimit from 'p-limit';
+import { stopAll, type Unsubscribe } from '@/lib/emitter';
+import { keys } from '@/lib/query-keys';
+import { withMessages, type CachedThread } from '@/lib/thread';
 import type { AccountServices } from './account-services';
 
+/** Keeps threads in the query cache: their history over REST, and what follows over the socket. */
 export interface Threads {
+  /** The server has the last word on all that is cached, so a hidden or blocked message goes. */
+  fetchAfresh(hangId: string): Promise<CachedThread>;
+  loadOlder(hangId: string, cursor: string): Promise<void>;
   /** Several screens can show one thread, and the socket carries it until the last has gone. */
   follow(hangId: string): Unsubscribe;
-  /** By hang, the `seq` of the last message that was on screen since the app started. */
-  readUpTo: StoreApi<Record<string, number>>;
   start(): Unsubscribe;
 }
 
-export function createThreads({ socket }: AccountServices): Threads {
+export function createThreads({ api, socket, queryClient, refresh }: AccountServices): Threads {
   const followers = new Map<string, number>();
+  const inTurn = pLimit(1);
   const subscribe = (hangId: string): void => void socket.send({ type: 'join_hang', hangId });
+  const cached = (hangId: string): CachedThread | undefined =>
+    queryClient.getQueryData(keys.messages(hangId));
+  const lastSeqOf = (hangId: string): number => cached(hangId)?.messages.at(-1)?.seq ?? 0;
+  const change = (hangId: string, update: (thread: CachedThread) => CachedThread): void =>
+    void queryClient.setQueryData<CachedThread>(keys.messages(hangId), (it) => it && update(it));
+
+  async function fetchPage(id: string, cursor?: string): Promise<CachedThread> {
+    const { items, nextCursor } = await api.listMessages({ params: { id }, query: { cursor } });
+    return { messages: items, olderCursor: nextCursor };
+  }
+
+  async function fetchAfresh(hangId: string): Promise<CachedThread> {
+    const knownUpTo = lastSeqOf(hangId);
+    const cachedWhere = (test: (seq: number) => boolean): Message[] =>
+      cached(hangId)?.messages.filter(({ seq }) => test(seq)) ?? [];
+    let thread = await fetchPage(hangId);
+    while (
+      thread.olderCursor &&
+      thread.messages.length < cachedWhere((seq) => seq <= knownUpTo).length
+    ) {
+      thread = withMessages(await fetchPage(hangId, thread.olderCursor), thread.messages);
+    }
+    const cameMeanwhile = cachedWhere((seq) => seq > knownUpTo);
+    return withMessages(thread, cameMeanwhile);
+  }
+
+  async function loadOlder(hangId: string, cursor: string): Promise<void> {
+    const isNext = (): boolean => cached(hangId)?.olderCursor === cursor;
+    const older = isNext() && (await fetchPage(hangId, cursor));
+    if (older && isNext()) change(hangId, ({ messages }) => withMessages(older, messages));
+  }
+
+  function add(message: Message): void {
+    const key = keys.messages(message.hangId);
+    // Until a fetch has succeeded, messages before this one may be missing.
+    if (queryClient.getQueryState(key)?.status !== 'success') void refresh(key);
+    change(message.hangId, (thread) => withMessages(thread, [message]));
+  }
+
+  function receive(frame: ServerFrame): void {
+    if (frame.type === 'message') add(messageSchema.parse(frame));
+    else if (frame.type === 'sent') add(frame.message);
+    // The socket carries only what comes after `lastSeq`.
+    else if (frame.type === 'subscribed' && frame.lastSeq > lastSeqOf(frame.hangId)) {
+      void refresh(keys.messages(frame.hangId));
+    }
+  }
+
   return {
+    fetchAfresh,
+    loadOlder: (hangId, cursor) => inTurn(loadOlder, hangId, cursor),
     follow(hangId) {
       followers.set(hangId, (followers.get(hangId) ?? 0) + 1);
       subscribe(hangId);
@@ -24,8 +80,10 @@ export function createThreads({ socket }: AccountServices): Threads {
         socket.send({ type: 'leave_hang', hangId });
       };
     },
-    readUpTo: createStore(() => ({})),
     start: () =>
-      socket.onOpenChange((isOpen) => isOpen && [...followers.keys()].forEach(subscribe)),
+      stopAll(
+        socket.onOpenChange((isOpen) => isOpen && [...followers.keys()].forEach(subscribe)),
+        socket.onFrame(receive),
+      ),
   };
 }

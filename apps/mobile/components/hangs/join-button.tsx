@@ -1,24 +1,13 @@
 import type { HangCard } from '@crew-meetup/shared';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { useJoin } from '@/hooks/hang-joining';
 import { useOnline } from '@/hooks/online';
 import { describeRefusal } from '@/lib/hang-words';
 import { t } from '@/lib/i18n';
-import { showToast } from '@/stores/toasts';
-
-/** A hang that fills moves to the end of Home, which may be out of sight. */
-function pointOutIfFull({ id, title, state }: HangCard): void {
-  if (state !== 'full') return;
-  showToast(t('hangs.join.tookLastSpot', { title }), {
-    tone: 'good',
-    action: { label: t('notices.view'), onPress: () => router.navigate(`/hangs/${id}`) },
-  });
-}
 
 export function JoinButton({ hang, onCard }: { hang: HangCard; onCard?: boolean }): ReactNode {
-  const { join, isJoining } = useJoin(hang, onCard ? pointOutIfFull : undefined);
+  const { join, isJoining } = useJoin(hang);
   const isOnline = useOnline();
   const refusal = describeRefusal(hang);
   const label = t(isJoining ? 'hangs.join.joining' : 'hangs.join.label');

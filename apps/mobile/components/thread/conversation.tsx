@@ -29,7 +29,7 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
   const { t } = useTranslation();
   const me = useMe();
   const list = useRef<FlashListRef<Message | Unsent>>(null);
-  const { messages, history } = useThread(hang.id);
+  const { messages, query, loadOlder } = useThread(hang.id);
   const unsent = useUnsent();
   const markRead = useMarkRead();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -105,10 +105,10 @@ export function Conversation({ hang, now }: { hang: Hang; now: Date }): ReactNod
           </>
         )}
         maintainVisibleContentPosition={rows.length > 0 ? FOLLOW_NEWEST : { disabled: true }}
-        onStartReached={history.loadMore}
+        onStartReached={loadOlder}
         onStartReachedThreshold={1}
         empty={
-          <QueryState query={history.query}>
+          <QueryState query={query}>
             <EmptyState
               icon="comment"
               title={t('thread.empty')}

@@ -1,7 +1,7 @@
 import type { AirportClock } from '../contracts/home';
 import { limits, MINUTE_MS } from '../limits';
 
-const SLOT_MS = 15 * MINUTE_MS;
+const SLOT_MS = 5 * MINUTE_MS;
 
 export const utcOffsetAt = (clock: AirportClock, at: Date): number =>
   clock.change && at.getTime() >= Date.parse(clock.change.at)
@@ -26,14 +26,22 @@ export interface StartSlot extends WallTime {
   utcOffsetMinutes: number;
 }
 
+export const roundUpToSlot = (at: Date): Date =>
+  new Date(Math.ceil(at.getTime() / SLOT_MS) * SLOT_MS);
+
 /**
- * Every quarter hour at which a hang could start. They are counted in elapsed time, so an hour
+ * Every fifth minute at which a hang could start. They are counted in elapsed time, so an hour
  * that a clock change skips is absent, and one that it repeats is there twice.
  */
-export function startSlots(clock: AirportClock, now: Date): StartSlot[] {
-  const first = (Math.floor(now.getTime() / SLOT_MS) + 1) * SLOT_MS;
-  return Array.from({ length: limits.hang.latestStartMs / SLOT_MS }, (_, index) => {
-    const at = new Date(first + index * SLOT_MS);
+export function startSlots(
+  clock: AirportClock,
+  now: Date,
+  latest = new Date(now.getTime() + limits.hang.latestStartMs),
+): StartSlot[] {
+  const first = Math.floor(now.getTime() / SLOT_MS) + 1;
+  const last = Math.floor(latest.getTime() / SLOT_MS);
+  return Array.from({ length: last - first + 1 }, (_, index) => {
+    const at = new Date((first + index) * SLOT_MS);
     const utcOffsetMinutes = utcOffsetAt(clock, at);
     return { at, utcOffsetMinutes, ...wallTime(at, utcOffsetMinutes) };
   });
