@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { RateName } from '../limits';
 import type { ErrorCode } from './errors';
 
@@ -41,6 +41,9 @@ export interface Route {
 
 export const AIRPORT_HEADER = 'airport-code';
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
+
+/** For a list that is paged by its sort key. The cursor is opaque. */
+export const keysetQuery = z.object({ cursor: z.string().max(4_000).optional() });
 
 type Part<R, Key extends string> =
   R extends Record<Key, infer Schema extends z.ZodType>
