@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { asciiDigits, tidyLine } from '../rules/text';
 import { done, instant, problem } from './fields';
 import { entitlementSchema } from './membership';
 import { noticeSwitchesSchema } from './notices';
@@ -12,6 +13,7 @@ export const meSchema = z.object({
   /** The email or phone number that the account signs in with. */
   identifier: z.string(),
   status: z.enum(['unverified', 'pending', 'verified', 'rejected', 'suspended']),
+  suspensionReason: z.string().nullable(),
   isStaff: z.boolean(),
   visible: z.boolean(),
   /** False: each new airport starts invisible. */
@@ -37,12 +39,14 @@ export type Me = z.output<typeof meSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), user: meSchema });
 
+const EMAIL = /^[\w'+-]+(\.[\w'+-]+)*@([a-z\d\u00a1-\uffff-]+\.)+[a-z\d\u00a1-\uffff-]{2,}$/;
+
+/** The domain may be in any script. The server turns it into its ASCII spelling. */
 export const emailInput = z
   .string(problem('email_invalid'))
-  .max(254, problem('email_invalid'))
-  .trim()
-  .toLowerCase()
-  .pipe(z.email(problem('email_invalid')));
+  .max(254, { ...problem('email_invalid'), abort: true })
+  .overwrite((email) => tidyLine(email).normalize('NFKC').replace(/。/g, '.').toLowerCase())
+  .regex(EMAIL, problem('email_invalid'));
 
 /** The server parses the number itself; its metadata is too heavy for the app. */
 export const phoneInput = z
@@ -53,8 +57,8 @@ export const phoneInput = z
 
 export const codeInput = z
   .string(problem('code_invalid'))
-  .max(40, problem('code_invalid'))
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .max(40, { ...problem('code_invalid'), abort: true })
+  .overwrite((code) => asciiDigits(code).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${limits.code.digits}}$`), problem('code_invalid'));
 
 export const identifierInput = z.object({
@@ -72,7 +76,11 @@ export const accountRoutes = {
     summary: 'Send a code. Known and unknown addresses get the same answer.',
     access: 'public',
     body: identifierInput,
-    output: z.object({ resendAfterSeconds: z.number() }),
+    output: z.object({
+      /** Where the code went: an email with an ASCII domain, or a number in E.164. */
+      identifier: z.string(),
+      resendAfterSeconds: z.number(),
+    }),
     errors: ['phone_unavailable', 'email_unavailable', 'code_not_sent', 'too_often'],
   },
   finishSignIn: {
@@ -88,6 +96,13 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/sign-out',
     summary: 'End this session and the presence it reported.',
+    access: 'account',
+    output: done,
+  },
+  endOtherSessions: {
+    method: 'DELETE',
+    path: '/me/sessions',
+    summary: 'End every session of this account but the caller’s.',
     access: 'account',
     output: done,
   },
@@ -111,7 +126,7 @@ export const accountRoutes = {
   restoreProfile: {
     method: 'POST',
     path: '/me/profile/restore',
-    summary: 'After a rejected change, go back to the last approved profile.',
+    summary: 'After a rejected change, go back to the facts that were last approved.',
     access: 'active',
     output: meSchema,
     errors: ['nothing_to_restore'],

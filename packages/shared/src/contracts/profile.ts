@@ -9,6 +9,8 @@ export type CrewRole = (typeof crewRoles)[number];
 /** Whether the birth date is an adult's depends on the day: see `birthDateProblem`. */
 export const profileInput = z.object({
   displayName: line('displayName'),
+  /** Left out, it stays as it was chosen, or follows the name where that has a clear first name. */
+  firstName: line('firstName').optional(),
   birthDate: z
     .string(problem('birth_date_required'))
     .trim()
@@ -19,9 +21,12 @@ export const profileInput = z.object({
   role: z.enum(crewRoles, problem('role_required')),
   homeBaseIata: airportCode,
 });
+export type ProfileInput = z.output<typeof profileInput>;
 
 export const profileSchema = z.object({
+  /** As on the badge. Only the member and staff see it. */
   displayName: z.string(),
+  firstName: z.string(),
   birthDate: z.string(),
   gender: z.enum(genders),
   airlineCode: z.string(),

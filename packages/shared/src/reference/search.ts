@@ -1,28 +1,4 @@
-/** Letters that Unicode doesn't split into a base and an accent. */
-const plainLetters: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ı: 'i',
-  ħ: 'h',
-};
-
-/** "São Paulo–Guarulhos" becomes "sao paulo guarulhos", and "O'Hare" becomes "ohare". */
-function fold(text: string): string {
-  // Hermes leaves the engine to normalise, and most names have no need.
-  const decomposed = /[^ -~]/.test(text) ? text.normalize('NFKD') : text;
-  return decomposed
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’‘ʻ]/g, '')
-    .replace(/[ßæœøłđðþıħ]/g, (letter) => plainLetters[letter] ?? letter)
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
-}
+import { foldText } from '../rules/text';
 
 export interface Searchable {
   codes: string[];
@@ -43,7 +19,7 @@ export function searchOver<T>(
   const entries = items.map((item) => {
     const { codes, names, tier = 0 } = describe(item);
     const ownCodes = codes.map((code) => code.toLowerCase());
-    const folded = names.map(fold);
+    const folded = names.map(foldText);
     // The names come once more without spaces, for "easy jet" as for "hongkong".
     const joined = folded.map((name) => name.replace(/ /g, ''));
     const text = ` ${[...folded, ...joined, ...ownCodes].join(' ')}`;
@@ -52,7 +28,7 @@ export function searchOver<T>(
 
   return (query, limit) => {
     if (query.trim() === '') return items.slice(0, limit);
-    const words = fold(query).split(' ');
+    const words = foldText(query).split(' ');
     const whole = words.join('');
     if (whole === '') return [];
     const wordStarts = words.map((word) => ` ${word}`);

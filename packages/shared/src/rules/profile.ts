@@ -1,10 +1,23 @@
 import { profileSchema, type Profile } from '../contracts/profile';
 
+export * from './first-name';
+
 /** The facts that an approval vouches for, or that hang filters rest on. */
-const reviewedFields: (keyof Profile)[] = ['homeBaseIata', 'airlineCode', 'gender', 'birthDate'];
+const reviewedFacts = profileSchema.pick({
+  homeBaseIata: true,
+  airlineCode: true,
+  gender: true,
+  birthDate: true,
+});
 
 export const changedFields = (before: Profile, after: Profile): (keyof Profile)[] =>
   profileSchema.keyof().options.filter((field) => before[field] !== after[field]);
 
 export const needsReview = (before: Profile, after: Profile): boolean =>
-  changedFields(before, after).some((field) => reviewedFields.includes(field));
+  changedFields(before, after).some((field) => field in reviewedFacts.shape);
+
+/** Takes back the reviewed facts alone: names and role never needed an approval. */
+export const withReviewedFacts = (profile: Profile, approved: Profile): Profile => ({
+  ...profile,
+  ...reviewedFacts.parse(approved),
+});

@@ -1,7 +1,9 @@
+import { defaultFirstName } from '@crew-meetup/shared';
 import { done, idOf } from './common';
 
 export const aProfile = (changes = {}) => ({
   displayName: 'Ana Silva',
+  firstName: defaultFirstName(changes.displayName ?? 'Ana Silva'),
   birthDate: '1992-03-14',
   gender: 'woman',
   airlineCode: 'BAW',
@@ -15,6 +17,7 @@ export const aMember = (changes = {}) => ({
   id: idOf(1),
   identifier: 'ana@example.com',
   status: 'verified',
+  suspensionReason: null,
   isStaff: false,
   visible: true,
   visibleByDefault: true,
@@ -46,8 +49,9 @@ export const aPerson = (changes = {}) => ({
 });
 
 export const accountReplies = {
-  startSignIn: { resendAfterSeconds: 30 },
+  startSignIn: { identifier: 'ana@example.com', resendAfterSeconds: 30 },
   signOut: done,
+  endOtherSessions: done,
   getMe: aMember(),
   getPlans: { plans: ['monthly', 'annual', 'founding'], foundingLeft: 500 },
 };

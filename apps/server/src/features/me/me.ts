@@ -28,6 +28,7 @@ export async function readMe({ db, clock, staff }: Context, userId: string): Pro
     id: account.id,
     identifier: account.identifier,
     status: account.suspendedAt ? 'suspended' : account.status,
+    suspensionReason: account.suspensionReason,
     isStaff: staff.has(account.identifier),
     visible: account.visible,
     visibleByDefault: account.visibleByDefault ?? false,

@@ -1,4 +1,4 @@
-import { changedFields, needsReview } from '@crew-meetup/shared';
+import { changedFields, needsReview, withReviewedFacts } from '@crew-meetup/shared';
 import { Failure, found } from '../../failure';
 import type { Handler } from '../handler';
 import { announceHangsOf } from '../hangs/departures';
@@ -9,16 +9,17 @@ import { readMe, restorableApprovalId } from './me';
 import { lockAccount, updateAccount } from '../accounts/rows';
 import { checkProfile } from '../accounts/check-profile';
 
-export const putProfile: Handler<'putProfile'> = async (context, { viewer, body: profile }) => {
-  checkProfile(profile, context.clock());
+export const putProfile: Handler<'putProfile'> = async (context, { viewer, body }) => {
   await transact(context, async (work) => {
     const { status, profile: before, verificationId } = await lockAccount(work, viewer.id);
+    const profile = checkProfile(body, work.now, before);
     if (before && changedFields(before, profile).length === 0) return;
     if (before && status === 'verified' && needsReview(before, profile)) {
       throw new Failure('needs_review');
     }
     await updateAccount(work, viewer.id, {
       profile,
+      ...(!before && { rulesAcceptedAt: work.now }),
       verificationId:
         status === 'pending'
           ? await replaceSnapshot(work, found(verificationId), profile)
@@ -32,11 +33,12 @@ export const putProfile: Handler<'putProfile'> = async (context, { viewer, body:
 
 export const restoreProfile: Handler<'restoreProfile'> = async (context, { viewer }) => {
   await transact(context, async (work) => {
-    const approvalId = restorableApprovalId(await lockAccount(work, viewer.id));
+    const account = await lockAccount(work, viewer.id);
+    const approvalId = restorableApprovalId(account);
     if (!approvalId) throw new Failure('nothing_to_restore');
-    const { profile } = found(await findSubmission(work.tx, approvalId));
+    const approval = found(await findSubmission(work.tx, approvalId));
     await updateAccount(work, viewer.id, {
-      profile,
+      profile: withReviewedFacts(found(account.profile), approval.profile),
       status: 'verified',
       verificationId: approvalId,
     });

@@ -1,2 +1,3 @@
+export { endOtherSessions } from './other-sessions';
 export { signOut } from './sessions';
 export { finishSignIn, startSignIn } from './sign-in';

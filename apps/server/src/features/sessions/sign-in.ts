@@ -45,7 +45,7 @@ export const startSignIn: Handler<'startSignIn'> = async (context, { body, addre
     for (const rate of IDENTIFIER_RATES) await rates.refund(rate, identifierHash);
     throw new Failure('code_not_sent');
   }
-  return { resendAfterSeconds: limits.rate.codeResend.perMs / 1000 };
+  return { identifier: value, resendAfterSeconds: limits.rate.codeResend.perMs / 1000 };
 };
 
 export const finishSignIn: Handler<'finishSignIn'> = async (context, { body, address }) => {
