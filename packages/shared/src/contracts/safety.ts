@@ -8,6 +8,18 @@ export const reportReasons = ['harassment', 'fake', 'unsafe', 'spam', 'other'] a
 export type ReportTarget = (typeof reportTargets)[number];
 export type ReportReason = (typeof reportReasons)[number];
 
+export const reportStates = ['open', 'actioned', 'dismissed'] as const;
+export type ReportState = (typeof reportStates)[number];
+
+/** Enough to recognise a hang by. Never its area or note. */
+const hangHeadingSchema = z.object({
+  title: z.string(),
+  airportIata: z.string(),
+  startAt: instant,
+  utcOffsetMinutes: z.number(),
+});
+export type HangHeading = z.output<typeof hangHeadingSchema>;
+
 export const reportInput = z.object({
   targetType: z.enum(reportTargets),
   targetId: id,
