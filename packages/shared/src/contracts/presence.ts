@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { airportCode, done } from './fields';
 import type { Route } from './route';
 import { meSchema } from './account';
+import type { visibilitySchema } from './visibility';
 
 export const presenceRoutes = {
   setVisibility: {
@@ -36,3 +37,5 @@ export const presenceRoutes = {
     output: done,
   },
 } as const satisfies Record<string, Route>;
+
+export type Visibility = z.output<typeof visibilitySchema>;
