@@ -15,13 +15,16 @@ export const staffLog = pgTable(
     staffId: uuid().notNull(),
     action: text().$type<StaffAction>().notNull(),
     memberId: uuid(),
-    /** The submission or report acted on. */
+    /** The submission, report or content acted on. */
     subjectId: uuid(),
   },
   (t) => [
     index('staff_log_views').on(t.seq).where(isPhotoView),
     index('staff_log_decisions')
       .on(t.seq)
+      .where(sql`not (${isPhotoView})`),
+    index('staff_log_by_staff')
+      .on(t.staffId, t.seq)
       .where(sql`not (${isPhotoView})`),
   ],
 );

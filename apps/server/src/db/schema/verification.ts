@@ -1,9 +1,34 @@
-import type { PhotoKind, Profile, VerificationState } from '@crew-meetup/shared';
+import type { PhotoKind, Profile, ReasonCode, VerificationState } from '@crew-meetup/shared';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { owner } from './accounts';
+import {
+  bigint,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { author, owner } from './accounts';
 import { bytes, flag, instant, sequence } from './columns';
 
+const decisionDetails = () => ({
+  reasonCode: text().$type<ReasonCode>(),
+  /** The reviewer's own words to the applicant. */
+  reason: text(),
+  /** For staff only. */
+  note: text(),
+  /** YYYY-MM. */
+  badgeExpires: text(),
+});
+
+const submissionReference = () =>
+  uuid()
+    .notNull()
+    .references(() => verifications.id, { onDelete: 'cascade' });
+
+/** `state` and the decision's details change only when a decision reaches the applicant. */
 export const verifications = pgTable(
   'verifications',
   {
@@ -15,9 +40,21 @@ export const verifications = pgTable(
     profile: jsonb().$type<Profile>().notNull(),
     previousApprovalId: uuid(),
     isResubmission: flag(),
-    reason: text(),
-    note: text(),
+    isRenewal: flag(),
+    ...decisionDetails(),
     reviewerId: uuid(),
+    /** The row of `decisions` that stands. */
+    decisionSeq: bigint({ mode: 'number' }),
+    /** Set while that decision is held. */
+    takesEffectAt: instant(),
+    /** When an approved badge's expiry next calls for a reminder or a lapse. */
+    badgeCheckAt: instant(),
+    skipNotes: jsonb()
+      .$type<{ staffId: string; text: string; at: string }[]>()
+      .notNull()
+      .default([]),
+    /** It was in the queue when staff were last told that the queue is late. */
+    staffReminded: flag(),
     revoked: flag(),
     leasedBy: uuid(),
     leaseEndsAt: instant(),
@@ -35,15 +72,48 @@ export const verifications = pgTable(
     index()
       .on(t.leasedBy)
       .where(sql`leased_by is not null`),
+    index('verifications_airline_queue')
+      .on(sql`(profile->>'airlineCode')`, t.seq)
+      .where(sql`state = 'pending'`),
+    index('verifications_birth_date').on(sql`(profile->>'birthDate')`),
+    index().on(t.reviewedAt),
+    index()
+      .on(t.takesEffectAt)
+      .where(sql`takes_effect_at is not null`),
+    index()
+      .on(t.badgeCheckAt)
+      .where(sql`badge_check_at is not null`),
   ],
 );
+
+/** Every decision, undone ones too. The staff log outlives a member, so it can't hold these words. */
+export const decisions = pgTable(
+  'decisions',
+  {
+    /** Of its row in the staff log. */
+    seq: bigint({ mode: 'number' }).primaryKey(),
+    verificationId: submissionReference(),
+    state: text().$type<'approved' | 'rejected'>().notNull(),
+    ...decisionDetails(),
+  },
+  (t) => [index().on(t.verificationId)],
+);
+
+/** What an airline's badge looks like. */
+export const airlineNotes = pgTable('airline_notes', {
+  airlineCode: text().primaryKey(),
+  text: text().notNull(),
+  staffId: author(),
+  at: instant().notNull(),
+});
+
+/** People who had an approval revoked and then deleted the account. */
+export const revokedPeople = pgTable('revoked_people', { personHash: text().primaryKey() });
 
 export const photos = pgTable(
   'photos',
   {
-    verificationId: uuid()
-      .notNull()
-      .references(() => verifications.id, { onDelete: 'cascade' }),
+    verificationId: submissionReference(),
     kind: text().$type<PhotoKind>().notNull(),
     sealed: bytes().notNull(),
     /** A keyed hash, to notice one photo on two accounts. */
