@@ -35,6 +35,8 @@ export const users = pgTable(
     visible: flag(),
     /** Null until the member's first choice. */
     visibleByDefault: boolean(),
+    /** Rises with each choice, arrival and departure, so that a late request can be told. */
+    presenceRevision: integer().notNull().default(0),
     noticeSwitches: jsonb().$type<Partial<NoticeSwitches>>().notNull().default({}),
     plan: text().$type<Plan>(),
     planExpiresAt: instant(),
