@@ -17,7 +17,7 @@ interface FormField<Value> {
   value: Value;
   onChange(value: Value | string): void;
   onBlur(): void;
-  /** Give it to the input that takes the focus when the field is wrong. */
+  /** Give it to the `Field`, or the control built on one, which is then shown when it is wrong. */
   focusRef: RefCallBack;
   /** Translated. */
   error: string | undefined;

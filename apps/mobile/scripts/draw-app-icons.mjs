@@ -4,16 +4,16 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
 const inApp = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
-const { grid, corner, ring, ringWidth, plane } = JSON.parse(
+const { ink, lime, grid, corner, ring, ringWidth, plane } = JSON.parse(
   await readFile(inApp('constants/brand.json'), 'utf8'),
 );
 
 const tile = (rounding) =>
-  `<rect width="${grid}" height="${grid}" rx="${rounding}" fill="#7132F5"/>`;
+  `<rect width="${grid}" height="${grid}" rx="${rounding}" fill="${ink}"/>`;
 const mark = (scale) => `
   <g transform="translate(${(grid * (1 - scale)) / 2} ${(grid * (1 - scale)) / 2}) scale(${scale})">
-    <path d="${ring}" fill="none" stroke="#fff" stroke-width="${ringWidth}" stroke-linecap="round"/>
-    <path d="${plane}" fill="#fff"/>
+    <path d="${ring}" fill="none" stroke="${lime}" stroke-width="${ringWidth}" stroke-linecap="round"/>
+    <path d="${plane}" fill="${lime}"/>
   </g>`;
 
 const pictures = [

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { playHaptic } from '@/services/haptics';
 
 export interface ToastOptions {
   tone?: 'neutral' | 'good' | 'warning' | 'danger';
@@ -15,8 +16,9 @@ let lastId = 0;
 
 export const useToasts = create<{ toasts: ToastMessage[] }>(() => ({ toasts: [] }));
 
-/** Shows a message at the top of the screen. Saying the same again replaces it. Returns its id. */
+/** Shows a message at the bottom of the screen. Saying the same again replaces it. Returns its id. */
 export function showToast(message: string, options: ToastOptions = {}): number {
+  if (options.tone && options.tone !== 'neutral') playHaptic(options.tone);
   useToasts.setState(({ toasts }) => ({
     toasts: [
       ...toasts.filter((toast) => toast.message !== message),

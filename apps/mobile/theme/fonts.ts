@@ -1,15 +1,16 @@
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { Platform } from 'react-native';
 
-export const fontFiles = { Inter_400Regular, Inter_500Medium, PlusJakartaSans_600SemiBold };
+// Emphasis uses the title face, since each further weight of Inter adds 343 kB to the app.
+export const fontFiles = { Inter_400Regular, PlusJakartaSans_700Bold, IBMPlexMono_500Medium };
 
-const family = (name: keyof typeof fontFiles): string =>
-  Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+const family = (name: keyof typeof fontFiles, fallback = 'system-ui, sans-serif'): string =>
+  Platform.OS === 'web' ? `${name}, ${fallback}` : name;
 
 export const fonts = {
   regular: family('Inter_400Regular'),
-  medium: family('Inter_500Medium'),
-  heading: family('PlusJakartaSans_600SemiBold'),
+  bold: family('PlusJakartaSans_700Bold'),
+  mono: family('IBMPlexMono_500Medium', 'ui-monospace, monospace'),
 };

@@ -1,5 +1,6 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { palettes, type Palette, type Scheme } from './palette';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { inkPalettes, palettes, type Palette, type Scheme } from './palette';
 
 export { radius, size, space, textScales } from './metrics';
 export { tones, type ColorName, type Tone } from './palette';
@@ -9,35 +10,35 @@ export interface Theme {
   scheme: Scheme;
   colors: Palette;
   /** Values for `boxShadow`. */
-  shadows: { card: string; floating: string };
+  shadows: { floating: string };
 }
 
-const themes: Record<Scheme, Theme> = {
+const themesOf = ({ light, dark }: Record<Scheme, Palette>): Record<Scheme, Theme> => ({
   light: {
     scheme: 'light',
-    colors: palettes.light,
-    shadows: {
-      card: '0 2px 10px rgba(16, 17, 20, 0.05)',
-      floating: '0 6px 24px rgba(16, 17, 20, 0.14)',
-    },
+    colors: light,
+    shadows: { floating: '0 8px 28px rgba(14, 17, 19, 0.14)' },
   },
-  dark: {
-    scheme: 'dark',
-    colors: palettes.dark,
-    shadows: { card: '0 2px 10px rgba(0, 0, 0, 0.3)', floating: '0 6px 24px rgba(0, 0, 0, 0.6)' },
-  },
-};
+  dark: { scheme: 'dark', colors: dark, shadows: { floating: '0 8px 28px rgba(0, 0, 0, 0.6)' } },
+});
 
-export function useTheme(): Theme {
-  return themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
-}
+export const pageThemes = themesOf(palettes);
+export const inkThemes = themesOf(inkPalettes);
 
-/** Makes a `useStyles` hook whose sheet is built once per scheme, for all who use it. */
+export const CurrentTheme = createContext(pageThemes.light);
+
+export const useTheme = (): Theme => use(CurrentTheme);
+
+/** Makes a `useStyles` hook whose sheet is built once per theme, for all who use it. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (theme: Theme) => T,
 ): () => T {
-  const sheets: Partial<Record<Scheme, T>> = {};
-  const sheetFor = (theme: Theme): T => (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
+  const sheets = new Map<Theme, T>();
+  function sheetFor(theme: Theme): T {
+    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+    sheets.set(theme, sheet);
+    return sheet;
+  }
   return function useStyles() {
     return sheetFor(useTheme());
   };

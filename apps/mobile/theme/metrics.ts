@@ -1,12 +1,13 @@
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
-export const radius = { button: 8, input: 10, card: 16, sheet: 24, round: 999 } as const;
+export const radius = { badge: 8, input: 14, card: 20, sheet: 28, round: 999 } as const;
 
 export const size = {
   touch: 44,
-  control: 52,
-  row: 64,
-  tabBar: 68,
+  control: 56,
+  field: 60,
+  row: 60,
+  tabBar: 64,
   /** The widest that a column of content gets. */
   column: 640,
   wideColumn: 1120,

@@ -1,13 +1,12 @@
-import { countCharacters, limits, type LengthName } from '@crew-meetup/shared';
+import { limits, type LengthName } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Counter } from '@/components/ui/counter';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useFormField, type FormFieldProps } from '@/hooks/form-field';
 
 type Props<Values extends FieldValues, Sent> = FormFieldProps<Values, Sent> &
   Omit<TextFieldProps, 'value' | 'error'> & {
-    /** Shows a character counter against this limit. */
+    /** Shows a character counter near this limit. */
     limit?: LengthName;
   };
 
@@ -22,10 +21,10 @@ export function FormTextField<Values extends FieldValues, Sent>({
   const text = String(value ?? '');
   return (
     <TextField
-      counter={limit && <Counter used={countCharacters(text)} limit={limits.length[limit].max} />}
+      countTo={limit && limits.length[limit].max}
       onBlur={onBlur}
       {...rest}
-      ref={focusRef}
+      focusRef={focusRef}
       value={text}
       error={error}
       onChangeText={(next) => {

@@ -1,15 +1,12 @@
-import { countCharacters, limits, type LengthName } from '@crew-meetup/shared';
+import { limits, type LengthName } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { z } from 'zod';
-import { Counter } from '@/components/ui/counter';
 import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { describeProblem } from '@/lib/failure-words';
-import { size } from '@/theme';
-
-const COUNTER_FROM = 0.8;
+import { size, space } from '@/theme';
 
 // A phone's field grows with its text. A browser's has to be told to.
 const GROWS_IN_BROWSER = Platform.OS === 'web' ? ({ fieldSizing: 'content' } as object) : undefined;
@@ -30,8 +27,6 @@ export function SendBox(props: SendBoxProps): ReactNode {
   const { schema, limit, sendLabel, unavailable, onSend, ...field } = props;
   const { data: body, error } = schema.safeParse(field.value);
   const problem = field.value.trim() ? error?.issues[0]?.message : undefined;
-  const used = countCharacters(field.value);
-  const { max } = limits.length[limit];
   return (
     <Row style={styles.row}>
       <TextField
@@ -39,7 +34,7 @@ export function SendBox(props: SendBoxProps): ReactNode {
         hideLabel
         placeholder={field.label}
         error={problem && describeProblem(problem)}
-        counter={used > max * COUNTER_FROM && <Counter used={used} limit={max} />}
+        countTo={limits.length[limit].max}
         fieldStyle={styles.field}
         style={[styles.input, GROWS_IN_BROWSER]}
         {...field}
@@ -60,10 +55,9 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
   field: { flex: 1 },
   input: {
-    minHeight: size.control - 2,
+    minHeight: size.touch,
     maxHeight: 140,
-    paddingVertical: 15,
     textAlignVertical: 'center',
   },
-  send: { width: size.control, height: size.control },
+  send: { width: size.touch + space.xs, height: size.touch + space.xs },
 });

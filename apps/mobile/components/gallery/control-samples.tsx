@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Counter } from '@/components/ui/counter';
 import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { PillChoice } from '@/components/ui/pills';
@@ -59,7 +58,7 @@ export function ControlSamples(): ReactNode {
         hint="Say what and where."
         value={title}
         onChangeText={setTitle}
-        counter={<Counter used={title.length} limit={60} />}
+        countTo={60}
       />
       <TextField label="Note" multiline error="Use 300 characters or fewer." />
       <SearchPicker

@@ -13,8 +13,8 @@ export function AddButton(
 ): ReactNode {
   const room = useWindowDimensions().width / useTextScale();
   return room < ROOM_FOR_LABEL ? (
-    <IconButton {...props} icon="plus" variant="tinted" />
+    <IconButton {...props} icon="plus" variant="filled" />
   ) : (
-    <Button {...props} icon="plus" compact variant="secondary" />
+    <Button {...props} icon="plus" compact />
   );
 }

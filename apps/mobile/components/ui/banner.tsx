@@ -5,19 +5,19 @@ import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
-export const TONE_ICONS: Record<Tone, IconName> = {
+export const TONE_ICONS = {
   neutral: 'info',
   accent: 'info',
   good: 'checkCircle',
   warning: 'warning',
   danger: 'alert',
   verified: 'shieldCheck',
-};
+} as const satisfies Partial<Record<Tone, IconName>>;
 
 interface BannerProps extends ViewProps {
   message: string;
   title?: string;
-  tone?: Tone;
+  tone?: keyof typeof TONE_ICONS;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
 }
@@ -58,7 +58,7 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.input },
+  banner: { flexDirection: 'row', gap: space.md, padding: 14, borderRadius: radius.input },
   words: { flex: 1, gap: 2 },
   action: {
     alignSelf: 'flex-start',

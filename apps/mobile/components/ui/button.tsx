@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { makeStyles, radius, size, space, useTheme, type ColorName } from '@/theme';
+import { makeStyles, size, space, useTheme, type ColorName } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 
 const LABEL_COLORS = {
-  primary: 'onFill',
+  primary: 'onLime',
+  ink: 'accentOnInk',
   secondary: 'ink',
-  ghost: 'accent',
+  tinted: 'ink',
+  ghost: 'ink',
   destructive: 'onFill',
   ghostDestructive: 'danger',
 } as const satisfies Record<string, ColorName>;
@@ -40,12 +42,14 @@ export function Button({
   return (
     <Tappable
       aria-busy={busy}
+      haptic={bare ? undefined : 'press'}
       pressedStyle={variant === 'primary' && !inactive ? styles.primaryDown : undefined}
       {...rest}
       onPress={(event) => !busy && onPress?.(event)}
       style={[
         styles.button,
         compact && styles.compact,
+        bare && styles.bare,
         !bare && styles[inactive ? 'inactive' : variant],
         style,
       ]}
@@ -53,9 +57,9 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} color={color} />
+        icon && <Icon name={icon} size={compact ? 18 : 20} color={color} />
       )}
-      <Text preset={compact ? 'label' : 'strong'} color={color} center style={styles.label}>
+      <Text preset={compact ? 'label' : 'heading'} color={color} center style={styles.label}>
         {label}
       </Text>
     </Tappable>
@@ -73,15 +77,18 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderRadius: radius.button,
-    borderWidth: 1,
+    borderRadius: size.control / 2,
+    borderWidth: 1.5,
     borderColor: 'transparent',
   },
   compact: { minHeight: size.touch },
   label: { flexShrink: 1 },
-  primary: { backgroundColor: colors.accent },
-  primaryDown: { backgroundColor: colors.accentDown },
-  secondary: { backgroundColor: colors.card, borderColor: colors.rim },
+  bare: { minHeight: size.touch, paddingHorizontal: space.sm },
+  primary: { backgroundColor: colors.lime },
+  primaryDown: { backgroundColor: colors.limeDown },
+  ink: { backgroundColor: colors.ink },
+  secondary: { borderColor: colors.rim },
+  tinted: { backgroundColor: colors.inset },
   destructive: { backgroundColor: colors.danger },
-  inactive: { backgroundColor: colors.inset, borderColor: colors.divider },
+  inactive: { backgroundColor: colors.inset },
 }));

@@ -36,13 +36,14 @@ export function ConfirmSheet({
         <>
           <Button
             label={confirmLabel}
-            variant={destructive ? 'destructive' : 'primary'}
+            variant={destructive ? 'destructive' : 'ink'}
+            decides={confirmLabel}
             busy={busy}
             onPress={() => onConfirm()}
           />
           <Button
             label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
+            variant="ghost"
             onPress={() => sheet.onClose()}
           />
         </>

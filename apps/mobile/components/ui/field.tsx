@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useImperativeHandle, useRef, type ReactNode, type Ref, type RefObject } from 'react';
+import { View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import { makeStyles, radius, size, space } from '@/theme';
-import { Column, Row } from './flex';
+import { Row } from './flex';
 import { Text } from './text';
+import { useFocusField } from './use-focus-field';
 
 export interface FieldLabels {
   label: string;
@@ -11,12 +12,16 @@ export interface FieldLabels {
   hint?: string;
   /** Takes the hint's place. */
   error?: string;
+  /** From `useFormField`: through it, a form scrolls to its first wrong field and focuses it. */
+  focusRef?: Ref<{ focus(): void }>;
 }
 
 interface FieldProps extends FieldLabels {
   counter?: ReactNode;
   /** The id of the hint or error, for the control's `aria-describedby`. */
   noteId?: string;
+  /** The text input that takes the keyboard when the field is focused. */
+  inputRef?: RefObject<TextInput | null>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -27,24 +32,36 @@ export function Field({
   hideLabel,
   hint,
   error,
+  focusRef,
   counter,
   noteId,
+  inputRef,
   style,
   children,
 }: FieldProps): ReactNode {
+  const styles = useFieldBoxStyles();
+  const view = useRef<View>(null);
+  const focusField = useFocusField();
+  useImperativeHandle(focusRef, () => ({
+    focus: () => void (view.current && focusField(view.current, inputRef?.current)),
+  }));
   const note = error || hint;
   return (
-    <Column gap="sm" style={style}>
-      {!hideLabel && <Text preset="strong">{label}</Text>}
+    <View ref={view} collapsable={false} style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text preset="overline" color="muted">
+          {label}
+        </Text>
+      )}
       {children}
       {Boolean(note || counter) && (
-        <Row style={{ alignItems: 'flex-start', justifyContent: 'flex-end' }}>
+        <Row style={styles.notes}>
           {Boolean(note) && (
             <Text
               id={noteId}
               role={error ? 'alert' : undefined}
               aria-live={error ? 'assertive' : undefined}
-              preset={error ? 'detail' : 'caption'}
+              preset="caption"
               color={error ? 'danger' : 'muted'}
               style={{ flex: 1 }}
             >
@@ -54,23 +71,26 @@ export function Field({
           {counter}
         </Row>
       )}
-    </Column>
+    </View>
   );
 }
 
-/** The box that text fields and pickers share. */
+/** The filled box that text fields, pickers and steppers share. */
 export const useFieldBoxStyles = makeStyles(({ colors }) => ({
+  field: { gap: space.sm },
+  notes: { alignItems: 'flex-start', justifyContent: 'flex-end', paddingHorizontal: space.xs },
   box: {
-    minHeight: size.control,
+    minHeight: size.field,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 14,
     borderRadius: radius.input,
-    borderWidth: 1,
-    borderColor: colors.outline,
+    borderWidth: 2,
+    borderColor: colors.inset,
     backgroundColor: colors.inset,
   },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  unlabelled: { minHeight: size.touch + space.xs, borderRadius: radius.sheet },
+  focused: { borderColor: colors.ink, backgroundColor: colors.card },
+  invalid: { borderColor: colors.danger },
 }));

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   useWindowDimensions,
@@ -11,9 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { currentMe } from '@/hooks/account';
 import { startPathOf } from '@/lib/stage';
 import { followScroll } from '@/stores/tab-bar';
-import { makeStyles, size, space, textScales } from '@/theme';
-import { IconButton } from './icon-button';
-import { Text } from './text';
+import { makeStyles, size, space } from '@/theme';
+import { ScreenTitleBar } from './screen-title-bar';
+import { ToastHost } from './toast-host';
 
 export interface FrameProps {
   /** Without one there is no header. */
@@ -63,7 +62,7 @@ export function useFrameScroll(
   return {
     contentContainerStyle: {
       paddingHorizontal: side,
-      paddingTop: frame.tab ? space.sm : space.lg,
+      paddingTop: space.sm,
       paddingBottom: space.xl + (frame.footer ? 0 : bottom),
     },
     keyboardShouldPersistTaps: 'handled',
@@ -77,7 +76,6 @@ export function useFrameScroll(
 /** The header and footer of every screen. `Screen` and `ListScreen` fill it. */
 export function Frame({ children, ...frame }: FrameProps & { children: ReactNode }): ReactNode {
   const { title, subtitle, action, tab, back = !tab, banner, footer } = frame;
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { side, bottom } = useMargins(frame);
@@ -90,40 +88,17 @@ export function Frame({ children, ...frame }: FrameProps & { children: ReactNode
       style={[styles.page, { paddingTop: top }]}
     >
       {title !== undefined && (
-        <View style={[styles.header, column, tab ? styles.tabHeader : styles.ruled]}>
-          {back && (
-            <IconButton
-              icon="back"
-              label={t('common.back')}
-              style={styles.back}
-              onPress={() => (back === true ? goBack() : back())}
-            />
-          )}
-          <View style={styles.fill}>
-            <Text
-              preset={tab ? 'hero' : 'heading'}
-              level={1}
-              numberOfLines={2}
-              maxFontSizeMultiplier={textScales.headline}
-            >
-              {title}
-            </Text>
-            {Boolean(subtitle) && (
-              <Text
-                preset={tab ? 'detail' : 'caption'}
-                color="muted"
-                numberOfLines={2}
-                maxFontSizeMultiplier={textScales.headline}
-              >
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          {action}
+        <View style={column}>
+          <ScreenTitleBar
+            {...{ title, subtitle, action }}
+            large={tab}
+            onBack={back === true ? goBack : back || undefined}
+          />
         </View>
       )}
       {banner && <View style={column}>{banner}</View>}
       <View style={styles.fill}>{children}</View>
+      <ToastHost style={[column, { paddingBottom: space.sm + (footer ? 0 : bottom) }]} />
       {footer && (
         <View style={[styles.footer, column, { paddingBottom: bottom + space.md }]}>{footer}</View>
       )}
@@ -134,15 +109,5 @@ export function Frame({ children, ...frame }: FrameProps & { children: ReactNode
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  header: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.xs,
-  },
-  tabHeader: { minHeight: 68, paddingTop: space.lg, paddingBottom: space.sm },
-  ruled: { borderBottomWidth: 1, borderColor: colors.divider },
-  back: { marginLeft: -space.md },
-  footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.divider },
+  footer: { gap: space.sm, paddingTop: space.md },
 }));

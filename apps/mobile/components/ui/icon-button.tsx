@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { makeStyles, radius, size, type ColorName } from '@/theme';
+import { View } from 'react-native';
+import { makeStyles, radius, size, space, type ColorName } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
 
 interface IconButtonProps extends Omit<TappableProps, 'children'> {
   icon: IconName;
@@ -9,17 +11,22 @@ interface IconButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
   color?: ColorName;
   iconSize?: number;
-  variant?: 'plain' | 'tinted' | 'filled';
+  /** A grey circle, a lime one, or the icon alone. */
+  variant?: 'tinted' | 'filled' | 'plain';
+  /** Shown in a badge when above 0. Say it in the label too. */
+  count?: number;
 }
 
-const ICON_COLORS = { plain: 'ink', tinted: 'accent', filled: 'onFill' } as const;
+const ICON_COLORS = { plain: 'ink', tinted: 'ink', filled: 'onLime' } as const;
+const MOST_COUNTED = 9;
 
 export function IconButton({
   icon,
   label,
-  variant = 'plain',
+  variant = 'tinted',
+  count = 0,
   color = ICON_COLORS[variant],
-  iconSize = 24,
+  iconSize = 22,
   style,
   ...rest
 }: IconButtonProps): ReactNode {
@@ -32,6 +39,13 @@ export function IconButton({
       style={[styles.button, variant !== 'plain' && styles[inactive ? 'inactive' : variant], style]}
     >
       <Icon name={icon} size={iconSize} color={inactive ? 'outline' : color} />
+      {count > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <Text preset="tag" color="accentOnInk" maxFontSizeMultiplier={1}>
+            {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
+          </Text>
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -44,7 +58,19 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  tinted: { backgroundColor: colors.accentTint },
-  filled: { backgroundColor: colors.accent },
+  tinted: { backgroundColor: colors.inset },
+  filled: { backgroundColor: colors.lime },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    minWidth: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.ink,
+  },
   inactive: { backgroundColor: colors.inset },
 }));

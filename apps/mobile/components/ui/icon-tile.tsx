@@ -9,7 +9,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps): ReactNode {
+export function IconTile({ icon, tone = 'plain', size = 40 }: IconTileProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -22,7 +22,7 @@ export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps): R
         backgroundColor: colors[tones[tone].surface],
       }}
     >
-      <Icon name={icon} size={size * 0.55} color={tones[tone].text} />
+      <Icon name={icon} size={size / 2} color={tones[tone].text} />
     </View>
   );
 }

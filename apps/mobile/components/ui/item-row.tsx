@@ -32,13 +32,13 @@ export function ItemRow({
   const chevron = rest.onPress && <Icon name="chevronRight" color="faint" />;
   return (
     <Container {...(rest as object)} style={[styles.row, style]}>
-      {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : 'accent'} /> : leading}
+      {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : 'plain'} size={36} /> : leading}
       <View style={styles.words}>
         <Text preset="strong" color={destructive ? 'danger' : 'ink'} style={styles.title}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text preset="detail" color="muted">
+          <Text preset="caption" color="muted">
             {subtitle}
           </Text>
         )}
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: 10,
   },
   // Or a name in Arabic script would sit at the far end from its avatar.
   title: { textAlign: 'left' },

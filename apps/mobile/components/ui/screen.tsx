@@ -1,6 +1,7 @@
 import { useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView } from 'react-native';
 import { space } from '@/theme';
+import { EnclosingScroll } from './enclosing-scroll';
 import { Frame, useFrameScroll, type FrameProps } from './frame';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -28,7 +29,7 @@ export function Screen({ onRefresh, scrollRef, children, ...frame }: ScreenProps
         refreshControl={refreshControl}
         contentContainerStyle={[scroll.contentContainerStyle, { flexGrow: 1, gap: space.lg }]}
       >
-        {children}
+        <EnclosingScroll value={ref}>{children}</EnclosingScroll>
       </ScrollView>
     </Frame>
   );

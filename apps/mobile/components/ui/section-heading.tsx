@@ -12,7 +12,7 @@ interface SectionHeadingProps extends ViewProps {
 export function SectionHeading({ title, action, style, ...rest }: SectionHeadingProps): ReactNode {
   return (
     <Row {...rest} style={[{ paddingTop: space.sm }, style]}>
-      <Text preset="overline" color="faint" level={2} style={{ flex: 1 }}>
+      <Text preset="overline" color="muted" level={2} style={{ flex: 1 }}>
         {title}
       </Text>
       {action}

@@ -1,5 +1,6 @@
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { space } from '@/theme';
 import { Field, useFieldBoxStyles, type FieldLabels } from './field';
 import { Icon, type IconName } from './icon';
@@ -19,6 +20,7 @@ export function SelectBox({
   hideLabel,
   hint,
   error,
+  focusRef,
   valueText,
   placeholder,
   icon,
@@ -30,7 +32,7 @@ export function SelectBox({
   const noteId = useId();
   const shown = valueText || placeholder || t('common.choose');
   return (
-    <Field {...{ label, hideLabel, hint, error, noteId, style }}>
+    <Field hideLabel {...{ label, hint, error, noteId, style }} focusRef={focusRef}>
       <Tappable
         aria-label={`${label}: ${shown}`}
         aria-haspopup="dialog"
@@ -39,9 +41,16 @@ export function SelectBox({
         style={[box.box, Boolean(error) && box.invalid]}
       >
         {icon && <Icon name={icon} color="muted" />}
-        <Text color={valueText ? 'ink' : 'faint'} style={{ flex: 1, paddingVertical: space.md }}>
-          {shown}
-        </Text>
+        <View style={{ flex: 1, gap: 1, paddingVertical: space.sm }}>
+          {!hideLabel && (
+            <Text preset="caption" color="muted">
+              {label}
+            </Text>
+          )}
+          <Text preset="input" color={valueText ? 'ink' : 'faint'}>
+            {shown}
+          </Text>
+        </View>
         <Icon name="chevronDown" color="muted" />
       </Tappable>
     </Field>

@@ -14,6 +14,7 @@ import { makeStyles, radius, space } from '@/theme';
 import { IconButton } from './icon-button';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 import { useGlide } from './motion';
+import { PageColors } from './surfaces';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
 import { useWideWindow } from './use-wide-window';
@@ -59,9 +60,10 @@ export function Sheet({ open, above, ...panel }: SheetProps): ReactNode {
       aria-hidden={Platform.OS === 'web' && Boolean(above)}
       onRequestClose={panel.onClose}
     >
-      <Panel {...panel} />
+      <PageColors>
+        <Panel {...panel} />
+      </PageColors>
       <IsAboveSheet value>{above}</IsAboveSheet>
-      <ToastHost />
     </Modal>
   );
 }
@@ -88,6 +90,7 @@ function Panel({
         onResponderRelease={() => onClose()}
       />
       <View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xl }]}>
+        <ToastHost style={styles.toasts} />
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
@@ -101,12 +104,7 @@ function Panel({
             <Text preset="title" level={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton
-              icon="close"
-              color="muted"
-              label={t('common.close')}
-              onPress={() => onClose()}
-            />
+            <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
           </View>
           {header && <View style={styles.fixed}>{header}</View>}
           <ScrollView
@@ -131,17 +129,18 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
+    backgroundColor: colors.page,
     boxShadow: shadows.floating,
   },
   dialog: { width: 480, borderRadius: radius.sheet, padding: space.sm },
+  toasts: { padding: space.sm },
   tall: { height: 720 },
   titleBar: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    paddingTop: space.md,
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
+    gap: space.sm,
+    padding: space.lg,
+    paddingBottom: space.xs,
   },
   title: { flex: 1, minWidth: 0, paddingVertical: 9 },
   fixed: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
-import { space, useTheme, type Tone } from '@/theme';
+import { radius, space, useTheme, type Tone } from '@/theme';
 import { Button, type ButtonProps } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -25,9 +25,10 @@ export function EmptyState({
   style,
   ...rest
 }: EmptyStateProps): ReactNode {
+  const { colors } = useTheme();
   return (
-    <View {...rest} style={[styles.state, style]}>
-      {icon && <IconTile icon={icon} tone={tone} size={56} />}
+    <View {...rest} style={[styles.state, styles.dashed, { borderColor: colors.rim }, style]}>
+      {icon && <IconTile icon={icon} tone={tone} size={48} />}
       <View style={styles.words}>
         <Text preset="heading" level={2} center>
           {title}
@@ -38,7 +39,7 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      {action && <Button variant="secondary" style={styles.action} {...action} />}
+      {action && <Button compact variant="ink" style={styles.action} {...action} />}
       {children}
     </View>
   );
@@ -88,6 +89,13 @@ export function LoadingState({
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: space.lg, paddingVertical: space.xxl },
+  dashed: {
+    paddingVertical: space.xl,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+  },
   words: { width: '100%', maxWidth: 320, gap: space.xs },
-  action: { minWidth: 200 },
+  action: { minWidth: 160 },
 });

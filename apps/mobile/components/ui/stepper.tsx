@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { makeStyles, space } from '@/theme';
-import { Field, useFieldBoxStyles, type FieldLabels } from './field';
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
+import { Card } from './card';
+import { Field, type FieldLabels } from './field';
+import { Row } from './flex';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -24,41 +26,46 @@ export function Stepper({
   ...labels
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { box } = useFieldBoxStyles();
   const { label } = labels;
   return (
-    <Field {...labels}>
-      <View role="group" aria-label={label} style={[box, styles.stepper]}>
-        <IconButton
-          icon="minus"
-          color="accent"
-          label={t('common.decrease', { label })}
-          unavailable={value <= min}
-          onPress={() => (value <= min ? onLimit?.('min') : onChange(value - 1))}
-        />
-        <Text preset="figure" center aria-live="polite" style={styles.value}>
-          {value}
-        </Text>
-        <IconButton
-          icon="plus"
-          color="accent"
-          label={t('common.increase', { label })}
-          unavailable={value >= max}
-          onPress={() => (value >= max ? onLimit?.('max') : onChange(value + 1))}
-        />
-      </View>
+    <Field {...labels} hideLabel>
+      <Card role="group" aria-label={label} style={styles.stepper}>
+        {!labels.hideLabel && (
+          <Text preset="strong" style={styles.label}>
+            {label}
+          </Text>
+        )}
+        <Row gap="xs">
+          <IconButton
+            icon="minus"
+            label={t('common.decrease', { label })}
+            unavailable={value <= min}
+            onPress={() => (value <= min ? onLimit?.('min') : onChange(value - 1))}
+          />
+          <Text preset="figure" center aria-live="polite" style={styles.value}>
+            {value}
+          </Text>
+          <IconButton
+            icon="plus"
+            variant="filled"
+            label={t('common.increase', { label })}
+            unavailable={value >= max}
+            onPress={() => (value >= max ? onLimit?.('max') : onChange(value + 1))}
+          />
+        </Row>
+      </Card>
     </Field>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  stepper: { alignSelf: 'flex-start', gap: space.xs, paddingHorizontal: space.xs },
-  value: {
-    minWidth: 52,
-    paddingHorizontal: space.sm,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.divider,
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: space.sm,
   },
-}));
+  label: { flexShrink: 1 },
+  value: { minWidth: 44 },
+});

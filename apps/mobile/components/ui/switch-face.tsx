@@ -10,8 +10,8 @@ export function SwitchFace({ on }: { on: boolean }): ReactNode {
     <View aria-hidden style={{ pointerEvents: 'none' }}>
       <Switch
         value={on}
-        thumbColor={palettes.light.page}
-        trackColor={{ true: colors.accent, false: colors.outline }}
+        thumbColor={on ? colors.onLime : palettes.light.card}
+        trackColor={{ true: colors.lime, false: colors.outline }}
       />
     </View>
   );

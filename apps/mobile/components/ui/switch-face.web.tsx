@@ -7,13 +7,14 @@ export function SwitchFace({ on }: { on: boolean }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.track, on && styles.on]}>
-      <View style={styles.thumb} />
+      <View style={[styles.thumb, on && styles.thumbOn]} />
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
-  on: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: colors.page },
+  on: { alignItems: 'flex-end', backgroundColor: colors.lime },
+  thumbOn: { backgroundColor: colors.onLime },
+  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: colors.card },
 }));

@@ -12,6 +12,7 @@ export function SwitchRow({ value, onChange, ...rest }: SwitchRowProps): ReactNo
   return (
     <ItemRow
       role="switch"
+      haptic="choice"
       aria-checked={value}
       {...rest}
       onPress={() => onChange(!value)}

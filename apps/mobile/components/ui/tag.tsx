@@ -16,7 +16,7 @@ export function Tag({ label, tone = 'neutral', icon, style, ...rest }: TagProps)
   const { text, surface } = tones[tone];
   return (
     <View {...rest} style={[styles.tag, { backgroundColor: colors[surface] }, style]}>
-      {icon && <Icon name={icon} size={14} color={text} />}
+      {icon && <Icon name={icon} size={13} color={text} />}
       <Text preset="tag" color={text} style={styles.label}>
         {label}
       </Text>
@@ -30,9 +30,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: 10,
-    paddingVertical: space.xs,
-    borderRadius: radius.round,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.badge,
   },
   label: { flexShrink: 1 },
 });

@@ -8,7 +8,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useBrowserManners } from './use-browser-manners';
+import { playHaptic, type Haptic } from '@/services/haptics';
+import { useAriaAndSpaceKey } from './use-aria-and-space-key';
+import { noteTap, useTapGuard, type Subject } from './use-tap-guard';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
@@ -16,6 +18,12 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   pressedStyle?: StyleProp<ViewStyle>;
   /** Announced as disabled, but `onPress` still runs, so that it can say why. */
   unavailable?: boolean;
+  /**
+   * For a control that decides something: what it decides about. It then ignores presses for half
+   * a second after it takes another control's place, and looks the same meanwhile.
+   */
+  decides?: Subject;
+  haptic?: Haptic;
 }
 
 const DIMMED = { opacity: 0.6 };
@@ -25,12 +33,16 @@ export function Tappable({
   style,
   pressedStyle = DIMMED,
   unavailable,
+  decides,
+  haptic,
+  onPress,
   children,
   ...rest
 }: TappableProps): ReactNode {
   const control = useRef<View>(null);
-  const inactive = Boolean(unavailable || rest.disabled);
-  useBrowserManners(control, inactive);
+  const isGuarded = useTapGuard(decides);
+  const inactive = Boolean(unavailable || rest.disabled || isGuarded);
+  useAriaAndSpaceKey(control, inactive);
   return (
     <Pressable
       ref={control}
@@ -39,7 +51,13 @@ export function Tappable({
       {...rest}
       // On a phone, `disabled={false}` would override aria-disabled.
       disabled={rest.disabled || undefined}
-      style={({ pressed }) => [style, pressed && pressedStyle]}
+      style={({ pressed }) => [style, pressed && !isGuarded && pressedStyle]}
+      onPress={(event) => {
+        if (isGuarded) return;
+        noteTap();
+        if (haptic) playHaptic(haptic);
+        onPress?.(event);
+      }}
     >
       {/* Android passes over a view that is announced as disabled, and takes taps on its children only. */}
       {unavailable && Platform.OS === 'android' && (

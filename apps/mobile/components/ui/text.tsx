@@ -12,12 +12,14 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
+const HEADLINES: TextPreset[] = ['display', 'hero', 'title'];
+
 export function Text({
   preset = 'body',
   color = 'ink',
   center,
   level,
-  maxFontSizeMultiplier = textScales[preset === 'hero' ? 'headline' : 'usual'],
+  maxFontSizeMultiplier = textScales[HEADLINES.includes(preset) ? 'headline' : 'usual'],
   style,
   ...rest
 }: TextProps): ReactNode {

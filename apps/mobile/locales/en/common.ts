@@ -25,5 +25,13 @@ export const common = {
     days_one: 'a day ago',
     days_other: '{{count}} days ago',
   },
+  appearance: {
+    title: 'Appearance',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+    unsaved: 'This device couldn’t save that, so it lasts until you close the app.',
+  },
+  unreadMessages: 'Unread messages',
   tabs: { home: 'Home', base: 'Base', myHangs: 'My Hangs', settings: 'Settings' },
 } as const;

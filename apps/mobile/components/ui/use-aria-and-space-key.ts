@@ -2,7 +2,7 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 /** Phones need nothing here: see the web twin. */
-export const useBrowserManners: (
+export const useAriaAndSpaceKey: (
   control: RefObject<View | null>,
   inactive: boolean,
 ) => void = () => {};

@@ -11,7 +11,7 @@ function pressOnSpace(this: HTMLElement, event: KeyboardEvent): void {
  * react-native-web drops `aria-disabled` from a control that still takes presses, and lets Space
  * press buttons only, not switches or radios.
  */
-export function useBrowserManners(control: RefObject<View | null>, inactive: boolean): void {
+export function useAriaAndSpaceKey(control: RefObject<View | null>, inactive: boolean): void {
   useLayoutEffect(() => {
     const element = control.current as unknown as HTMLElement;
     if (inactive) element.setAttribute('aria-disabled', 'true');
