@@ -1,17 +1,24 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { runSql, urlOfDatabase } from '../../apps/server/test/support/locations';
+import { startPostgres } from '../../apps/server/test/support/postgres-server';
 import { startCommand } from './command';
+import { SECRET } from './server';
 
-/** Creating a database takes seconds and copying one doesn't, so an empty one is made once. */
+/** One PostgreSQL for the whole run, with a migrated database that each test copies. */
 export default async function makeEmptyDatabase() {
-  const root = await mkdtemp(join(tmpdir(), 'crew-meetup-e2e-'));
-  process.env.E2E_ROOT = root;
-  const server = await startCommand('serve', {
-    DATA_DIR: join(root, 'empty'),
-    // Required, and never called here.
-    SMTP_URL: 'smtp://127.0.0.1:2525',
-  });
-  await server.stop();
-  return () => rm(root, { recursive: true, force: true });
+  const postgres = await startPostgres();
+  process.env.E2E_POSTGRES = postgres.url;
+  try {
+    await runSql(postgres.url, 'create database migrated');
+    const server = await startCommand('serve', {
+      DATABASE_URL: urlOfDatabase(postgres.url, 'migrated'),
+      SECRET,
+      // Required, and never called here.
+      SMTP_URL: 'smtp://127.0.0.1:2525',
+    });
+    await server.stop();
+  } catch (error) {
+    await postgres.stop();
+    throw error;
+  }
+  return postgres.stop;
 }

@@ -14,7 +14,7 @@ import { startServer, type Server } from './server';
 export { expect };
 export { aTip } from './community';
 export { aPhoto } from './photos';
-export { STAFF_EMAILS } from './server';
+export { STAFF_EMAILS, SUPPORT_EMAIL } from './server';
 
 const CENTRAL_LONDON = { latitude: 51.5079, longitude: -0.1281 };
 

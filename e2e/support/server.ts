@@ -1,18 +1,23 @@
-import { cp, mkdtemp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { randomUUID } from 'node:crypto';
+import { runSql, urlOfDatabase } from '../../apps/server/test/support/locations';
 import { startCommand } from './command';
 import { startInbox } from './inbox';
 
 export const STAFF_EMAILS = ['staff@example.com', 'second-staff@example.com'];
+export const SECRET = 'a secret that only these tests use';
+export const SUPPORT_EMAIL = 'help@example.com';
 
 /** `crew-meetup serve` on an empty database, or the demo on its own data. */
 export async function startServer(command: 'serve' | 'demo', overrides: Record<string, string>) {
-  const root = process.env.E2E_ROOT!;
-  const dataDir = await mkdtemp(join(root, 'data-'));
-  if (command === 'serve') await cp(join(root, 'empty'), dataDir, { recursive: true });
+  const postgres = process.env.E2E_POSTGRES!;
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const databaseUrl = urlOfDatabase(postgres, name);
+  await runSql(postgres, `create database ${name} template migrated`);
   const inbox = await startInbox();
   const settings = {
-    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
+    SECRET,
+    SUPPORT_EMAIL,
     STAFF: STAFF_EMAILS.join(','),
     ...inbox.settings,
     ...overrides,
@@ -27,6 +32,9 @@ export async function startServer(command: 'serve' | 'demo', overrides: Record<s
   }
   return {
     url,
+    inbox,
+    /** For what only time would bring about. */
+    sql: (text: string) => runSql(databaseUrl, text),
     nextCode: inbox.nextCode,
     log: () => running.log(),
     stop,
@@ -35,7 +43,7 @@ export async function startServer(command: 'serve' | 'demo', overrides: Record<s
     async dispose() {
       await running.stop('SIGKILL');
       inbox.close();
-      await rm(dataDir, { recursive: true, force: true });
+      await runSql(postgres, `drop database ${name} with (force)`);
     },
   };
 }

@@ -11,6 +11,7 @@ export const keys = {
   /** All that only a verified member may see. */
   content: ['content'],
   airport: ['content', 'airport'],
+  homes: ['content', 'airport', 'home'],
   home: (airport: string | null) => ['content', 'airport', 'home', airport] as const,
   moreCrew: (airport: string | null) => ['content', 'airport', 'crew', airport] as const,
   moreHangs: (airport: string | null) => ['content', 'airport', 'hangs', airport] as const,
@@ -18,7 +19,7 @@ export const keys = {
   hang: (id: string) => ['content', 'hang', id] as const,
   messages: (hangId: string) => ['content', 'messages', hangId] as const,
   allMyHangs: ['content', 'myHangs'],
-  myHangs: (when: 'upcoming' | 'past') => ['content', 'myHangs', when] as const,
+  myHangs: (when: 'upcoming' | 'waiting' | 'past') => ['content', 'myHangs', when] as const,
   feeds: ['content', 'feed'],
   feed: (type?: PostType) => ['content', 'feed', type ?? 'all'] as const,
   post: (id: string) => ['content', 'post', id] as const,

@@ -1,6 +1,7 @@
 import { DAY_MS, limits, type Hang, type Home } from '@crew-meetup/shared';
 import { partialMatchKey, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { keys } from './query-keys';
+import { savedThread } from './thread';
 
 /** Raise it when a saved answer changes shape. Saved answers are then fetched afresh. */
 export const SAVED_QUERIES_VERSION = '1';
@@ -27,6 +28,7 @@ const savers: [prefix: QueryKey, save: (data: never) => unknown][] = [
   [keys.me, whole],
   [keys.home(null).slice(0, -1), withoutCrew],
   [keys.hangs, (hang: Hang) => (hang.relation ? hang : undefined)],
+  [keys.messages('').slice(0, -1), savedThread],
   [keys.allMyHangs, firstPage],
   [keys.feeds, firstPage],
   [keys.post('').slice(0, -1), whole],

@@ -42,6 +42,7 @@ export const limits = {
     leasesPerReviewer: 2,
     submissionsPerDay: 3,
     holdMs: 8_000,
+    badgeYearsAhead: 20,
     renewalLeadMs: 30 * DAY_MS,
     remindStaffAfterMs: DAY_MS,
   },
@@ -51,7 +52,14 @@ export const limits = {
   reportableMs: 30 * DAY_MS,
   page: { size: 50, homeHangs: 20 },
   request: { bodyBytes: 256 * KB, jsonDepth: 8 },
-  socket: { frameBytes: 64 * KB, perAccount: 8, threads: 20, backlogBytes: 1 * MB },
+  socket: {
+    frameBytes: 64 * KB,
+    perAccount: 8,
+    threads: 20,
+    followedHangs: 4,
+    followedPages: 40,
+    backlogBytes: 1 * MB,
+  },
   rate: {
     // Whole crews share one hotel or airport address.
     codesPerAddress: { count: 300, perMs: HOUR_MS },

@@ -32,6 +32,9 @@ export function GuardedStack(): ReactNode {
         <Stack.Screen name="hangs/new" />
         <Stack.Screen name="hangs/[id]/index" />
         <Stack.Screen name="hangs/[id]/thread" />
+        <Stack.Screen name="hangs/[id]/edit" />
+        <Stack.Screen name="met/index" />
+        <Stack.Screen name="met/[id]" />
         <Stack.Screen name="posts/new" />
         <Stack.Screen name="posts/[id]" />
         <Stack.Screen name="membership" />
@@ -53,6 +56,7 @@ export function GuardedStack(): ReactNode {
         <Stack.Screen name="staff/queue" />
         <Stack.Screen name="staff/review" />
         <Stack.Screen name="staff/history" />
+        <Stack.Screen name="staff/members/[id]" />
         <Stack.Screen name="staff/reports" />
         <Stack.Screen name="staff/suspensions" />
         <Stack.Screen name="staff/founding" />

@@ -3,7 +3,7 @@ import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } f
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
-export type HashPurpose = 'identifier' | 'code' | 'address' | 'photo' | 'request';
+export type HashPurpose = 'identifier' | 'code' | 'address' | 'person' | 'photo' | 'request';
 
 /** Everything that depends on SECRET. Changing how any of it is derived orphans stored data. */
 export interface Keys {

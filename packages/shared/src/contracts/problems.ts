@@ -16,6 +16,9 @@ const tooLong = Object.fromEntries(
 export const problems = {
   ...tooLong,
   displayName_too_short: 'Enter your name',
+  firstName_too_short: 'Enter the first name that crew will see',
+  firstName_like_staff: 'That name could be taken for staff or the app. Use your own',
+  firstName_whole_name: 'Give your first name alone. Crew never see the rest',
   hangTitle_too_short: `Give it a title of ${length.hangTitle.min} characters or more`,
   hangArea_too_short: 'Say where to meet',
   message_too_short: 'Write a message',
@@ -26,6 +29,7 @@ export const problems = {
   unreadable_text: 'Remove the control characters',
   email_invalid: 'Enter an email address like name@example.com',
   phone_invalid: 'Enter a valid phone number',
+  phone_not_mobile: 'Use a mobile number. We can’t text landlines or premium-rate numbers',
   phone_needs_country: 'Start the number with + and its country code',
   one_identifier: 'Give either an email or a phone number',
   code_invalid: `Enter the ${code.digits}-digit code`,
@@ -44,6 +48,9 @@ export const problems = {
   start_too_far: 'Choose a time in the next 24 hours',
   report_reason_required: 'Choose a reason',
   cap_invalid: 'Enter a whole number from 0 to 1,000,000',
+  month_invalid: 'Enter the month and year, like 08/29',
+  month_past: 'That month has passed. Reject an expired badge',
+  month_too_far: `Enter a month in the next ${limits.review.badgeYearsAhead} years`,
   confirm_delete: 'Type DELETE to confirm',
 } as const;
 
