@@ -8,6 +8,7 @@ import { keys } from '@/lib/query-keys';
 import { parseWholeNumber } from '@/lib/whole-number';
 import type { PlanOffer, PurchaseResult } from '@/services/billing';
 import { serverNow } from '@/services/clock';
+import type { SimulatedOutcome } from '@/services/local-billing';
 import { showToast } from '@/stores/toasts';
 import type { AccountServices } from '@/sync/account-services';
 import { currentMe, useAccount } from './account';
@@ -38,7 +39,12 @@ function grant({ currentMe, setMe, refresh }: AccountServices, entitlement: Enti
   void refresh(keys.content);
 }
 
-const TONES = { purchased: 'good', cancelled: 'neutral', failed: 'danger' } as const;
+const TONES = {
+  purchased: 'good',
+  cancelled: 'neutral',
+  failed: 'danger',
+  tooLate: 'danger',
+} as const;
 
 export function usePurchase(onPurchased: () => void): Write<Plan, PurchaseResult> {
   const account = useAccount();
@@ -46,10 +52,9 @@ export function usePurchase(onPurchased: () => void): Write<Plan, PurchaseResult
     refresh: [keys.plans],
     onSuccess(result) {
       showToast(t(`membership.${result.outcome}`), { tone: TONES[result.outcome] });
-      if (result.outcome !== 'purchased') return;
-      grant(account, result.entitlement);
-      onPurchased();
+      if (result.outcome === 'purchased') grant(account, result.entitlement);
     },
+    onDone: ({ outcome }) => outcome === 'purchased' && onPurchased(),
   });
 }
 
@@ -58,14 +63,14 @@ export function useRestore(onRestored: () => void): Write<void, Entitlement> {
   return useWrite(() => account.billing.restore(), {
     onSuccess(entitlement) {
       grant(account, entitlement);
-      if (!isCurrent(entitlement)) return void showToast(t('membership.nothingToRestore'));
-      showToast(t('membership.restored'), { tone: 'good' });
-      onRestored();
+      if (isCurrent(entitlement)) showToast(t('membership.restored'), { tone: 'good' });
+      else showToast(t('membership.nothingToRestore'));
     },
+    onDone: (entitlement) => isCurrent(entitlement) && onRestored(),
   });
 }
 
-export const useSimulatedPurchase = (): ((outcome: PurchaseResult['outcome']) => void) =>
+export const useSimulatedPurchase = (): ((outcome: SimulatedOutcome) => void) =>
   useAccount().billing.simulate;
 
 export function useFounding(): UseQueryResult<Founding> {

@@ -1,16 +1,12 @@
+import { asciiDigits } from '@crew-meetup/shared';
+
 export interface DateParts {
   day: string;
   month: string;
   year: string;
 }
 
-/** Keypads in some regions type full-width, Arabic or Persian digits. */
-export const digitsOf = (text: string): string =>
-  text
-    .replace(/[\uff10-\uff19\u0660-\u0669\u06f0-\u06f9]/g, (digit) =>
-      String(digit.charCodeAt(0) % 16),
-    )
-    .replace(/\D/g, '');
+export const digitsOf = (text: string): string => asciiDigits(text).replace(/\D/g, '');
 
 export function partsOf(date: string): DateParts {
   const [year = '', month = '', day = ''] = date.split('-');

@@ -5,12 +5,15 @@ export interface PlanOffer {
   /** As the store words it, with its currency. */
   price: string;
   period: 'month' | 'year';
-  /** Null for a plan without a cap. Zero means sold out. */
+  /** Null for a plan without a cap. */
   spotsLeft: number | null;
+  /** False once it is sold out, except for someone who holds it and may renew. */
+  isOffered: boolean;
 }
 
 export type PurchaseResult =
-  { outcome: 'purchased'; entitlement: Entitlement } | { outcome: 'cancelled' | 'failed' };
+  | { outcome: 'purchased'; entitlement: Entitlement }
+  | { outcome: 'cancelled' | 'failed' | 'tooLate' };
 
 /** An app store's billing. Each call throws a `Failure` when our own server can't be asked. */
 export interface Billing {

@@ -1,25 +1,26 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import type { SentCode } from '@/hooks/sign-in';
+import type { ReactNode } from 'react';
+import { useSignInStep } from '@/hooks/sign-in';
+import type { SentCode } from '@/services/sent-code';
 import { CodeStep } from './code-step';
 import { IdentifierStep } from './identifier-step';
 
 /** Two steps in one route, so that the address never enters a URL or the browser's history. */
 export function SignInScreen(): ReactNode {
   const params = useLocalSearchParams<{ method?: string }>();
-  const [sent, setSent] = useState<SentCode>();
-  const [isEditing, setIsEditing] = useState(false);
-  if (sent && !isEditing) {
-    return <CodeStep sent={sent} onResent={setSent} onBack={() => setIsEditing(true)} />;
+  const [step, goTo] = useSignInStep();
+  const askForCode = (sent: SentCode): void => goTo({ name: 'code', sent });
+  if (step.name === 'restoring') return null;
+  if (step.name === 'code') {
+    const onBack = (): void => goTo({ name: 'identifier', sent: step.sent });
+    return <CodeStep sent={step.sent} onResent={askForCode} onBack={onBack} />;
   }
+  const isByPhone = step.sent ? step.sent.to.phone : params.method === 'phone';
   return (
     <IdentifierStep
-      firstMethod={(sent ? sent.to.phone : params.method === 'phone') ? 'phone' : 'email'}
-      lastSent={sent}
-      onSent={(next) => {
-        setSent(next);
-        setIsEditing(false);
-      }}
+      firstMethod={isByPhone ? 'phone' : 'email'}
+      lastSent={step.sent}
+      onSent={askForCode}
     />
   );
 }

@@ -22,6 +22,7 @@ export const membership = {
   purchased: 'Your membership is active.',
   cancelled: 'Purchase cancelled. You weren’t charged.',
   failed: 'The purchase didn’t go through, and you weren’t charged. Try again.',
+  tooLate: 'The last Founding spot has just gone. You weren’t charged.',
   restored: 'Your membership is restored.',
   nothingToRestore: 'This account has no current membership to restore.',
   local: {

@@ -32,6 +32,7 @@ export const signIn = {
   code: {
     heading: 'Enter your code',
     body: 'We sent it to {{address}}. It works for {{minutes}} minutes.',
+    expired: 'The code that we sent to {{address}} has expired. Ask for a new one.',
     label: 'Code',
     submit: 'Sign in',
     resend: 'Send a new code',
@@ -39,6 +40,14 @@ export const signIn = {
     resent: 'A new code is on its way.',
   },
   signOut: 'Sign out',
+  otherDevices: {
+    title: 'Sign out of other devices',
+    hint: 'For a lost phone or a shared computer',
+    question: 'Sign out everywhere else?',
+    body: 'Every other phone and browser is signed out at once, and clears your data when it next connects. You stay signed in here.',
+    confirm: 'Sign them out',
+    done: 'Your other devices are signed out.',
+  },
   suspended: {
     title: 'Your account is suspended',
     body: 'Our moderators suspended it after a report. You can’t see crew, hangs or posts, and your upcoming hangs were cancelled. If the suspension is lifted, the app opens again.',

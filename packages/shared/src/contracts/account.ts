@@ -7,6 +7,7 @@ import { noticeSwitchesSchema } from './notices';
 import { profileInput, profileSchema } from './profile';
 import type { Route } from './route';
 import { verificationStates } from './verification';
+import { visibilitySchema } from './visibility';
 
 export const meSchema = z.object({
   id: z.string(),
@@ -15,11 +16,7 @@ export const meSchema = z.object({
   status: z.enum(['unverified', 'pending', 'verified', 'rejected', 'suspended']),
   suspensionReason: z.string().nullable(),
   isStaff: z.boolean(),
-  visible: z.boolean(),
-  /** False: each new airport starts invisible. */
-  visibleByDefault: z.boolean(),
-  /** False until the member has chosen on their first Home. */
-  visibilityChosen: z.boolean(),
+  ...visibilitySchema.shape,
   profile: profileSchema.nullable(),
   /** A change was rejected, and the last approved profile can be taken back. */
   canRestoreProfile: z.boolean(),

@@ -23,7 +23,8 @@ export const membershipRoutes = {
   getPlans: {
     method: 'GET',
     path: '/plans',
-    summary: 'The plans on offer and the Founding spots left. Prices come from the store.',
+    summary:
+      'The plans on offer to the caller, and the Founding spots left. Prices come from the store.',
     access: 'active',
     output: z.object({ plans: z.array(z.enum(plans)), foundingLeft: z.number() }),
   },

@@ -1,6 +1,6 @@
-import { table } from './airlines.generated';
+import { airlineRows } from './airline-rows';
 import { searchOver } from './search';
-import { lazily, readTable } from './table';
+import { lazily, readRows } from './table';
 
 export interface Airline {
   /** The ICAO code. IATA codes can't be the key: some are shared and some carriers have none. */
@@ -11,20 +11,27 @@ export interface Airline {
   country: string;
 }
 
-const airlines = lazily(() =>
-  readTable<Airline>(table, (cell) => ({
-    code: cell(0),
-    iata: cell(1) || null,
-    name: cell(2),
-    country: cell(3),
-  })),
+const airlines = lazily(
+  () =>
+    new Map(
+      readRows<Airline>(airlineRows, (cell) => ({
+        code: cell(0),
+        iata: cell(1) || null,
+        name: cell(2),
+        country: cell(3),
+      })),
+    ),
 );
 
 const search = lazily(() =>
-  searchOver([...airlines().values()], ({ code, iata, name }) => ({
-    codes: iata ? [code, iata] : [code],
-    names: [name],
-  })),
+  searchOver(
+    [...airlines().values()],
+    ({ code, iata, name }) => ({
+      codes: iata ? [code, iata] : [code],
+      names: [name],
+    }),
+    'airlines airways aviation lines aerolineas lineas linhas aereas',
+  ),
 );
 
 /** Takes the ICAO code, in capitals. */

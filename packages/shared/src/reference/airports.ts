@@ -1,6 +1,6 @@
-import { table, timeZones } from './airports.generated';
+import { airportRows } from './airport-rows';
 import { searchOver } from './search';
-import { lazily, readTable } from './table';
+import { lazily, readRows } from './table';
 
 export interface Airport {
   iata: string;
@@ -15,6 +15,8 @@ export interface Airport {
   lon: number;
   radiusM: number;
   size: 'large' | 'medium' | 'small';
+  /** For search: former and local names, and former and metropolitan codes. */
+  otherNames: string[];
 }
 
 const DEFAULT_RADIUS_M = 3000;
@@ -22,41 +24,37 @@ const EARTH_RADIUS_M = 6_371_000;
 const RADIANS = Math.PI / 180;
 const tiers = { large: 0, medium: 1, small: 2 };
 
-/** Codes that crew still type, under the code that replaced them. */
-const formerCodes: Record<string, string[]> = {
-  BER: ['TXL', 'SXF'],
-  BSL: ['MLH', 'EAP'],
-  BSZ: ['FRU'],
-  DJT: ['PBI'],
-  KTI: ['PNH'],
-  NQZ: ['TSE'],
-  RMO: ['KIV'],
-  SAI: ['REP'],
-};
-
-const airports = lazily(() =>
-  readTable<Airport>(table, (cell) => ({
-    iata: cell(0),
-    name: cell(1).replace('^', ' International Airport').replace('~', ' Airport'),
-    city: cell(2),
-    country: cell(3),
-    timeZone: timeZones[Number(cell(4))]!,
-    lat: Number(cell(5)),
-    lon: Number(cell(6)),
-    radiusM: Number(cell(7)) || DEFAULT_RADIUS_M,
-    size: cell(8) === 'l' ? 'large' : cell(8) === 'm' ? 'medium' : 'small',
-  })),
+const airports = lazily(
+  () =>
+    new Map(
+      Object.entries(airportRows).flatMap(([heading, rows]) => {
+        const [country = '', timeZone = ''] = heading.split(' ');
+        return readRows<Airport>(rows, (cell) => ({
+          iata: cell(0),
+          name: cell(1),
+          city: cell(2),
+          country,
+          timeZone,
+          lat: Number(cell(3)),
+          lon: Number(cell(4)),
+          size: cell(5) === 'l' ? 'large' : cell(5) === 'm' ? 'medium' : 'small',
+          radiusM: Number(cell(6)) || DEFAULT_RADIUS_M,
+          otherNames: cell(7) ? cell(7).split(', ') : [],
+        }));
+      }),
+    ),
 );
 
 const search = lazily(() =>
   searchOver(
     // Within a size class, the more sprawling airport is usually the busier one.
     [...airports().values()].sort((a, b) => tiers[a.size] - tiers[b.size] || b.radiusM - a.radiusM),
-    ({ iata, name, city, size }) => ({
-      codes: [iata, ...(formerCodes[iata] ?? [])],
-      names: [city, name],
+    ({ iata, name, city, size, otherNames }) => ({
+      codes: [iata],
+      names: [city, name, ...otherNames],
       tier: tiers[size],
     }),
+    'airport international intl aeroport aeropuerto aeroporto flughafen',
   ),
 );
 
@@ -86,7 +84,13 @@ export function airportAt(lat: number, lon: number): Airport | undefined {
   return nearest;
 }
 
-/** By code, former code, name or city. The exact code comes first, then big airports. */
+/** The airports whose circle overlaps the one of `radiusM` around the position. */
+export const airportsWithin = (lat: number, lon: number, radiusM: number): Airport[] =>
+  [...airports().values()].filter(
+    (airport) => metresTo(airport, lat, lon) <= airport.radiusM + radiusM,
+  );
+
+/** By code, name, city or any of its other names. The exact code comes first, then big airports. */
 export function findAirports(query: string, limit = 20): Airport[] {
   return search()(query, limit);
 }

@@ -1,6 +1,6 @@
-import { table } from './countries.generated';
+import { countryRows } from './country-rows';
 import { searchOver } from './search';
-import { lazily, readTable } from './table';
+import { lazily, readRows } from './table';
 
 export interface Country {
   /** ISO 3166-1 alpha-2. */
@@ -23,8 +23,15 @@ const otherNames: Record<string, string[]> = {
 /** Where several share a calling code, the ones that most of its numbers belong to. */
 const mainCountries = 'US CA RU GB AU IT NO FI MA RE GP CW SH'.split(' ');
 
-const countries = lazily(() =>
-  readTable<Country>(table, (cell) => ({ code: cell(0), name: cell(1), callingCode: cell(2) })),
+const countries = lazily(
+  () =>
+    new Map(
+      readRows<Country>(countryRows, (cell) => ({
+        code: cell(0),
+        name: cell(1),
+        callingCode: cell(2),
+      })),
+    ),
 );
 
 const search = lazily(() =>

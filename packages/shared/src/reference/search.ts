@@ -1,4 +1,4 @@
-import { foldText } from '../rules/text';
+import { asciiDigits, foldText } from '../rules/text';
 
 export interface Searchable {
   codes: string[];
@@ -10,11 +10,13 @@ export interface Searchable {
 /**
  * Makes a search over `items`. Every typed word must begin a word of a name or code. An exact code
  * comes first, then the lower tier, a whole name, a name that starts so, and the given order.
+ * What matches without the `genericWords` follows, so that "Emirates Airlines" finds Emirates.
  * An empty query lists the items as given.
  */
 export function searchOver<T>(
   items: T[],
   describe: (item: T) => Searchable,
+  genericWords = '',
 ): (query: string, limit: number) => T[] {
   const entries = items.map((item) => {
     const { codes, names, tier = 0 } = describe(item);
@@ -26,9 +28,7 @@ export function searchOver<T>(
     return { item, tier, codes: ownCodes, joined, text };
   });
 
-  return (query, limit) => {
-    if (query.trim() === '') return items.slice(0, limit);
-    const words = foldText(query).split(' ');
+  function matching(words: string[]): T[] {
     const whole = words.join('');
     if (whole === '') return [];
     const wordStarts = words.map((word) => ` ${word}`);
@@ -46,6 +46,15 @@ export function searchOver<T>(
       const rank = codes.includes(whole) ? 0 : 1 + tier * 3 + fit;
       (byRank[rank] ??= []).push(item);
     }
-    return byRank.flatMap((matches) => matches).slice(0, limit);
+    return byRank.flatMap((matches) => matches);
+  }
+
+  return (query, limit) => {
+    if (query.trim() === '') return items.slice(0, limit);
+    const words = foldText(asciiDigits(query)).split(' ');
+    // By its start, since the last word may be half typed.
+    const telling = words.filter((word) => !` ${genericWords}`.includes(` ${word}`));
+    const looser = telling.length < words.length ? matching(telling) : [];
+    return [...new Set([...matching(words), ...looser])].slice(0, limit);
   };
 }

@@ -4,16 +4,17 @@ export function lazily<T>(make: () => T): () => T {
   return () => (made ??= make());
 }
 
-/** Reads a generated table, which has a row a line and its key in the first cell. */
-export function readTable<T>(
-  table: string,
+/** Reads a row a line, with `|` between the cells. Each comes with its key, the first cell. */
+export function readRows<T>(
+  rows: string,
   read: (cell: (index: number) => string) => T,
-): Map<string, T> {
-  const rows = new Map<string, T>();
-  for (const line of table.split('\n')) {
-    const cells = line.split('|');
-    const cell = (index: number): string => cells[index] ?? '';
-    rows.set(cell(0), read(cell));
-  }
-  return rows;
+): [key: string, row: T][] {
+  return rows
+    .trim()
+    .split('\n')
+    .map((line) => {
+      const cells = line.split('|');
+      const cell = (index: number): string => cells[index] ?? '';
+      return [cell(0), read(cell)];
+    });
 }

@@ -22,6 +22,8 @@ export const aMember = (changes = {}) => ({
   visible: true,
   visibleByDefault: true,
   visibilityChosen: true,
+  presentAt: 'LHR',
+  presenceRevision: 1,
   profile: aProfile(),
   canRestoreProfile: false,
   verification: null,
@@ -35,6 +37,7 @@ export const anApplicant = (changes = {}) =>
     status: 'unverified',
     visible: false,
     visibilityChosen: false,
+    presentAt: null,
     entitlement: { plan: 'none', active: false, expiresAt: null },
     ...changes,
   });

@@ -1,12 +1,13 @@
 import type { Me } from '@crew-meetup/shared';
 import { eq, sql } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
-import { users, verifications } from '../../db/schema';
+import { presence, users, verifications } from '../../db/schema';
 import { Failure } from '../../failure';
 import type { Context } from '../context';
 import type { Handler } from '../handler';
 import { entitlementOf } from '../membership/entitlement';
 import type { Account } from '../accounts/rows';
+import { visibilityOf } from '../presence/views';
 
 export const restorableApprovalId = ({ status, approvalId }: Account): string | null =>
   status === 'rejected' || status === 'unverified' ? approvalId : null;
@@ -14,9 +15,10 @@ export const restorableApprovalId = ({ status, approvalId }: Account): string | 
 const selectMe = prepare('me', (db) => {
   const { id, state, reason, submittedAt } = verifications;
   return db
-    .select({ account: users, verification: { id, state, reason, submittedAt } })
+    .select({ account: users, presence, verification: { id, state, reason, submittedAt } })
     .from(users)
     .leftJoin(verifications, eq(verifications.id, users.verificationId))
+    .leftJoin(presence, eq(presence.userId, users.id))
     .where(eq(users.id, sql.placeholder('userId')));
 });
 
@@ -30,9 +32,7 @@ export async function readMe({ db, clock, staff }: Context, userId: string): Pro
     status: account.suspendedAt ? 'suspended' : account.status,
     suspensionReason: account.suspensionReason,
     isStaff: staff.has(account.identifier),
-    visible: account.visible,
-    visibleByDefault: account.visibleByDefault ?? false,
-    visibilityChosen: account.visibleByDefault !== null,
+    ...visibilityOf(account, row.presence, clock()),
     profile: account.profile,
     canRestoreProfile: restorableApprovalId(account) !== null,
     verification: verification && {

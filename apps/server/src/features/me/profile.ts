@@ -1,8 +1,6 @@
 import { changedFields, needsReview, withReviewedFacts } from '@crew-meetup/shared';
 import { Failure, found } from '../../failure';
 import type { Handler } from '../handler';
-import { announceHangsOf } from '../hangs/departures';
-import { announcePresence } from '../presence/presence';
 import { transact } from '../transaction';
 import { findSubmission, replaceSnapshot } from '../verification/records';
 import { readMe, restorableApprovalId } from './me';
@@ -25,8 +23,6 @@ export const putProfile: Handler<'putProfile'> = async (context, { viewer, body 
           ? await replaceSnapshot(work, found(verificationId), profile)
           : verificationId,
     });
-    await announcePresence(work, viewer.id);
-    await announceHangsOf(work, viewer.id);
   });
   return readMe(context, viewer.id);
 };

@@ -1,10 +1,12 @@
 import { plans, type Founding } from '@crew-meetup/shared';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { founding, purchases } from '../../db/schema';
+import { founding, purchases, users } from '../../db/schema';
+import { found } from '../../failure';
 import type { Handler } from '../handler';
 import { logStaffAction } from '../staff-log/log';
 import { transact } from '../transaction';
+import { isFounder } from './entitlement';
 
 const DEFAULT_CAP = 500;
 
@@ -14,9 +16,11 @@ async function readFounding(db: Db): Promise<Founding> {
   return { cap, sold, foundingLeft: Math.max(0, cap - sold) };
 }
 
-export const getPlans: Handler<'getPlans'> = async ({ db }) => {
+export const getPlans: Handler<'getPlans'> = async ({ db, clock }, { viewer }) => {
   const { foundingLeft } = await readFounding(db);
-  return { plans: plans.filter((plan) => plan !== 'founding' || foundingLeft > 0), foundingLeft };
+  const [account] = await db.select().from(users).where(eq(users.id, viewer.id));
+  const offersFounding = foundingLeft > 0 || isFounder(found(account), clock());
+  return { plans: plans.filter((plan) => plan !== 'founding' || offersFounding), foundingLeft };
 };
 
 export const getFounding: Handler<'getFounding'> = ({ db }) => readFounding(db);

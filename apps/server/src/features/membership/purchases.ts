@@ -8,7 +8,7 @@ import { Failure } from '../../failure';
 import { lockAccount, updateAccount } from '../accounts/rows';
 import type { Handler } from '../handler';
 import { transact } from '../transaction';
-import { entitlementOf } from './entitlement';
+import { entitlementOf, isFounder } from './entitlement';
 
 const MONTHS: Record<Plan, number> = { monthly: 1, annual: 12, founding: 12 };
 
@@ -35,6 +35,7 @@ export const recordPurchase: Handler<'recordPurchase'> = (context, { viewer, bod
     // Time already paid for is kept.
     const from = max([now, account.planExpiresAt ?? now]);
     const planExpiresAt = new Date(+addMonths(from, MONTHS[plan], { in: tz('UTC') }));
-    await updateAccount(work, viewer.id, { plan, planExpiresAt });
-    return entitlementOf({ plan, planExpiresAt }, now);
+    const paid = { plan: isFounder(account, now) ? account.plan : plan, planExpiresAt };
+    await updateAccount(work, viewer.id, paid);
+    return entitlementOf(paid, now);
   });

@@ -1,6 +1,6 @@
-// Made by scripts/generate-reference.js. Sources and licences: docs/data.md.
-/** code|name|calling code */
-export const table: string = `AF|Afghanistan|93
+/** ISO code|name|calling code, in name order. Sources and licences: docs/data.md. */
+export const countryRows: string = `
+AF|Afghanistan|93
 AX|Åland Islands|358
 AL|Albania|355
 DZ|Algeria|213

@@ -1,6 +1,6 @@
-// Made by scripts/generate-reference.js. Sources and licences: docs/data.md.
-/** ICAO code|IATA code|name|country */
-export const table: string = `CSB|2I|21 Air|US
+/** ICAO code|IATA code|name|country, in name order. Sources and licences: docs/data.md. */
+export const airlineRows: string = `
+CSB|2I|21 Air|US
 JYH|AQ|9 Air|CN
 ABX|GB|ABX Air|US
 WSN|AN|Advanced Air|US
