@@ -19,6 +19,8 @@ function outdatedBy(frame: ServerFrame): QueryKey[] {
       return frame.notice.hangId
         ? [keys.notices, keys.airport, keys.hang(frame.notice.hangId), keys.allMyHangs]
         : [keys.notices, keys.me];
+    case 'unread_changed':
+      return [keys.allMyHangs];
     case 'account_changed':
       return [keys.me, keys.notices];
     case 'queue_changed':

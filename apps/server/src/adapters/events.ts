@@ -17,6 +17,7 @@ export type DomainEvent =
       people: string[];
     }
   | { type: 'thread'; hangId: string }
+  | { type: 'unread'; userIds: string[] }
   | { type: 'account'; userId: string }
   | { type: 'notice'; userId: string; noticeId: string }
   /** Made or lifted. Neither side's socket hears of it. */

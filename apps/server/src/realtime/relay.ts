@@ -59,6 +59,8 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
         return hangsChanged(event.airportIata);
       case 'thread':
         return void hub.rooms.deliver(event.hangId);
+      case 'unread':
+        return sendToAll(socketsOf(event.userIds), { type: 'unread_changed' });
       case 'account':
         return refreshAndTell(byUser.of(event.userId), 'account_changed');
       case 'block':

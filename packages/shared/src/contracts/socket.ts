@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { limits } from '../limits';
 import { errorSchema } from './error-body';
 import { airportCode, id, paragraphs, requestKey } from './fields';
 import { hangStateSchema } from './hangs';
@@ -15,6 +16,32 @@ export const closeCodes = { no_session: 4401, suspended: 4403, too_often: 4429 }
 
 export const messageBodyInput = paragraphs('message');
 
+/** The client's own number for one request to follow. The frames that answer it repeat it. */
+const followId = z.int();
+const pages = z.int().min(1).max(limits.socket.followedPages).optional();
+const checksums = z.array(z.int()).max(limits.socket.followedPages * limits.page.size);
+
+// Open records, so that one item of a kind that a client doesn't know can't void the whole frame.
+// The server has passed each value through its route's schema.
+const fieldChangesSchema = z.object({
+  set: z.record(z.string(), z.unknown()).optional(),
+  unset: z.array(z.string()).optional(),
+});
+export type FieldChanges = z.output<typeof fieldChangesSchema>;
+
+const listStepSchema = z.union([
+  /** The old list's items from the first index up to the second. */
+  z.tuple([z.int(), z.int()]),
+  /** The old item at `from` with these changes, or else a new item. */
+  fieldChangesSchema.extend({ from: z.int().optional() }),
+]);
+export type ListStep = z.output<typeof listStepSchema>;
+
+const changesSchema = fieldChangesSchema.extend({
+  lists: z.record(z.string(), z.array(listStepSchema)).optional(),
+});
+export type Changes = z.output<typeof changesSchema>;
+
 export const clientFrameSchema = z.discriminatedUnion('type', [
   /** Subscribes a participant to the thread. It takes no seat. */
   z.object({ type: z.literal('join_hang'), hangId: id }),
@@ -28,6 +55,21 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
   }),
   /** The socket's `Airport-Code`: where an invisible member wants to hear of changes. */
   z.object({ type: z.literal('watch_airport'), airportIata: airportCode.nullable() }),
+  /** Asks for `changes` to Home in place of `presence_changed` and `hangs_changed`. */
+  z.object({
+    type: z.literal('follow_home'),
+    followId,
+    airportIata: airportCode,
+    crewPages: pages,
+    hangPages: pages,
+    /** The `checksumOf` each item that the client has, in its order. */
+    held: z.object({ crew: checksums, hangs: checksums }).optional(),
+  }),
+  /** Ends all three. */
+  z.object({ type: z.literal('unfollow_home') }),
+  /** Asks for `changes` to a hang's detail. */
+  z.object({ type: z.literal('follow_hang'), followId, hangId: id }),
+  z.object({ type: z.literal('unfollow_hang'), hangId: id }),
   z.object({ type: z.literal('ping') }),
 ]);
 export type ClientFrame = z.output<typeof clientFrameSchema>;
@@ -47,10 +89,15 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     spotsLeft: z.number(),
   }),
   z.object({ type: z.literal('notice'), notice: noticeSchema }),
-  // The next five name nothing: they only say what to fetch again.
+  /** How a followed answer differs from the last. The first comes at once. */
+  z.object({ type: z.literal('changes'), followId, ...changesSchema.shape }),
+  /** Its route would now refuse. Changes resume if that passes. */
+  z.object({ type: z.literal('unavailable'), followId }),
+  // The next six name nobody: they only say what to fetch again.
   z.object({ type: z.literal('presence_changed') }),
   /** Some hang at the viewer's airport. */
   z.object({ type: z.literal('hangs_changed') }),
+  z.object({ type: z.literal('unread_changed') }),
   /** The viewer's own account or notices. */
   z.object({ type: z.literal('account_changed') }),
   /** To staff: the verification or report queue. */
