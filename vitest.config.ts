@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
 type Project = TestProjectInlineConfiguration;
@@ -28,6 +29,8 @@ const tests = [
 const recorder = project('record', 'apps/server/test/old-data/record.ts', withRealProcesses);
 
 export default defineConfig(({ mode }) => ({
+  // Some tests run the app's own code against the real server.
+  resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },
   test: {
     // These only end a test that hangs. None measures speed, and the machine may be busy.
     testTimeout: 120_000,

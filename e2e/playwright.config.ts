@@ -19,6 +19,6 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: { executablePath: chromiumPath(), args: ['--disable-gpu'] },
   },
 });

@@ -6,7 +6,7 @@ import {
   routes,
   type AnyRouteInput,
   type HangInput,
-  type Profile,
+  type ProfileInput,
   type RouteInput,
   type RouteName,
   type RouteOutput,
@@ -46,7 +46,7 @@ export interface Account {
   at?: string | null;
 }
 
-interface MemberOptions extends Partial<Profile> {
+interface MemberOptions extends Partial<ProfileInput> {
   /** An airport's code, or null for none. */
   at?: string | null;
   /** Null leaves the first choice unmade. */
@@ -54,7 +54,7 @@ interface MemberOptions extends Partial<Profile> {
   membership?: boolean;
 }
 
-const usualProfile: Profile = {
+const usualProfile: ProfileInput = {
   displayName: 'Ana Silva',
   birthDate: '1992-03-14',
   gender: 'woman',
@@ -80,14 +80,14 @@ export function accountsOn(server: Server) {
   const staff = (which: 0 | 1 = 0) => (staffSessions[which] ??= newcomer(STAFF_EMAILS[which]));
 
   /** With a profile, and no photos yet. */
-  async function unverified(profile: Partial<Profile> = {}) {
+  async function unverified(profile: Partial<ProfileInput> = {}) {
     const account = await newcomer();
     await account.api.putProfile({ body: { ...usualProfile, ...profile } });
     return account;
   }
 
   /** Waiting in the review queue. */
-  async function applicant(profile: Partial<Profile> = {}) {
+  async function applicant(profile: Partial<ProfileInput> = {}) {
     const account = await unverified(profile);
     const form = new FormData();
     for (const kind of photoKinds) {

@@ -3,8 +3,8 @@ import { partialMatchKey, type InfiniteData, type QueryKey } from '@tanstack/rea
 import { keys } from './query-keys';
 import { savedThread } from './thread';
 
-/** Raise it when a saved answer changes shape. Saved answers are then fetched afresh. */
-export const SAVED_QUERIES_VERSION = '1';
+/** Raise it when a saved answer changes shape. `upgradeStoredData` then converts the older ones. */
+export const SAVED_QUERIES_VERSION = '2';
 export const SAVED_QUERIES_LIFETIME_MS = 7 * DAY_MS;
 
 /** Home as the cache holds it. Read back from disk, it has no crew until the server answers. */

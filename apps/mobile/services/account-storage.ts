@@ -12,6 +12,7 @@ async function storedKeys(start: string): Promise<string[]> {
 /** What the device keeps for one account, as JSON. */
 export interface AccountStorage {
   read<Value>(name: string): Value | undefined;
+  names(): string[];
   /** `undefined` removes the entry. */
   write(name: string, value: unknown): void;
   /** From here on writes go nowhere, so that a late one can't outlive a wipe. */
@@ -28,6 +29,7 @@ export async function openAccountStorage(accountId: string): Promise<AccountStor
   let isOpen = true;
   return {
     read: <Value>(name: string) => parseJson(texts.get(prefix + name)) as Value | undefined,
+    names: () => [...texts].flatMap(([key, text]) => (text ? key.slice(prefix.length) : [])),
     write(name, value) {
       const key = prefix + name;
       const text = value === undefined ? null : JSON.stringify(value);

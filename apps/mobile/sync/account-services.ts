@@ -4,6 +4,7 @@ import type { AccountStorage } from '@/services/account-storage';
 import type { Api } from '@/services/api';
 import type { AnswerCache } from '@/services/query-cache';
 import type { Socket } from '@/services/socket';
+import type { UnsentHides } from './presence/unsent-hides';
 
 export interface DeviceStatus {
   isInForeground(): boolean;
@@ -20,6 +21,7 @@ export interface AccountServices extends AnswerCache {
   socket: Socket;
   storage: AccountStorage;
   device: DeviceStatus;
+  unsentHides: UnsentHides;
   /** Undefined until the server or the disk has given it. Its one home is the cache. */
   currentMe(): Me | undefined;
   /** Stores the account that a write answered with. The guards and every screen follow it. */

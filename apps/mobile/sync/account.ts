@@ -17,11 +17,14 @@ import { createNotices, type Notices } from './notices';
 import { createOutbox, type Outbox } from './outbox';
 import { createPhotoDraft, type PhotoDraft } from './photo-draft';
 import { createPresence, type Presence } from './presence';
+import type { UnsentHides } from './presence/unsent-hides';
 import { mirrorCacheToDisk } from './saved-cache';
+import { upgradeStoredData } from './stored-data-upgrade';
 import { createThreads, type Threads } from './threads';
 
 /** All that the app holds and runs for one account. Nothing outside it remembers the account. */
 export interface RunningAccount extends AccountServices, Pick<CachedMe, 'isUnreachable'> {
+  credentials: Credentials;
   /** The one place that chooses the store. */
   billing: LocalBilling;
   liveUpdates: LiveUpdates;
@@ -37,6 +40,7 @@ interface AccountOptions extends Credentials {
   /** When the server has only just given it. */
   me?: Me;
   device: DeviceStatus;
+  unsentHides: UnsentHides;
   onOutcome(failure: Failure | null): void;
 }
 
@@ -63,8 +67,9 @@ function runWhile(
 }
 
 export async function startAccount(options: AccountOptions): Promise<RunningAccount> {
-  const { accountId, token, device } = options;
+  const { accountId, token, device, unsentHides } = options;
   const storage = await openAccountStorage(accountId);
+  upgradeStoredData({ accountId, storage, unsentHides });
   const cache = createAnswerCache();
   const { queryClient } = cache;
   const stopMirroring = mirrorCacheToDisk(queryClient, storage);
@@ -80,7 +85,7 @@ export async function startAccount(options: AccountOptions): Promise<RunningAcco
   });
   const me = cacheMe(api, cache, options.me);
   const socket = createSocket((listener) => openLink(token, listener));
-  const services = { accountId, api, socket, storage, device, ...cache, ...me };
+  const services = { accountId, api, socket, storage, device, unsentHides, ...cache, ...me };
 
   const liveUpdates = createLiveUpdates(services);
   const notices = createNotices(services);
@@ -118,6 +123,7 @@ export async function startAccount(options: AccountOptions): Promise<RunningAcco
   const billing = createLocalBilling(api, accountId);
   return {
     ...services,
+    credentials: { accountId, token },
     billing,
     liveUpdates,
     notices,

@@ -10,9 +10,11 @@ import { reportCrash } from '@/services/crash-reports';
 import { credentials, type Credentials } from '@/services/credentials';
 import { createAnswerCache, type AnswerCache } from '@/services/query-cache';
 import { serverAddress } from '@/services/server-address';
+import { vault } from '@/services/vault';
 import { clearToasts } from '@/stores/toasts';
 import { startAccount, type RunningAccount } from './account';
 import { createConnectivity, deviceStatus } from './connectivity';
+import { createUnsentHides } from './presence/unsent-hides';
 
 interface SessionState {
   /** False until it is known who is signed in. */
@@ -34,7 +36,7 @@ export interface DeviceSession {
   /** Leaves only what the keychain and the disk hold. */
   stop(): void;
   begin(signedIn: { token: string; user: Me }): Promise<void>;
-  /** Works offline too. The server's session and presence then run out by themselves. */
+  /** Works offline too. The server is told once it can be reached. */
   signOut(): Promise<void>;
   /** Wipes the account from this device, without telling the server. */
   end(): Promise<void>;
@@ -47,9 +49,14 @@ export function createDeviceSession(): DeviceSession {
     wasEndedByServer: false,
   }));
   const connectivity = createConnectivity(() => publicApi.getHealth());
-  const publicApi: Api = createApi({
-    address: serverAddress(),
-    onOutcome: connectivity.followOutcome,
+  const apiFor = (token?: string): Api =>
+    createApi({ address: serverAddress(), token, onOutcome: connectivity.followOutcome });
+  const publicApi = apiFor();
+  const unsentHides = createUnsentHides({
+    vault,
+    device: deviceStatus,
+    apiFor,
+    onError: reportCrash,
   });
   const publicCache = createAnswerCache();
   // So that a wipe is over before the next account's storage opens.
@@ -76,7 +83,13 @@ export function createDeviceSession(): DeviceSession {
   }
 
   async function open(saved: Credentials, me?: Me): Promise<RunningAccount> {
-    const account = await startAccount({ ...saved, me, device: deviceStatus, onOutcome });
+    const account = await startAccount({
+      ...saved,
+      me,
+      device: deviceStatus,
+      unsentHides,
+      onOutcome,
+    });
     let status = account.currentMe()?.status;
     account.onMeChange(() => {
       const [before, latest] = [status, account.currentMe()];
@@ -101,8 +114,11 @@ export function createDeviceSession(): DeviceSession {
     start() {
       if (stopWatching) return;
       publicCache.queryClient.mount();
-      stopWatching = stopAll(connectivity.start(), () => publicCache.queryClient.unmount());
+      stopWatching = stopAll(connectivity.start(), unsentHides.start(), () =>
+        publicCache.queryClient.unmount(),
+      );
       void inTurn(async () => {
+        await unsentHides.restore();
         const saved = await credentials.restore();
         await (saved ? open(saved) : wipe());
         state.setState({ isRestored: true });
@@ -123,10 +139,8 @@ export function createDeviceSession(): DeviceSession {
         await open(saved, user);
       }),
     signOut() {
-      state
-        .getState()
-        .account?.api.signOut()
-        .catch(() => undefined);
+      const { account } = state.getState();
+      if (account) void unsentHides.signOut(account.credentials);
       return end();
     },
     end: () => end(),

@@ -5,7 +5,7 @@ import type { AccountStorage } from '@/services/account-storage';
 
 const NAME = 'queries';
 
-interface SavedCache {
+export interface SavedCache {
   version: string;
   queries: DehydratedState['queries'];
 }

@@ -54,6 +54,10 @@ describe.each(readdirSync(`${__dirname}/old-data`))('what %s holds still opens',
     fakeServer.reply('recordPurchase', aMember().entitlement);
     await openOffline('/');
     await goOnline();
+    fakeServer.reply(
+      'getMe',
+      aMember({ entitlement: { plan: 'none', active: false, expiresAt: null } }),
+    );
     await account().billing.restore();
     expect(fakeServer.calls('setVisibility').at(-1).body).toEqual({ visible: false });
     expect(fakeSocket.sent('message')[0]).toMatchObject({ body: 'On my way' });

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { storeMissingFirstNames } from './features/accounts/first-names';
 import type { Context } from './features/context';
 import { createContext, type ContextOptions } from './features/create-context';
 import { buildHttp, type HttpOptions } from './http';
@@ -10,6 +11,7 @@ export type Server = FastifyInstance & { context: Context };
 /** Everything but listening. Closing it drains requests, sockets and sweeps, not the database. */
 export async function buildServer(options: ContextOptions & HttpOptions): Promise<Server> {
   const context = await createContext(options);
+  await storeMissingFirstNames(context.db);
   const app = await buildHttp(context, options);
   const stopRealtime = serveRealtime(app.server, context);
   const stopSweeping = await startSweeping(context);

@@ -23,6 +23,7 @@ export * from './rules/age';
 export * from './rules/airport-time';
 export * from './rules/first-name';
 export * from './rules/hang-state';
+export * from './rules/home-changes';
 export * from './rules/joining';
 export * from './rules/profile';
 export * from './rules/text';

@@ -49,6 +49,9 @@ export const limits = {
   blocksPerAccount: 1000,
   noticeKeptMs: 30 * DAY_MS,
   noticeUnreadBeforeSendingMs: 20_000,
+  /** An unread notice isn't raised or sent again within this. */
+  noticeQuietMs: 15 * MINUTE_MS,
+  noticeRetriedForMs: 3 * DAY_MS,
   reportableMs: 30 * DAY_MS,
   page: { size: 50, homeHangs: 20 },
   request: { bodyBytes: 256 * KB, jsonDepth: 8 },

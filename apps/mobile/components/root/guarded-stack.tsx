@@ -43,6 +43,7 @@ export function GuardedStack(): ReactNode {
       <Stack.Protected guard={isActive}>
         <Stack.Screen name="safety" />
         <Stack.Screen name="about" />
+        <Stack.Screen name="notices" />
         <Stack.Screen name="account/index" />
         <Stack.Screen name="account/profile" />
         <Stack.Screen name="account/notifications" />

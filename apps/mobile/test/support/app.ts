@@ -17,16 +17,21 @@ export { fakeDevice, fakeServer, fakeSocket };
 /** Jest's timers are fake once the app is open. */
 export const passTime = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+/** A control that decides something is disabled for a moment after it appears. */
+async function pressWhenSettled(control) {
+  if (control.props.accessibilityState?.disabled ?? control.props['aria-disabled'])
+    await passTime(600);
   await act(async () => void fireEvent.press(control));
+}
+
+export async function press(name, role = 'button') {
+  await pressWhenSettled(await screen.findByRole(role, { name }));
 }
 
 /** Presses the button in the topmost sheet, where one behind it has the same name. */
 export async function pressInSheet(name) {
   const sheet = within(screen.UNSAFE_getAllByType(Modal).at(-1));
-  const control = await sheet.findByRole('button', { name });
-  await act(async () => void fireEvent.press(control));
+  await pressWhenSettled(await sheet.findByRole('button', { name }));
 }
 
 export async function fill(label, text) {

@@ -46,6 +46,7 @@ export const problems = {
   start_invalid: 'Give a date and time with its UTC offset',
   start_in_past: 'That time has passed',
   start_too_far: 'Choose a time in the next 24 hours',
+  start_too_late: 'A hang has to start within 48 hours of being posted',
   report_reason_required: 'Choose a reason',
   cap_invalid: 'Enter a whole number from 0 to 1,000,000',
   month_invalid: 'Enter the month and year, like 08/29',
