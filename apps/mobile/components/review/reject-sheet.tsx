@@ -1,4 +1,4 @@
-import { firstNameOf, rejectionInput, type Decision, type ReviewItem } from '@crew-meetup/shared';
+import { rejectionInput, type Decision, type ReviewItem } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/form-text-field';
@@ -50,7 +50,7 @@ export function RejectSheet({ item, onReject, onClose }: RejectSheetProps): Reac
     <Sheet
       open
       onClose={onClose}
-      title={t('review.reject.title', { name: firstNameOf(item.profile.displayName) })}
+      title={t('review.reject.title', { name: item.profile.firstName })}
     >
       {isWriting ? (
         <>

@@ -1,1 +1,1 @@
-export { listHistory } from './history';
+export { listReviewers } from './reviewers';

@@ -1,108 +1,96 @@
-import { changedFields, type Decision } from '@crew-meetup/shared';
-import { and, eq } from 'drizzle-orm';
-import { verifications } from '../../db/schema';
-import { Failure } from '../../failure';
-import { updateAccount, type Account } from '../accounts/rows';
-import { withdrawMember } from '../withdrawal/withdraw-member';
-import type { Handler } from '../handler';
-import { notify, withdrawReviewNotices } from '../notices/notices';
+import { expiryMonthProblem, limits, renewalStart, type Decision } from '@crew-meetup/shared';
+import { and, eq, isNotNull, lte } from 'drizzle-orm';
+import { decisions, verifications } from '../../db/schema';
+import { found, invalidField } from '../../failure';
+import { updateAccount } from '../accounts/rows';
+import type { Context } from '../context';
+import { DONE, type Handler } from '../handler';
 import { logStaffAction } from '../staff-log/log';
+import { later } from '../time';
 import { transact, type Work } from '../transaction';
-import { assertReviewable } from './guards';
-import { takeLease } from './leases';
+import { lapseIfBadgeEnded } from './badge-expiry';
+import { assertReviewable, findHeldOutcome, statusAfter, type Outcome } from './guards';
+import { giveBackLeases } from './leases';
 import {
+  changeEachSubmission,
   keepPhotosFrom,
   lockSubmission,
   NO_LEASE,
-  photoDeadline,
+  tellApplicant,
   updateSubmission,
+  type LockedSubmission,
   type Submission,
 } from './records';
 
-const STATUS_AFTER = { approved: 'verified', rejected: 'rejected' } as const;
-
-async function recordDecision(
+/** Logs a decision and makes it the one that stands. The applicant can't tell yet. */
+export async function storeDecision(
   work: Work,
   { id, userId }: Submission,
   reviewerId: string,
-  decision: Decision,
+  decision: Decision & Partial<Outcome>,
   action: Decision['state'] | 'revoked' = decision.state,
+): Promise<Outcome> {
+  const { state, reasonCode = null, reason = null, note, badgeExpires = null } = decision;
+  const outcome = { state, reasonCode, reason, note: note || null, badgeExpires };
+  const entry = { staffId: reviewerId, action, memberId: userId, subjectId: id };
+  const seq = await logStaffAction(work, entry);
+  await work.tx.insert(decisions).values({ ...outcome, seq, verificationId: id });
+  await updateSubmission(work, id, { ...NO_LEASE, reviewerId, decisionSeq: seq });
+  return outcome;
+}
+
+async function applyDecision(
+  work: Work,
+  { account, submission }: LockedSubmission,
+  outcome: Outcome,
 ): Promise<void> {
-  await updateSubmission(work, id, {
-    ...NO_LEASE,
-    ...decision,
-    reviewerId,
+  const { state, badgeExpires } = outcome;
+  await updateSubmission(work, submission.id, {
+    ...outcome,
+    takesEffectAt: null,
     reviewedAt: work.now,
-    revoked: action === 'revoked',
+    badgeCheckAt: badgeExpires ? renewalStart(badgeExpires) : null,
   });
-  await logStaffAction(work, { staffId: reviewerId, action, memberId: userId, subjectId: id });
-  await notify(work, [userId], { kind: `verification_${decision.state}`, verificationId: id });
+  await keepPhotosFrom(work, submission.id, work.now);
+  await updateAccount(work, account.id, {
+    status: statusAfter(submission, state),
+    approvalId: state === 'approved' ? submission.id : account.approvalId,
+  });
+  await tellApplicant(work, submission, `verification_${state}`);
+  if (state === 'rejected') await lapseIfBadgeEnded(work, account);
 }
 
 export const decide: Handler<'decide'> = (context, { viewer, params: { id }, body }) =>
   transact(context, async (work) => {
-    const { account, submission } = await lockSubmission(work, id);
-    await assertReviewable(work.tx, submission, viewer.id);
-    await updateAccount(work, account.id, {
-      status: STATUS_AFTER[body.state],
-      approvalId: body.state === 'approved' ? id : account.approvalId,
-    });
-    await recordDecision(work, submission, viewer.id, body);
-    await keepPhotosFrom(work, id, work.now);
+    const locked = await lockSubmission(work, id);
+    await assertReviewable(work.tx, locked.submission, viewer.id);
+    const month = body.state === 'approved' && body.badgeExpires;
+    const problem = month && expiryMonthProblem(month, work.now);
+    if (problem) throw invalidField('badgeExpires', problem);
+
+    const outcome = await storeDecision(work, locked.submission, viewer.id, body);
+    const takesEffectAt = later(work.now, limits.review.holdMs);
+    if (body.hold) await updateSubmission(work, id, { takesEffectAt });
+    else await applyDecision(work, locked, outcome);
     return { id, state: body.state };
   });
 
-/** Nothing may have moved on since, or a later approval would vouch for facts that nobody saw. */
-const stillStands = (submission: Submission, account: Account): boolean =>
-  (submission.state === 'approved' || submission.state === 'rejected') &&
-  !submission.revoked &&
-  account.verificationId === submission.id &&
-  account.status === STATUS_AFTER[submission.state] &&
-  account.profile !== null &&
-  changedFields(submission.profile, account.profile).length === 0;
+const applyHeldDecision = async (work: Work, locked: LockedSubmission): Promise<void> =>
+  applyDecision(work, locked, found(await findHeldOutcome(work.tx, locked.submission)));
 
-export const undoDecision: Handler<'undoDecision'> = (context, { viewer, params: { id } }) =>
-  transact(context, async (work) => {
-    const { account, submission } = await lockSubmission(work, id);
-    const undoable =
-      submission.reviewerId === viewer.id &&
-      stillStands(submission, account) &&
-      photoDeadline(submission.submittedAt) > work.now &&
-      (await keepPhotosFrom(work, id, submission.submittedAt)) > 0;
-    if (!undoable) throw new Failure('cannot_undo');
+export const applyDueDecisions = (context: Context): Promise<void> =>
+  changeEachSubmission(
+    context,
+    lte(verifications.takesEffectAt, context.clock()),
+    applyHeldDecision,
+  );
 
-    await withdrawMember(work, account);
-    await withdrawReviewNotices(work, account.id, id);
-    await updateAccount(work, account.id, {
-      status: 'pending',
-      approvalId:
-        submission.state === 'approved' ? submission.previousApprovalId : account.approvalId,
-    });
-    const undecided = { reason: null, note: null, reviewerId: null, reviewedAt: null };
-    await updateSubmission(work, id, { state: 'pending', ...undecided });
-    const entry = { staffId: viewer.id, memberId: account.id, subjectId: id };
-    await logStaffAction(work, { ...entry, action: 'undone' });
-    return takeLease(work, viewer.id, id);
-  });
-
-export const revokeApproval: Handler<'revokeApproval'> = (context, { viewer, params, body }) =>
-  transact(context, async (work) => {
-    const { id } = params;
-    const { account, submission } = await lockSubmission(work, id);
-    if (account.id === viewer.id) throw new Failure('own_submission');
-    if (account.approvalId !== id) throw new Failure('cannot_revoke');
-
-    await withdrawMember(work, account);
-    await withdrawReviewNotices(work, account.id, id);
-    // A change that is waiting for review stays in the queue, with no approval to fall back on.
-    await work.tx
-      .update(verifications)
-      .set({ previousApprovalId: null })
-      .where(and(eq(verifications.userId, account.id), eq(verifications.previousApprovalId, id)));
-    await updateAccount(work, account.id, {
-      approvalId: null,
-      ...(account.status !== 'pending' && { status: 'rejected', verificationId: id }),
-    });
-    await recordDecision(work, submission, viewer.id, { state: 'rejected', ...body }, 'revoked');
-    return { id, state: 'rejected' };
-  });
+export const releaseLeases: Handler<'releaseLeases'> = async (context, { viewer }) => {
+  await transact(context, (work) => giveBackLeases(work, viewer.id));
+  const theirs = and(
+    isNotNull(verifications.takesEffectAt),
+    eq(verifications.reviewerId, viewer.id),
+  );
+  await changeEachSubmission(context, theirs, applyHeldDecision);
+  return DONE;
+};

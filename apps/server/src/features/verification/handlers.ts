@@ -1,5 +1,10 @@
-export { decide, revokeApproval, undoDecision } from './decisions';
-export { leaseNext, leaseSubmission, releaseLeases } from './leases';
+export { decide, releaseLeases } from './decisions';
+export { listHistory, listOwnDecisions } from './history';
+export { leaseNext, leaseSubmission } from './leases';
+export { getMemberRecord } from './member-record';
+export { putAirlineNote, skipSubmission } from './notes';
 export { getPhoto } from './photos';
 export { listQueue } from './queue';
+export { revokeApproval, undoDecision } from './reversals';
+export { getSubmission } from './review-item';
 export { submitPhotos } from './submission';

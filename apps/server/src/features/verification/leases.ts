@@ -3,12 +3,13 @@ import { and, asc, eq, gt, inArray, isNull, lte, ne, notInArray, or } from 'driz
 import { verifications } from '../../db/schema';
 import { Failure, found } from '../../failure';
 import { lockAccount } from '../accounts/rows';
-import { DONE, type Handler } from '../handler';
+import type { Context } from '../context';
+import type { Handler } from '../handler';
 import { later } from '../time';
 import { transact, type Work } from '../transaction';
 import { assertReviewable, nameReviewer } from './guards';
-import { readReviewItem } from './queue';
-import { isPending, NO_LEASE, updateSubmission } from './records';
+import { isInQueue, isOfAirline, NO_LEASE, updateSubmission } from './records';
+import { readReviewItem } from './review-item';
 
 const { leaseMs, leasesPerReviewer } = limits.review;
 
@@ -38,25 +39,32 @@ async function changeOwnLeases(
 }
 
 /** The submission must be pending, and locked or already the reviewer's. */
-export async function takeLease(work: Work, reviewerId: string, id: string): Promise<ReviewItem> {
+export async function takeLease(
+  context: Context,
+  work: Work,
+  reviewerId: string,
+  id: string,
+): Promise<ReviewItem> {
   const others = (await heldBy(work, reviewerId)).filter((heldId) => heldId !== id);
   const surplus = others.slice(0, Math.max(0, others.length + 1 - leasesPerReviewer));
   await changeOwnLeases(work, reviewerId, surplus, NO_LEASE);
   await updateSubmission(work, id, { leasedBy: reviewerId, leaseEndsAt: later(work.now, leaseMs) });
-  return readReviewItem(work.tx, id, reviewerId, work.now);
+  return readReviewItem(context, work.tx, reviewerId, id);
 }
 
 async function lockOldestFree(
   { tx, now }: Work,
   reviewerId: string,
   skip: string[],
+  airline: string | undefined,
 ): Promise<string | undefined> {
   const [free] = await tx
     .select({ id: verifications.id })
     .from(verifications)
     .where(
       and(
-        isPending,
+        isInQueue,
+        isOfAirline(airline),
         or(isNull(verifications.leaseEndsAt), lte(verifications.leaseEndsAt, now)),
         ne(verifications.userId, reviewerId),
         notInArray(verifications.id, skip),
@@ -68,8 +76,9 @@ async function lockOldestFree(
   return free?.id;
 }
 
-export const leaseNext: Handler<'leaseNext'> = (context, { viewer, body: { keep, skip = [] } }) =>
+export const leaseNext: Handler<'leaseNext'> = (context, { viewer, body }) =>
   transact(context, async (work) => {
+    const { keep, skip = [], airline } = body;
     const held = await heldBy(work, viewer.id);
     const [stalest] = held;
     if (keep) {
@@ -77,10 +86,10 @@ export const leaseNext: Handler<'leaseNext'> = (context, { viewer, body: { keep,
       await changeOwnLeases(work, viewer.id, rest, NO_LEASE);
       await changeOwnLeases(work, viewer.id, keep, { leaseEndsAt: later(work.now, leaseMs) });
     } else if (stalest && held.length >= leasesPerReviewer) {
-      return { item: await readReviewItem(work.tx, stalest, viewer.id, work.now) };
+      return { item: await readReviewItem(context, work.tx, viewer.id, stalest) };
     }
-    const id = await lockOldestFree(work, viewer.id, [...skip, ...(keep ?? [])]);
-    return { item: id ? await takeLease(work, viewer.id, id) : null };
+    const id = await lockOldestFree(work, viewer.id, [...skip, ...(keep ?? [])], airline);
+    return { item: id ? await takeLease(context, work, viewer.id, id) : null };
   });
 
 export const leaseSubmission: Handler<'leaseSubmission'> = (context, { viewer, params }) =>
@@ -101,11 +110,8 @@ export const leaseSubmission: Handler<'leaseSubmission'> = (context, { viewer, p
         reviewer,
       });
     }
-    return takeLease(work, viewer.id, submission.id);
+    return takeLease(context, work, viewer.id, submission.id);
   });
 
-export const releaseLeases: Handler<'releaseLeases'> = (context, { viewer }) =>
-  transact(context, async (work) => {
-    await changeOwnLeases(work, viewer.id, await heldBy(work, viewer.id), NO_LEASE);
-    return DONE;
-  });
+export const giveBackLeases = async (work: Work, reviewerId: string): Promise<void> =>
+  changeOwnLeases(work, reviewerId, await heldBy(work, reviewerId), NO_LEASE);

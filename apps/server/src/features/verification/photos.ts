@@ -1,13 +1,25 @@
-import { and, eq, gt, lte, notExists } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, not } from 'drizzle-orm';
+import { setImmediate } from 'node:timers/promises';
 import { photos, verifications } from '../../db/schema';
-import { Failure, found } from '../../failure';
+import { found } from '../../failure';
 import { updateAccount } from '../accounts/rows';
 import type { Context } from '../context';
 import type { Handler } from '../handler';
-import { notify } from '../notices/notices';
 import { logStaffAction } from '../staff-log/log';
-import { transact } from '../transaction';
-import { isPending, lockSubmission, NO_LEASE, updateSubmission } from './records';
+import { transact, type Work } from '../transaction';
+import { lapseIfBadgeEnded } from './badge-expiry';
+import {
+  changeEachSubmission,
+  hasPhotosAt,
+  isInQueue,
+  NO_LEASE,
+  tellApplicant,
+  updateSubmission,
+  type LockedSubmission,
+} from './records';
+
+/** Deleting a photo writes about its size to the database's log, and holds up other requests. */
+const PHOTOS_PER_PURGE = 10;
 
 export const getPhoto: Handler<'getPhoto'> = (context, { viewer, params: { id, kind } }) =>
   transact(context, async (work) => {
@@ -28,29 +40,35 @@ export const getPhoto: Handler<'getPhoto'> = (context, { viewer, params: { id, k
     return context.keys.unseal(sealed);
   });
 
+async function purgePhotos({ db }: Context, now: Date): Promise<void> {
+  const batch = db
+    .select({ id: photos.verificationId })
+    .from(photos)
+    .where(lte(photos.deleteAt, now))
+    .limit(PHOTOS_PER_PURGE);
+  const purgeBatch = (): Promise<unknown[]> =>
+    db.delete(photos).where(inArray(photos.verificationId, batch)).returning({ kind: photos.kind });
+  while ((await purgeBatch()).length > 0) await setImmediate();
+}
+
+async function expireSubmission(
+  work: Work,
+  { account, submission }: LockedSubmission,
+): Promise<void> {
+  await updateSubmission(work, submission.id, { state: 'expired', ...NO_LEASE });
+  await updateAccount(work, account.id, {
+    status: submission.isRenewal ? 'verified' : 'unverified',
+  });
+  await tellApplicant(work, submission, 'verification_expired');
+  await lapseIfBadgeEnded(work, account);
+}
+
 /**
  * Deletes the photos whose time is up, then sends back each applicant who has none left to
  * review. That includes everyone pending in a restored backup, which holds no photos.
  */
 export async function sweepPhotos(context: Context): Promise<void> {
-  const { db, clock } = context;
-  await db.delete(photos).where(lte(photos.deleteAt, clock()));
-  const itsPhotos = db.select().from(photos).where(eq(photos.verificationId, verifications.id));
-  const stranded = await db
-    .select({ id: verifications.id })
-    .from(verifications)
-    .where(and(isPending, notExists(itsPhotos)));
-
-  for (const { id } of stranded) {
-    await transact(context, async (work) => {
-      const { account, submission } = await lockSubmission(work, id);
-      if (submission.state !== 'pending') return;
-      await updateSubmission(work, id, { state: 'expired', ...NO_LEASE });
-      await updateAccount(work, account.id, { status: 'unverified' });
-      await notify(work, [account.id], { kind: 'verification_expired', verificationId: id });
-    }).catch((error: unknown) => {
-      // The account was deleted meanwhile.
-      if (!(error instanceof Failure)) throw error;
-    });
-  }
+  const now = context.clock();
+  await purgePhotos(context, now);
+  await changeEachSubmission(context, and(isInQueue, not(hasPhotosAt(now))), expireSubmission);
 }

@@ -1,15 +1,16 @@
-import { DAY_MS, limits, needsReview, photoKinds, type PhotoKind } from '@crew-meetup/shared';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { isRenewalOpen, needsReview, photoKinds, type PhotoKind } from '@crew-meetup/shared';
+import { eq, inArray } from 'drizzle-orm';
 import { cleanPhoto } from '../../adapters/photos';
 import { photos, verifications } from '../../db/schema';
-import { Failure } from '../../failure';
+import { Failure, found } from '../../failure';
 import { checkProfile } from '../accounts/check-profile';
 import { lockAccount, updateAccount } from '../accounts/rows';
 import { withdrawMember } from '../withdrawal/withdraw-member';
 import type { Handler } from '../handler';
-import { earlier } from '../time';
-import { transact, type Work } from '../transaction';
-import { findSubmission, NO_LEASE, photoDeadline, updateSubmission } from './records';
+import { withdrawReviewNotices } from '../notices/notices';
+import { transact } from '../transaction';
+import { findPendingOf, findSubmission, markReplaced, photoDeadline, toAttempt } from './records';
+import { readVerificationStanding } from './standing';
 
 async function cleanBoth(
   files: Partial<Record<PhotoKind, Buffer>>,
@@ -24,57 +25,52 @@ async function cleanBoth(
   return cleaned;
 }
 
-async function assertUnderDailyLimit({ tx, now }: Work, userId: string): Promise<void> {
-  // A profile edit's replacement shares its original's `seq`, and doesn't count.
-  const today = await tx
-    .selectDistinct({ seq: verifications.seq })
-    .from(verifications)
-    .where(
-      and(eq(verifications.userId, userId), gt(verifications.submittedAt, earlier(now, DAY_MS))),
-    );
-  if (today.length >= limits.review.submissionsPerDay) throw new Failure('submission_limit');
-}
-
 export const submitPhotos: Handler<'submitPhotos'> = async (context, call) => {
   const { viewer, body, newId } = call;
   const { keys } = context;
-  if (body.profile) checkProfile(body.profile, context.clock());
+  if (body.profile) checkProfile(body.profile, context.clock(), viewer.profile);
   const cleaned = await cleanBoth(call.files);
 
   return transact(context, async (work) => {
     const { tx, now } = work;
     const account = await lockAccount(work, viewer.id);
     const repeated = await findSubmission(tx, newId);
-    if (repeated) return repeated;
+    if (repeated) return toAttempt(repeated);
 
-    const profile = body.profile ?? account.profile;
-    if (!profile) throw new Failure('profile_required');
-    if (account.status === 'verified' && !needsReview(account.profile ?? profile, profile)) {
+    const standing = await readVerificationStanding(tx, account, now);
+    const sent = body.profile ? checkProfile(body.profile, now, account.profile) : account.profile;
+    if (!sent) throw new Failure('profile_required');
+    const current = account.profile ?? sent;
+    const isRenewal = account.status === 'verified' && !needsReview(current, sent);
+    if (isRenewal && !isRenewalOpen(standing.badgeExpires, now))
       throw new Failure('already_verified');
-    }
-    await assertUnderDailyLimit(work, account.id);
+    if (standing.submissionsLeft === 0) throw new Failure('submission_limit');
+    const profile = isRenewal ? current : sent;
 
-    const last = account.verificationId
-      ? await findSubmission(tx, account.verificationId)
-      : undefined;
-    if (last?.state === 'pending') {
-      await updateSubmission(work, last.id, { state: 'replaced', ...NO_LEASE });
-    }
+    const replaced = await findPendingOf(tx, account.id);
+    if (replaced) await markReplaced(work, replaced.id);
     const theirs = tx
       .select({ id: verifications.id })
       .from(verifications)
       .where(eq(verifications.userId, account.id));
     await tx.delete(photos).where(inArray(photos.verificationId, theirs));
 
-    await tx.insert(verifications).values({
-      id: newId,
-      userId: account.id,
-      profile,
-      previousApprovalId: account.approvalId,
-      isResubmission:
-        last?.state === 'pending' ? last.isResubmission : !!last && last.state !== 'approved',
-      submittedAt: now,
-    });
+    const lastState = standing.verification?.state;
+    const [submission] = await tx
+      .insert(verifications)
+      .values({
+        id: newId,
+        userId: account.id,
+        profile,
+        isRenewal,
+        previousApprovalId: account.approvalId,
+        isResubmission:
+          replaced?.isResubmission ?? (lastState === 'rejected' || lastState === 'expired'),
+        // New photos mustn't shed what a reviewer wrote about the last ones.
+        skipNotes: replaced?.skipNotes,
+        submittedAt: now,
+      })
+      .returning();
     await tx.insert(photos).values(
       cleaned.map(({ kind, jpeg }) => ({
         verificationId: newId,
@@ -84,9 +80,11 @@ export const submitPhotos: Handler<'submitPhotos'> = async (context, call) => {
         deleteAt: photoDeadline(now),
       })),
     );
-    await withdrawMember(work, account);
-    await updateAccount(work, account.id, { profile, status: 'pending', verificationId: newId });
+    if (!isRenewal) await withdrawMember(work, account);
+    await withdrawReviewNotices(work, account.id);
+    const status = isRenewal ? 'verified' : 'pending';
+    await updateAccount(work, account.id, { profile, status, verificationId: newId });
     work.emit({ type: 'queue' });
-    return { id: newId, state: 'pending' };
+    return toAttempt(found(submission));
   });
 };
