@@ -48,6 +48,8 @@ export const hangMembers = pgTable(
     userId: owner(),
     standing: text().$type<SeatStatus>().notNull(),
     joinedAt: instant().notNull(),
+    /** They have seen the thread up to here. */
+    readSeq: integer().notNull().default(0),
   },
   (t) => [primaryKey({ columns: [t.hangId, t.userId] }), index().on(t.userId)],
 );

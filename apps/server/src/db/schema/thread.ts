@@ -1,5 +1,5 @@
-import type { MessageKind } from '@crew-meetup/shared';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { HangMove, MessageKind } from '@crew-meetup/shared';
+import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { author } from './accounts';
 import { flag, instant } from './columns';
 import { hangReference } from './hangs';
@@ -15,6 +15,7 @@ export const hangMessages = pgTable(
     body: text().notNull(),
     hidden: flag(),
     sentAt: instant().notNull(),
+    move: jsonb().$type<HangMove>(),
   },
   (t) => [uniqueIndex().on(t.hangId, t.seq), index().on(t.userId)],
 );
