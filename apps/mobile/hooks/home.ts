@@ -1,78 +1,73 @@
-import { isLive, type HangCard, type Home, type Page, type Person } from '@crew-meetup/shared';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { isLive, type HangCard, type Home } from '@crew-meetup/shared';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { Failure, failureCode } from '@/lib/failure';
+import { useEffect, useMemo } from 'react';
+import { failureCode } from '@/lib/failure';
 import { hangAsOf } from '@/lib/hang-time';
 import type { Place } from '@/lib/place';
-import { keys } from '@/lib/query-keys';
 import type { CachedHome } from '@/lib/saved-queries';
-import type { Api } from '@/services/api';
+import { addNextPage, dropFurtherCrew, homeQuery, nextCursorOf, type HomeList } from '@/sync/home';
 import { useAccount } from './account';
-import { usePagedQuery, type PagedQuery } from './paged-query';
 import { usePlace } from './presence';
-
-async function fetchHome(api: Api, airport: string | null): Promise<CachedHome> {
-  const home = await api.getHome({ airport });
-  if (home.airport.iata === airport) return home;
-  // The server still has a visible member at their last airport.
-  throw new Failure('refused', { code: 'not_at_airport', message: '' });
-}
+import { usePagedQuery, type PagedQuery } from './paged-query';
+import type { Page, Person } from '@crew-meetup/shared';
+import { keys } from '@/lib/query-keys';
 
 /** The member's airport. They are at one only while the device and the server agree on it. */
 export function useHome(): { state: Place['state']; query: UseQueryResult<CachedHome> } {
-  const { api } = useAccount();
+  const account = useAccount();
   const { state, airport } = usePlace();
   const isFocused = useIsFocused();
   const query = useQuery({
-    queryKey: keys.home(airport),
-    queryFn: () => fetchHome(api, airport),
-    // A hub changes every second, which costs roaming data that a covered screen has no use for.
+    ...homeQuery(account, airport),
+    // Only an enabled query is followed, so a covered screen costs no roaming data.
     enabled: isFocused && airport !== null,
   });
   if (failureCode(query.error) !== 'not_at_airport') return { state, query };
   return { state: query.isFetching ? 'checking' : 'unsure', query };
 }
 
-interface AirportHangs {
-  hangs: HangCard[];
+interface MorePages {
   isLoadingMore: boolean;
+  /** For a list's `onEndReached`. The page joins Home's own list. */
   loadMore(): void;
 }
 
-/** The live hangs that came with Home, and further pages once the member scrolls to them. */
-export function useAirportHangs(home: Home | undefined, now: Date): AirportHangs {
-  const { api } = useAccount();
-  const airport = home?.airport.iata ?? null;
-  const from = home?.hangsCursor ?? undefined;
-  const [scrolledAt, setScrolledAt] = useState<string | null>(null);
-  const enabled = from !== undefined && scrolledAt === airport;
-  const isFocused = useIsFocused();
-  const more = usePagedQuery(
-    keys.moreHangs(airport),
-    (cursor) => api.listAirportHangs({ airport, query: { cursor } }),
-    { enabled: enabled && isFocused, from },
-  );
-  const hangs = useMemo(() => {
-    const first = home?.hangs ?? [];
-    const rest = enabled
-      ? more.items.filter(({ id }) => !first.some((hang) => hang.id === id))
-      : [];
-    return [...first, ...rest]
-      .map((hang) => hangAsOf(hang, now))
-      .filter(({ state }) => isLive(state));
-  }, [home?.hangs, enabled, more.items, now]);
+function useMorePages(home: Home | undefined, list: HomeList): MorePages {
+  const account = useAccount();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (shown: Home) => addNextPage(account, shown, list),
+  });
   return {
-    hangs,
-    isLoadingMore: more.query.isLoading || more.query.isFetchingNextPage,
-    loadMore: () => (enabled ? more.loadMore() : from && setScrolledAt(airport)),
+    isLoadingMore: isPending,
+    loadMore: () => home && nextCursorOf(home, list) && !isPending && mutate(home),
   };
+}
+
+export function useAirportHangs(
+  home: Home | undefined,
+  now: Date,
+): MorePages & { hangs: HangCard[] } {
+  const listed = home?.hangs;
+  const hangs = useMemo(
+    () => (listed ?? []).map((hang) => hangAsOf(hang, now)).filter(({ state }) => isLive(state)),
+    [listed, now],
+  );
+  return { hangs, ...useMorePages(home, 'hangs') };
+}
+
+/** For "See all". Its further pages go when it closes. */
+export function useMoreCrew(home: Home | undefined): MorePages {
+  const account = useAccount();
+  const airport = home?.airport.iata;
+  useEffect(() => () => void (airport && dropFurtherCrew(account, airport)), [account, airport]);
+  return useMorePages(home, 'crew');
 }
 
 export function useCrewList(airport: string | null, enabled: boolean): PagedQuery<Page<Person>> {
   const { api } = useAccount();
   return usePagedQuery(
-    keys.moreCrew(airport),
+    [...keys.airport, 'crew', airport],
     (cursor) => api.listCrew({ airport, query: { cursor } }),
     { enabled },
   );

@@ -1,10 +1,14 @@
 import type { ServerFrame } from '@crew-meetup/shared';
-import type { QueryKey } from '@tanstack/react-query';
+import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import { stopAll, type Unsubscribe } from '@/lib/emitter';
 import { keys } from '@/lib/query-keys';
 import type { AccountServices } from './account-services';
+import { followShownAnswers } from './following';
 
 const EVERYTHING = [keys.me, keys.notices, keys.plans, keys.blocks, keys.content, keys.staff];
+
+/** Within the 10 s in which someone who hides must be off every screen. */
+const POLL_WITHOUT_SOCKET_MS = 8_000;
 
 function outdatedBy(frame: ServerFrame): QueryKey[] {
   switch (frame.type) {
@@ -14,10 +18,10 @@ function outdatedBy(frame: ServerFrame): QueryKey[] {
       return [keys.airport, keys.hangs];
     case 'hang_state':
       // A message may have been hidden, or its author suspended.
-      return [keys.airport, keys.hang(frame.hangId), keys.messages(frame.hangId), keys.allMyHangs];
+      return [keys.hang(frame.hangId), keys.messages(frame.hangId), keys.allMyHangs];
     case 'notice':
       return frame.notice.hangId
-        ? [keys.notices, keys.airport, keys.hang(frame.notice.hangId), keys.allMyHangs]
+        ? [keys.notices, keys.hang(frame.notice.hangId), keys.allMyHangs]
         : [keys.notices, keys.me];
     case 'unread_changed':
       return [keys.allMyHangs];
@@ -25,8 +29,6 @@ function outdatedBy(frame: ServerFrame): QueryKey[] {
       return [keys.me, keys.notices];
     case 'queue_changed':
       return [keys.staff];
-    case 'resync':
-      return EVERYTHING;
     default:
       return [];
   }
@@ -36,13 +38,32 @@ export interface LiveUpdates {
   start(): Unsubscribe;
 }
 
-export function createLiveUpdates({ socket, refresh, device }: AccountServices): LiveUpdates {
-  const { isOnline, onResume, onOnlineChange } = device;
+export function createLiveUpdates(services: AccountServices): LiveUpdates {
+  const { socket, refresh, queryClient } = services;
+  const { isInForeground, isOnline, onResume, onOnlineChange } = services.device;
+
+  /** Frames may have been missed. Home is left out, since following it brings the difference. */
+  function catchUp(): void {
+    const missed = EVERYTHING.flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
+      .map(([queryKey]) => queryKey)
+      .filter((queryKey) => !partialMatchKey(queryKey, keys.homes));
+    void refresh(...missed);
+  }
+
+  /** Some hotel networks let requests through, but no WebSocket. */
+  function pollWithoutSocket(): void {
+    if (!socket.isOpen() && isOnline() && isInForeground()) void refresh(keys.homes, keys.hangs);
+  }
+
   /** Keeps the socket up, and the cache in step with it. */
   function start(): Unsubscribe {
+    const polling = setInterval(pollWithoutSocket, POLL_WITHOUT_SOCKET_MS);
     const stop = stopAll(
+      () => clearInterval(polling),
+      followShownAnswers(services),
       socket.onFrame((frame) => void refresh(...outdatedBy(frame))),
-      socket.onOpenChange((isOpen) => isOpen && void refresh(...EVERYTHING)),
+      socket.onFrame(({ type }) => type === 'resync' && catchUp()),
+      socket.onOpenChange((isOpen) => isOpen && catchUp()),
       // A refused handshake hides its status. Asking over REST ends a dead session and its retries.
       socket.onLoss(() => void refresh(keys.me)),
       onOnlineChange((online) => (online ? socket.connect() : socket.disconnect())),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { Channel } from '../db/database';
 
@@ -32,22 +33,16 @@ export async function joinPeers<Message>(
   let batches = 0;
   let waiting: string[] = [];
   let waitingBytes = 0;
-  let unsent = 0;
-  let sending = Promise.resolve();
+  const inTurn = pLimit(1);
 
   function flush(): Promise<void> {
     const payload = `["${self}",${++batches},[${waiting.join(',')}]]`;
     const isPulse = waiting.length === 0;
     waiting = [];
     waitingBytes = 0;
-    unsent++;
-    sending = sending
-      .then(() => channel.send(payload))
-      .catch((err: unknown) => {
-        if (!isPulse) log.warn({ err }, 'Events did not reach the other processes');
-      })
-      .finally(() => unsent--);
-    return sending;
+    return inTurn(() => channel.send(payload)).catch((err: unknown) => {
+      if (!isPulse) log.warn({ err }, 'Events did not reach the other processes');
+    });
   }
 
   await channel.listen((payload) => {
@@ -59,7 +54,7 @@ export async function joinPeers<Message>(
   }, onResume);
   // The others must know of this process before it can commit anything.
   await flush();
-  const pulses = setInterval(() => unsent === 0 && void flush(), PULSE_MS).unref();
+  const pulses = setInterval(() => inTurn.activeCount === 0 && void flush(), PULSE_MS).unref();
 
   return {
     send(message) {
@@ -81,7 +76,7 @@ export async function joinPeers<Message>(
     },
     close() {
       clearInterval(pulses);
-      return waiting.length > 0 ? flush() : sending;
+      return waiting.length > 0 ? flush() : inTurn(() => undefined);
     },
   };
 }

@@ -79,21 +79,3 @@ export const bySortKey = (row: { sortKey: string }): string =>
 
 /** For lists whose order has no single rising key. */
 export const byOffset = (offset: number) => (): number => offset + limits.page.size;
-
-/** A page of what `toItem` lets through, looking no further into `all` than it has to. */
-export function slicePage<Row, Item>(
-  all: readonly Row[],
-  offset: number,
-  size: number,
-  toItem: (row: Row) => Item | null,
-): Page<Item> {
-  const items: Item[] = [];
-  let passed = 0;
-  for (const row of all) {
-    const item = toItem(row);
-    if (item === null || passed++ < offset) continue;
-    if (items.length === size) return { items, nextCursor: String(offset + size) };
-    items.push(item);
-  }
-  return { items, nextCursor: null };
-}

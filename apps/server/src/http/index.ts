@@ -2,7 +2,6 @@ import { limits, MINUTE_MS, routes, type Route, type RouteName } from '@crew-mee
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import { Failure } from '../failure';
 import type { Context } from '../features/context';
 import type { HandlerOf } from '../features/handler';
@@ -10,6 +9,7 @@ import { handlers } from '../features/handlers';
 import { readJson } from '../json';
 import { bindRoute } from './bind-route';
 import { sendError } from './errors';
+import { addApiHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 export interface HttpOptions {
@@ -18,21 +18,6 @@ export interface HttpOptions {
   /** The app's web build. */
   webRoot?: string;
 }
-
-const contentPolicy = {
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'self'"],
-    // React Native for Web writes its styles at run time.
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    // Photos are held in memory while they are taken or reviewed.
-    imgSrc: ["'self'", 'data:', 'blob:'],
-    connectSrc: ["'self'", 'data:', 'blob:'],
-    objectSrc: ["'none'"],
-    baseUri: ["'none'"],
-    frameAncestors: ["'none'"],
-  },
-};
 
 function readBodiesAsJson(app: FastifyInstance): void {
   app.removeAllContentTypeParsers();
@@ -71,17 +56,7 @@ export async function buildHttp(context: Context, options: HttpOptions): Promise
     throw new Failure('not_found', { message: 'There is no such route. See /openapi.json.' });
   });
   readBodiesAsJson(app);
-  // Fastify's own plugin for this builds the headers again on every request.
-  const addSecurityHeaders = helmet({
-    contentSecurityPolicy: contentPolicy,
-    // These speak to Internet Explorer and Flash, and would cost roaming data on every answer.
-    xDownloadOptions: false,
-    xPermittedCrossDomainPolicies: false,
-    xXssProtection: false,
-  });
-  app.addHook('onRequest', (request, reply, done) =>
-    addSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', addApiHeaders);
   await app.register(multipart);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
 

@@ -1,6 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Failure } from '../failure';
+import { addPageHeaders } from './security-headers';
 
 const PREFIX = '/app';
 /** These files have their content's hash in their names. */
@@ -12,6 +13,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   app.get('/', (_, reply) => reply.redirect(`${PREFIX}/`));
   await app.register(
     async (web) => {
+      web.addHook('onRequest', addPageHeaders);
       await web.register(fastifyStatic, {
         root,
         preCompressed: true,

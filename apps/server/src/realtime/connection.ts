@@ -1,19 +1,26 @@
 import { limits, serverFrameSchema, type ServerFrame } from '@crew-meetup/shared';
+import type { LimitFunction } from 'p-limit';
 import type { WebSocket } from 'ws';
-import type { Viewer } from '../features/viewer';
+import type { AirportView } from '../features/home/airport-view';
+import type { Member, Viewer } from '../features/viewer';
+
+/** Gives the frames that bring a client up to date with what its member may see now. */
+export type Subscription = (viewer: Member, airport: AirportView | null) => Promise<ServerFrame[]>;
+
+export const HOME = 'home';
 
 export interface Connection {
   socket: WebSocket;
   /** As last read. It only routes frames that name nothing; a client's frames read it afresh. */
   viewer: Viewer;
-  /** From `watch_airport`, once `claimAirport` has counted it. */
+  /** The device's airport, once `claimAirport` has counted it. */
   claimedAirport: string | null;
-  /** Whose changes this connection hears of. */
-  airportIata: string | null;
+  /** Under `HOME` or a hang's id. */
+  subscriptions: Map<string, Subscription>;
   threads: Set<string>;
   answeredPing: boolean;
-  /** The end of this connection's work, which runs in order. */
-  work: Promise<void>;
+  /** Its work runs in order, so that a stale read never lands on a newer one. */
+  inTurn: LimitFunction;
 }
 
 export const isOpen = ({ socket }: Connection): boolean => socket.readyState === socket.OPEN;

@@ -6,13 +6,17 @@ import { postMessage, threadEndFor } from '../features/thread/thread';
 import { newIdFor } from '../features/new-id';
 import { claimAirport } from '../features/presence/whereabouts';
 import { readJson } from '../json';
-import { isOpen, send, type Connection } from './connection';
+import { HOME, isOpen, send, type Connection } from './connection';
+import { followHang, followHome } from './following';
 import type { Hub } from './hub';
 
 async function act(hub: Hub, connection: Connection, frame: ClientFrame): Promise<void> {
   const { context, rooms } = hub;
+  const { subscriptions } = connection;
   if (frame.type === 'ping') return send(connection, { type: 'pong' });
   if (frame.type === 'leave_hang') return rooms.exit(connection, frame.hangId);
+  if (frame.type === 'unfollow_home') return void subscriptions.delete(HOME);
+  if (frame.type === 'unfollow_hang') return void subscriptions.delete(frame.hangId);
   const viewer = admit(await hub.reread(connection), 'member');
 
   switch (frame.type) {
@@ -20,7 +24,22 @@ async function act(hub: Hub, connection: Connection, frame: ClientFrame): Promis
       const { airportIata } = frame;
       connection.claimedAirport =
         airportIata && (await claimAirport(context, viewer.id, airportIata));
-      return hub.locate(connection);
+      return hub.runSubscriptions(connection, viewer);
+    }
+    case 'follow_home':
+      connection.claimedAirport = await claimAirport(context, viewer.id, frame.airportIata);
+      subscriptions.set(HOME, followHome(context, frame));
+      return hub.runSubscriptions(connection, viewer);
+    case 'follow_hang': {
+      const { followedHangs } = limits.socket;
+      const others = [...subscriptions.keys()].filter((key) => ![HOME, frame.hangId].includes(key));
+      if (others.length >= followedHangs) {
+        throw new Failure('too_often', {
+          message: `A socket may follow ${followedHangs} hangs at once.`,
+        });
+      }
+      subscriptions.set(frame.hangId, followHang(context, frame));
+      return hub.runSubscriptions(connection, viewer);
     }
     case 'join_hang': {
       const { hangId } = frame;

@@ -1,10 +1,13 @@
 import { closeCodes } from '@crew-meetup/shared';
+import pLimit from 'p-limit';
 import type { WebSocket } from 'ws';
-import { isMember, type Viewer } from '../features/viewer';
 import type { Context } from '../features/context';
+import { viewAirport } from '../features/home/airport-view';
 import { presentOrClaimedAirport } from '../features/presence/whereabouts';
-import { isOpen, type Connection } from './connection';
+import { isMember, type Member, type Viewer } from '../features/viewer';
+import { HOME, isOpen, send, type Connection } from './connection';
 import { Groups } from './groups';
+import { refetchHints } from './refetch-hints';
 import { Rooms } from './rooms';
 
 /** This process's open sockets, by whose they are and what they listen to. */
@@ -12,7 +15,6 @@ export class Hub {
   readonly all = new Set<Connection>();
   readonly staff = new Set<Connection>();
   readonly byUser = new Groups<Connection>();
-  readonly byAirport = new Groups<Connection>();
   readonly rooms: Rooms;
 
   constructor(readonly context: Context) {
@@ -24,16 +26,16 @@ export class Hub {
       socket,
       viewer,
       claimedAirport: null,
-      airportIata: null,
+      subscriptions: new Map([[HOME, refetchHints()]]),
       threads: new Set(),
       answeredPing: true,
-      work: Promise.resolve(),
+      inTurn: pLimit(1),
     };
     this.all.add(connection);
     this.byUser.add(viewer.id, connection);
     if (viewer.isStaff) this.staff.add(connection);
-    // Again, since an event may have passed between the handshake's read and now.
-    void this.refresh(connection);
+    // Now, since later changes are measured from what the member could see on connecting.
+    void this.enqueue(connection, () => this.update(connection));
     return connection;
   }
 
@@ -41,47 +43,44 @@ export class Hub {
     this.all.delete(connection);
     this.staff.delete(connection);
     this.byUser.delete(connection.viewer.id, connection);
-    this.#listenAt(connection, null);
     for (const hangId of connection.threads) this.rooms.exit(connection, hangId);
   }
 
-  /** Runs after the connection's earlier work, so that a stale read never lands on a newer one. */
-  enqueue(connection: Connection, task: () => Promise<void>): Promise<void> {
-    connection.work = connection.work
-      .then(task)
+  enqueue(connection: Connection, task: () => unknown): Promise<unknown> {
+    return connection
+      .inTurn(task)
       .catch((err: unknown) =>
         this.context.log.warn({ err }, 'A socket was not brought up to date'),
       );
-    return connection.work;
   }
 
-  refresh(connection: Connection): Promise<void> {
-    return this.enqueue(connection, async () => {
-      if (isOpen(connection)) await this.reread(connection);
-    });
+  refresh(connection: Connection): Promise<unknown> {
+    return this.enqueue(connection, () => this.reread(connection));
   }
 
   /** The account as it stands now. Closes the socket of one that may no longer have it. */
   async reread(connection: Connection): Promise<Viewer | null> {
+    if (!isOpen(connection)) return null;
     const viewer = await this.context.viewers.load(connection.viewer.tokenHash);
     if (!viewer || viewer.suspended) {
       connection.socket.close(viewer ? closeCodes.suspended : closeCodes.no_session);
       return null;
     }
     connection.viewer = viewer;
-    this.locate(connection);
     return viewer;
   }
 
-  locate(connection: Connection): void {
-    const { viewer, claimedAirport } = connection;
-    const listens = isOpen(connection) && isMember(viewer);
-    this.#listenAt(connection, listens ? presentOrClaimedAirport(viewer, claimedAirport) : null);
+  async update(connection: Connection): Promise<void> {
+    const viewer = await this.reread(connection);
+    if (viewer && isMember(viewer)) await this.runSubscriptions(connection, viewer);
   }
 
-  #listenAt(connection: Connection, airportIata: string | null): void {
-    if (connection.airportIata) this.byAirport.delete(connection.airportIata, connection);
-    connection.airportIata = airportIata;
-    if (airportIata) this.byAirport.add(airportIata, connection);
+  /** `viewer` must have been read just now. */
+  async runSubscriptions(connection: Connection, viewer: Member): Promise<void> {
+    const iata = presentOrClaimedAirport(viewer, connection.claimedAirport);
+    const airport = iata ? await viewAirport(this.context, viewer, iata) : null;
+    for (const subscription of connection.subscriptions.values()) {
+      for (const frame of await subscription(viewer, airport)) send(connection, frame);
+    }
   }
 }

@@ -11,6 +11,7 @@ import { authorise, refuse } from './handshake';
 import { startHeartbeat } from './heartbeat';
 import { Hub } from './hub';
 import { relayEvents } from './relay';
+import { startUpdateRounds } from './update-rounds';
 
 const GOING_AWAY = 1001;
 const CLOSE_GRACE_MS = 1_000;
@@ -31,7 +32,7 @@ function serveSocket(hub: Hub, socket: WebSocket, viewer: Viewer): void {
   socket.on('pong', () => (connection.answeredPing = true));
   // ws has already closed the socket with the matching code.
   socket.on('error', ignore);
-  socket.on('close', () => void connection.work.then(() => hub.remove(connection)));
+  socket.on('close', () => void connection.inTurn(() => hub.remove(connection)));
 }
 
 /** Serves the WebSocket. Returns how to stop, which lets each frame under way finish. */
@@ -45,6 +46,7 @@ export function serveRealtime(server: Server, context: Context): () => Promise<v
   });
   context.events.subscribe(relayEvents(hub));
   const stopHeartbeat = startHeartbeat(hub);
+  const stopUpdating = startUpdateRounds(hub);
 
   server.on('upgrade', async (request, stream, head) => {
     stream.on('error', ignore);
@@ -64,6 +66,7 @@ export function serveRealtime(server: Server, context: Context): () => Promise<v
 
   return async () => {
     stopHeartbeat();
+    stopUpdating();
     sockets.close();
     await Promise.all(
       [...hub.all].map((connection) =>

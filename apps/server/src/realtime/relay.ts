@@ -1,70 +1,36 @@
+import { throttle } from 'es-toolkit';
 import type { DomainEvent } from '../adapters/events';
-import { blockedEitherWay } from '../db/visibility';
 import { findNotice } from '../features/notices/notices';
 import { send, sendToAll, type Connection } from './connection';
 import type { Hub } from './hub';
 
-/** Each of these frames makes a whole airport fetch Home again. */
-const REFETCH_GAP_MS = 1_000;
-
-/** Tells of the first change to a key at once, and of those that follow at most once in each gap. */
-function throttleByKey(
-  tell: (key: string, causes: string[]) => void,
-): (key: string, cause?: string) => void {
-  const waiting = new Map<string, string[]>();
-  function flush(key: string, causes: string[]): void {
-    if (causes.length === 0) return void waiting.delete(key);
-    waiting.set(key, []);
-    setTimeout(() => flush(key, waiting.get(key) ?? []), REFETCH_GAP_MS).unref();
-    tell(key, causes);
-  }
-  return (key, cause = '') => waiting.get(key)?.push(cause) ?? flush(key, [cause]);
-}
+/** The frame makes every reviewer fetch the queues again. */
+const QUEUE_GAP_MS = 1_000;
 
 /** Turns what was committed, on any process, into frames for this process's sockets. */
 export function relayEvents(hub: Hub): (event: DomainEvent) => void {
-  const { byUser, byAirport, context } = hub;
+  const { byUser, context } = hub;
   const socketsOf = (userIds: string[]): Connection[] =>
     userIds.flatMap((id) => [...byUser.of(id)]);
 
-  const presenceChanged = throttleByKey((airportIata, movers) => {
-    // Even the moment at which a blocked person comes or goes is kept back.
-    const told = [...byAirport.of(airportIata)].filter(({ viewer }) =>
-      movers.some((id) => !blockedEitherWay(viewer.blocks, id)),
-    );
-    sendToAll(told, { type: 'presence_changed' });
-  });
-  // To everyone: leaving out those who blocked a guest would tell them where that guest is.
-  const hangsChanged = throttleByKey((airportIata) =>
-    sendToAll(byAirport.of(airportIata), { type: 'hangs_changed' }),
-  );
-  const queueChanged = throttleByKey(() => sendToAll(hub.staff, { type: 'queue_changed' }));
+  const queueChanged = throttle(() => sendToAll(hub.staff, { type: 'queue_changed' }), QUEUE_GAP_MS);
 
-  const refreshAndTell = (
-    connections: Iterable<Connection>,
-    type?: 'account_changed' | 'resync',
-  ) => {
+  function refreshAndTell(connections: Iterable<Connection>, type: 'account_changed' | 'resync'): void {
     for (const connection of connections) {
-      void hub.refresh(connection).then(() => type && send(connection, { type }));
+      void hub.refresh(connection).then(() => send(connection, { type }));
     }
-  };
+  }
 
   return (event) => {
     switch (event.type) {
-      case 'presence':
-        refreshAndTell(byUser.of(event.userId));
-        return presenceChanged(event.airportIata, event.userId);
       case 'hang':
-        sendToAll(socketsOf(event.people), { ...event, type: 'hang_state' });
-        return hangsChanged(event.airportIata);
+        return sendToAll(socketsOf(event.people), { ...event, type: 'hang_state' });
       case 'thread':
         return void hub.rooms.deliver(event.hangId);
       case 'unread':
         return sendToAll(socketsOf(event.userIds), { type: 'unread_changed' });
       case 'account':
         return refreshAndTell(byUser.of(event.userId), 'account_changed');
-      case 'block':
-        return refreshAndTell(socketsOf(event.userIds));
       case 'notice':
         for (const connection of byUser.of(event.userId)) {
           void hub.enqueue(connection, async () => {
@@ -74,7 +40,7 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
         }
         return;
       case 'queue':
-        return queueChanged('');
+        return queueChanged();
       case 'resync':
         return refreshAndTell(hub.all, 'resync');
     }

@@ -1,3 +1,4 @@
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Context } from '../features/context';
 import { deliveriesAfter, threadEnds } from '../features/thread/thread';
 import { sendToAll, type Connection } from './connection';
@@ -6,9 +7,7 @@ interface Room {
   listeners: Set<Connection>;
   /** The last message that has gone out. */
   seq: number;
-  delivering: boolean;
-  /** More was stored during a delivery. */
-  behind: boolean;
+  inTurn: LimitFunction;
 }
 
 /**
@@ -24,7 +23,7 @@ export class Rooms {
   enter(connection: Connection, hangId: string, lastSeq: number): number {
     let room = this.#rooms.get(hangId);
     if (!room) {
-      room = { listeners: new Set(), seq: lastSeq, delivering: false, behind: false };
+      room = { listeners: new Set(), seq: lastSeq, inTurn: pLimit(1) };
       this.#rooms.set(hangId, room);
       // A message may have been stored since `lastSeq` was read.
       void this.deliver(hangId);
@@ -42,28 +41,18 @@ export class Rooms {
 
   async deliver(hangId: string): Promise<void> {
     const room = this.#rooms.get(hangId);
-    if (!room) return;
-    room.behind = true;
-    if (room.delivering) return;
-    room.delivering = true;
-    try {
-      while (room.behind) {
-        room.behind = false;
-        for (const { message, readerIds } of await deliveriesAfter(
-          this.context.db,
-          hangId,
-          room.seq,
-        )) {
+    // A delivery that has yet to start will find this message too.
+    if (!room || room.inTurn.pendingCount > 0) return;
+    const { db, log } = this.context;
+    await room
+      .inTurn(async () => {
+        for (const { message, readerIds } of await deliveriesAfter(db, hangId, room.seq)) {
           const readers = [...room.listeners].filter(({ viewer }) => readerIds.includes(viewer.id));
           sendToAll(readers, { ...message, type: 'message' });
           room.seq = message.seq;
         }
-      }
-    } catch (err) {
-      this.context.log.warn({ err }, 'Messages will be delivered late');
-    } finally {
-      room.delivering = false;
-    }
+      })
+      .catch((err: unknown) => log.warn({ err }, 'Messages will be delivered late'));
   }
 
   /** For messages whose event never came, as when another process died just after storing one. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { instant, pageOf, pageQuery } from './fields';
+import { instant, pageOf } from './fields';
 import { hangCardSchema } from './hangs';
 import { personSchema } from './profile';
-import type { Route } from './route';
+import { keysetQuery, type Route } from './route';
 
 /** Phones lack time-zone data, so the server sends offsets, with a clock change that is near. */
 const airportClockSchema = z.object({
@@ -34,7 +34,6 @@ const atAirport = {
   method: 'GET',
   access: 'member',
   airport: true,
-  sharedItems: true,
   errors: ['not_at_airport', 'too_often'],
 } as const;
 
@@ -48,15 +47,15 @@ export const homeRoutes = {
   listCrew: {
     ...atAirport,
     path: '/home/crew',
-    summary: 'More crew, from `crewCursor`. People come and go, so a page can repeat someone.',
-    query: pageQuery,
+    summary: 'More crew, from `crewCursor`. A change of name can repeat someone.',
+    query: keysetQuery,
     output: pageOf(personSchema),
   },
   listAirportHangs: {
     ...atAirport,
     path: '/home/hangs',
-    summary: 'More hangs, from `hangsCursor`. A page can repeat one.',
-    query: pageQuery,
+    summary: 'More hangs, from `hangsCursor`. One that has filled or moved can be repeated.',
+    query: keysetQuery,
     output: pageOf(hangCardSchema),
   },
 } as const satisfies Record<string, Route>;

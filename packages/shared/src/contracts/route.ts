@@ -34,8 +34,6 @@ export interface Route {
   /** Counted per account. */
   rate?: RateName;
   output: z.ZodType | 'jpeg';
-  /** Its lists' items come from a cache, and are the same objects for many callers. */
-  sharedItems?: true;
   errors?: readonly ErrorCode[];
 }
 

@@ -1,32 +1,48 @@
 import { MINUTE_MS } from '@crew-meetup/shared';
 import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Events } from '../../adapters/events';
 
-export interface ListSource<Item> {
-  /** All of an airport's items, or only those of them with these ids. */
-  load(airportIata: string, now: Date, ids?: string[]): Promise<Item[]>;
-  compare(a: Item, b: Item): number;
-  /** When an item drops out with no event to say so. */
-  lapsesAt?(item: Item): number;
+export interface Listed<Item> {
+  id: string;
+  item: Item;
+  /** Unique in its list. */
+  sortKey: string;
+  /** Whose accounts the item was made from. */
+  userIds: string[];
+  /** When it drops out with no event to say so. */
+  lapsesAt: number;
 }
 
-/** Updated in place, so use it before the next `await`. */
+/** All of an airport's items, or only those of them with these ids. */
+export type ListSource<Item> = (
+  airportIata: string,
+  now: Date,
+  ids?: string[],
+) => Promise<Listed<Item>[]>;
+
+/** It never changes: a later state is another list. */
 export interface AirportList<Item> {
-  sorted: Item[];
-  byId: Map<string, Item>;
+  sorted: readonly Listed<Item>[];
+  byId: ReadonlyMap<string, Listed<Item>>;
 }
 
 export interface AirportLists<Item> {
   read(airportIata: string): Promise<AirportList<Item>>;
   /** The next read fetches this item again. */
-  changed(airportIata: string, id: string): void;
+  itemChanged(airportIata: string, id: string): void;
+  /** The next read of any airport fetches again whatever was made from this account. */
+  accountChanged(userId: string): void;
 }
 
 interface Entry<Item> {
-  /** The end of a chain of loads, so that an older read never lands on a newer one. */
   list: Promise<AirportList<Item>>;
-  /** By id, the time from which an item must be read again: when it lapses, or 0 after a change. */
-  dueAt: Map<string, number>;
+  /** So that an older load never lands on a newer one. */
+  inTurn: LimitFunction;
+  changedIds: Set<string>;
+  changedAccounts: Set<string>;
+  /** No item lapses before this. */
+  firstLapseAt: number;
   /** By `performance.now()`. */
   loadedAt: number;
   expiresAt: number;
@@ -35,11 +51,29 @@ interface Entry<Item> {
 /** For a change that no event tells of, such as a commit whose answer never came back. */
 const LIFETIME_MS = MINUTE_MS;
 
-/** Keeps a sorted list for each airport in step with the database, one changed item at a time. */
-export function cacheByAirport<Item extends { id: string }>(
+const listOf = <Item>(items: Listed<Item>[]): AirportList<Item> => ({
+  sorted: items.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1)),
+  byId: new Map(items.map((listed) => [listed.id, listed])),
+});
+
+/** The ids to read again. The entry forgets the changes that it had noted. */
+function takeDueIds<Item>(entry: Entry<Item>, list: AirportList<Item>, now: number): Set<string> {
+  const { changedIds: due, changedAccounts } = entry;
+  entry.firstLapseAt = Infinity;
+  for (const { id, userIds, lapsesAt } of list.sorted) {
+    if (lapsesAt <= now || userIds.some((userId) => changedAccounts.has(userId))) due.add(id);
+    else entry.firstLapseAt = Math.min(entry.firstLapseAt, lapsesAt);
+  }
+  entry.changedIds = new Set();
+  changedAccounts.clear();
+  return due;
+}
+
+/** Keeps a sorted list for each airport in step with the database, reading only what changed. */
+export function cacheByAirport<Item>(
   clock: () => Date,
   events: Events,
-  source: ListSource<Item>,
+  load: ListSource<Item>,
 ): AirportLists<Item> {
   const entries = new LRUCache<string, Entry<Item>>({
     max: 1_000,
@@ -47,67 +81,49 @@ export function cacheByAirport<Item extends { id: string }>(
     ttlAutopurge: true,
   });
 
-  async function load(
-    { dueAt, expiresAt }: Omit<Entry<Item>, 'list'>,
-    airportIata: string,
-    ids?: string[],
-  ): Promise<Item[]> {
-    const items = await source.load(airportIata, clock(), ids);
-    for (const item of items) {
-      const lapsesAt = source.lapsesAt?.(item) ?? Infinity;
-      if (lapsesAt < (dueAt.get(item.id) ?? expiresAt)) dueAt.set(item.id, lapsesAt);
+  function entryFor(airportIata: string, now: Date): Entry<Item> {
+    const kept = entries.get(airportIata);
+    if (kept && now.getTime() < kept.expiresAt && !events.mayHaveMissedSince(kept.loadedAt)) {
+      return kept;
     }
-    return items;
-  }
-
-  function start(airportIata: string, now: number): Entry<Item> {
-    const entry = {
-      dueAt: new Map<string, number>(),
+    const entry: Entry<Item> = {
+      list: load(airportIata, now).then(listOf),
+      inTurn: pLimit(1),
+      changedIds: new Set(),
+      changedAccounts: new Set(),
+      firstLapseAt: 0,
       loadedAt: performance.now(),
-      expiresAt: now + LIFETIME_MS,
+      expiresAt: now.getTime() + LIFETIME_MS,
     };
-    const list = load(entry, airportIata).then((items) => ({
-      sorted: items.sort(source.compare),
-      byId: new Map(items.map((item) => [item.id, item])),
-    }));
-    return Object.assign(entry, { list });
+    entry.list.catch(() => entries.delete(airportIata));
+    entries.set(airportIata, entry);
+    return entry;
   }
 
-  function patch(entry: Entry<Item>, airportIata: string, ids: string[]): void {
-    for (const id of ids) entry.dueAt.delete(id);
-    entry.list = entry.list.then(async (list) => {
-      const { sorted, byId } = list;
-      const fresh = await load(entry, airportIata, ids);
-      for (const id of ids) {
-        const old = byId.get(id);
-        if (old && byId.delete(id)) sorted.splice(sorted.indexOf(old), 1);
-      }
-      for (const item of fresh) {
-        sorted.splice(
-          sorted.findLastIndex((other) => source.compare(other, item) < 0) + 1,
-          0,
-          item,
-        );
-        byId.set(item.id, item);
-      }
-      return list;
-    });
+  async function update(entry: Entry<Item>, airportIata: string): Promise<AirportList<Item>> {
+    const list = await entry.list;
+    const now = clock();
+    const due = takeDueIds(entry, list, now.getTime());
+    if (due.size === 0) return list;
+    const fresh = await load(airportIata, now, [...due]);
+    entry.firstLapseAt = Math.min(entry.firstLapseAt, ...fresh.map(({ lapsesAt }) => lapsesAt));
+    return listOf([...list.sorted.filter(({ id }) => !due.has(id)), ...fresh]);
   }
 
   return {
     read(airportIata) {
-      const now = clock().getTime();
-      let entry = entries.get(airportIata);
-      if (!entry || now >= entry.expiresAt || events.mayHaveMissedSince(entry.loadedAt)) {
-        entries.set(airportIata, (entry = start(airportIata, now)));
-      } else {
-        const dueIds = [...entry.dueAt].filter(([, at]) => at <= now).map(([id]) => id);
-        if (dueIds.length === 0) return entry.list;
-        patch(entry, airportIata, dueIds);
-      }
-      entry.list.catch(() => entries.delete(airportIata));
-      return entry.list;
+      const now = clock();
+      const entry = entryFor(airportIata, now);
+      return entry.inTurn(() => {
+        const { changedIds, changedAccounts, firstLapseAt } = entry;
+        if (changedIds.size > 0 || changedAccounts.size > 0 || firstLapseAt <= now.getTime()) {
+          entry.list = update(entry, airportIata);
+          entry.list.catch(() => entries.delete(airportIata));
+        }
+        return entry.list;
+      });
     },
-    changed: (airportIata, id) => void entries.peek(airportIata)?.dueAt.set(id, 0),
+    itemChanged: (airportIata, id) => void entries.peek(airportIata)?.changedIds.add(id),
+    accountChanged: (userId) => entries.forEach((entry) => entry.changedAccounts.add(userId)),
   };
 }

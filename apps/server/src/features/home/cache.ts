@@ -9,19 +9,14 @@ import { earlier } from '../time';
 import { cacheByAirport, type AirportList, type ListSource } from './airport-lists';
 import { oncePerServer } from '../context';
 
-export interface CrewEntry extends Person {
-  sortKey: string;
-  lapsesAt: number;
-}
-
 /**
  * What everyone at an airport may see, read once for all of them. A viewer's own blocks are
  * applied afterwards and are never cached.
  */
 export interface HomeCache {
   /** By first name. */
-  crew(airportIata: string): Promise<AirportList<CrewEntry>>;
-  /** Soonest first, full ones last. Some may have started since. */
+  crew(airportIata: string): Promise<AirportList<Person>>;
+  /** Soonest first, full ones last. */
   hangs(airportIata: string): Promise<AirportList<HangRecord>>;
 }
 
@@ -40,38 +35,45 @@ const selectCrew = prepareAllOrSome('crew_at_airport', presence.userId, (db, som
     ),
 );
 
-const ascending = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
+/** Without its accent, É sorts with E. */
+const sortName = ({ firstName }: Person): string =>
+  firstName.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
 
-const crewIn = (db: Db): ListSource<CrewEntry> => ({
-  async load(airportIata, now, ids) {
+const crewIn =
+  (db: Db): ListSource<Person> =>
+  async (airportIata, now, ids) => {
     const { lifetimeMs } = limits.presence;
     const rows = await selectCrew(db, { airportIata, seenAfter: earlier(now, lifetimeMs), ids });
-    return rows.map(({ person, lastSeenAt }) =>
-      Object.assign(person, {
-        // Without its accent, É sorts with E.
-        sortKey: person.firstName.toLowerCase().normalize('NFD').replace(/\p{M}/gu, ''),
-        lapsesAt: lastSeenAt.getTime() + lifetimeMs,
-      }),
-    );
-  },
-  compare: (a, b) => ascending(a.sortKey, b.sortKey) || ascending(a.id, b.id),
-  lapsesAt: ({ lapsesAt }) => lapsesAt,
-});
+    return rows.map(({ person, lastSeenAt }) => ({
+      id: person.id,
+      item: person,
+      sortKey: [sortName(person), person.id].join('\t'),
+      userIds: [person.id],
+      lapsesAt: lastSeenAt.getTime() + lifetimeMs,
+    }));
+  };
 
-const isFull = (hang: HangRecord): number => Number(hang.headcount >= hang.maxSize);
-
-const hangsIn = (db: Db): ListSource<HangRecord> => ({
-  load: (airportIata, now, ids) => liveHangsAt(db, { airportIata, now, ids }),
-  compare: (a, b) =>
-    isFull(a) - isFull(b) || ascending(a.startIso, b.startIso) || ascending(a.id, b.id),
-});
+const hangsIn =
+  (db: Db): ListSource<HangRecord> =>
+  async (airportIata, now, ids) =>
+    (await liveHangsAt(db, { airportIata, now, ids })).map((hang) => ({
+      id: hang.id,
+      item: hang,
+      sortKey: [Number(hang.headcount >= hang.maxSize), hang.startIso, hang.id].join(''),
+      userIds: hang.seats.map(({ userId }) => userId),
+      lapsesAt: hang.startAt.getTime(),
+    }));
 
 export const homeCacheOf = oncePerServer(({ db, clock, events }): HomeCache => {
   const crew = cacheByAirport(clock, events, crewIn(db));
   const hangs = cacheByAirport(clock, events, hangsIn(db));
   events.subscribe((event) => {
-    if (event.type === 'presence') crew.changed(event.airportIata, event.userId);
-    if (event.type === 'hang') hangs.changed(event.airportIata, event.hangId);
+    if (event.type === 'presence') crew.itemChanged(event.airportIata, event.userId);
+    if (event.type === 'hang') hangs.itemChanged(event.airportIata, event.hangId);
+    if (event.type === 'account') {
+      crew.accountChanged(event.userId);
+      hangs.accountChanged(event.userId);
+    }
   });
   return { crew: crew.read, hangs: hangs.read };
 });

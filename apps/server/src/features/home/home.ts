@@ -1,62 +1,48 @@
-import { isLive, limits, type HangCard, type Page, type Person } from '@crew-meetup/shared';
-import { everyoneBlocked } from '../../db/visibility';
-import type { Member } from '../viewer';
+import { limits, type Home } from '@crew-meetup/shared';
+import type { Context } from '../context';
 import type { Handler } from '../handler';
-import type { HangRecord } from '../hangs/records';
-import { cardFor, hangViewerOf, type HangViewer } from '../hangs/views';
-import { slicePage } from '../paging';
 import { airportClock } from '../presence/airport-clock';
-import type { AirportList } from './airport-lists';
-import { homeCacheOf, type CrewEntry } from './cache';
 import { knownAirport, requireAirport } from '../presence/whereabouts';
+import type { Member } from '../viewer';
+import { viewAirport, type AirportView } from './airport-view';
+import { pageOfList } from './pages';
 
-function crewPage(
-  { sorted, byId }: AirportList<CrewEntry>,
-  viewer: Member,
-  offset = 0,
-): Page<Person> & { count: number } {
-  const unseen = new Set([viewer.id, ...everyoneBlocked(viewer.blocks)].map((id) => byId.get(id)));
-  unseen.delete(undefined);
-  const { items, nextCursor } = slicePage(sorted, offset, limits.page.size, (one) =>
-    unseen.has(one) ? null : one,
-  );
-  return { items, nextCursor, count: byId.size - unseen.size };
-}
-
-const hangsPage = (hangs: HangRecord[], hangViewer: HangViewer, offset = 0): Page<HangCard> =>
-  slicePage(hangs, offset, limits.page.homeHangs, (hang) => {
-    const card = cardFor(hang, hangViewer);
-    return card && isLive(card.state) ? card : null;
-  });
-
-export const getHome: Handler<'getHome'> = async (context, { viewer, claimedAirport }) => {
-  const cache = homeCacheOf(context);
-  const iata = await requireAirport(context, viewer, claimedAirport);
-  const [everyone, live] = await Promise.all([cache.crew(iata), cache.hangs(iata)]);
-  const crew = crewPage(everyone, viewer);
-  const now = context.clock();
-  const hangs = hangsPage(live.sorted, hangViewerOf(viewer, now, iata, everyone.byId));
-  const { name, city, timeZone } = knownAirport(iata);
+/** What `GET /home` answers, or the same with more than one page of a list. */
+export function homeOf(
+  context: Context,
+  view: AirportView,
+  { crewPages = 1, hangPages = 1 }: { crewPages?: number; hangPages?: number } = {},
+): Home {
+  const { iata, name, city, timeZone } = knownAirport(view.iata);
+  const { viewer, now } = view.hangViewer;
+  const crew = pageOfList(context, view.crew, crewPages * limits.page.size);
+  const hangs = pageOfList(context, view.hangs, hangPages * limits.page.homeHangs);
   return {
     airport: { iata, name, city, clock: airportClock(timeZone, now) },
-    crewCount: crew.count,
+    crewCount: view.crewCount,
     crew: crew.items,
     crewCursor: crew.nextCursor,
     hangs: hangs.items,
     hangsCursor: hangs.nextCursor,
     hostingCount: viewer.hostingCount,
   };
-};
+}
 
-export const listCrew: Handler<'listCrew'> = async (context, { viewer, claimedAirport, query }) => {
-  const iata = await requireAirport(context, viewer, claimedAirport);
-  return crewPage(await homeCacheOf(context).crew(iata), viewer, query.cursor);
+const viewOwnAirport = async (
+  context: Context,
+  { viewer, claimedAirport }: { viewer: Member; claimedAirport: string | null },
+): Promise<AirportView> =>
+  viewAirport(context, viewer, await requireAirport(context, viewer, claimedAirport));
+
+export const getHome: Handler<'getHome'> = async (context, call) =>
+  homeOf(context, await viewOwnAirport(context, call));
+
+export const listCrew: Handler<'listCrew'> = async (context, call) => {
+  const { crew } = await viewOwnAirport(context, call);
+  return pageOfList(context, crew, limits.page.size, call.query.cursor);
 };
 
 export const listAirportHangs: Handler<'listAirportHangs'> = async (context, call) => {
-  const cache = homeCacheOf(context);
-  const iata = await requireAirport(context, call.viewer, call.claimedAirport);
-  const [everyone, live] = await Promise.all([cache.crew(iata), cache.hangs(iata)]);
-  const hangViewer = hangViewerOf(call.viewer, context.clock(), iata, everyone.byId);
-  return hangsPage(live.sorted, hangViewer, call.query.cursor);
+  const { hangs } = await viewOwnAirport(context, call);
+  return pageOfList(context, hangs, limits.page.homeHangs, call.query.cursor);
 };

@@ -1,6 +1,7 @@
 import { HOUR_MS, limits } from '@crew-meetup/shared';
 import DataLoader from 'dataloader';
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Db } from '../../db/database';
 import { presence, sessions, users } from '../../db/schema';
 import { blockLists, blocksFrom } from '../../db/visibility';
@@ -69,17 +70,17 @@ export function createViewers(db: Db, clock: () => Date, staff: ReadonlySet<stri
   }
 
   // Requests that arrive during one query share the next. Nothing is cached.
-  let underWay: Promise<unknown> = Promise.resolve();
+  const afterQueries = pLimit(1);
   return new DataLoader(
     (tokenHashes: readonly string[]) => {
       const loading = loadAll(tokenHashes);
-      underWay = loading.catch(() => undefined);
+      void afterQueries(() => Promise.allSettled([loading]));
       return loading;
     },
     {
       cache: false,
       maxBatchSize: 200,
-      batchScheduleFn: (dispatch) => void underWay.then(() => setImmediate(dispatch)),
+      batchScheduleFn: (dispatch) => void afterQueries(() => setImmediate(dispatch)),
     },
   );
 }

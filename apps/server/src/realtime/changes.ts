@@ -1,0 +1,94 @@
+import { checksumOf, type Changes, type FieldChanges, type ListStep } from '@crew-meetup/shared';
+import { isEqual } from 'es-toolkit';
+import type { z } from 'zod';
+
+type Fields = Record<string, unknown>;
+type Shape = Record<string, z.ZodType>;
+type Item = Fields & { id: string };
+
+/** Most values are the very same ones as before, which is far quicker to see. */
+const isSame = (a: unknown, b: unknown): boolean => a === b || isEqual(a, b);
+
+/**
+ * Only what the schema lets through is compared or sent, so a private field can neither slip out
+ * nor cause a frame. Undefined when nothing differs.
+ */
+function fieldChanges(
+  shape: Shape,
+  before: Fields | undefined,
+  after: Fields,
+): FieldChanges | undefined {
+  let changes: FieldChanges | undefined;
+  for (const name in shape) {
+    const old = before?.[name];
+    if (isSame(old, after[name])) continue;
+    const schema = shape[name]!;
+    const value = schema.parse(after[name]);
+    if (old !== undefined && isEqual(schema.parse(old), value)) continue;
+    changes ??= {};
+    if (value === undefined) (changes.unset ??= []).push(name);
+    else (changes.set ??= {})[name] = value;
+  }
+  return changes;
+}
+
+/** A gap in `before` is an item that the client holds and the server can't name. */
+function listSteps(
+  shape: Shape,
+  before: (Item | undefined)[] | undefined,
+  after: Item[],
+): ListStep[] | undefined {
+  const old = before ?? [];
+  let indexes: Map<string | undefined, number> | undefined;
+  const steps: ListStep[] = [];
+  for (const [index, item] of after.entries()) {
+    const from =
+      old[index]?.id === item.id
+        ? index
+        : (indexes ??= new Map(old.map((other, at) => [other?.id, at]))).get(item.id);
+    const previous = from === undefined ? undefined : old[from];
+    const changes = previous === item ? undefined : fieldChanges(shape, previous, item);
+    const last = steps.at(-1);
+    if (changes || from === undefined) steps.push({ from, ...changes });
+    else if (Array.isArray(last) && last[1] === from) last[1]++;
+    else steps.push([from, from + 1]);
+  }
+  const unchanged = old.length > 0 ? [[0, old.length]] : [];
+  return before && isEqual(steps, unchanged) ? undefined : steps;
+}
+
+export interface Differ {
+  /** What turns one answer into the other. Undefined when a client would see no difference. */
+  between(before: Fields | undefined, after: Fields): Changes | undefined;
+  /** The lists of a client that has given its items' checksums, as far as they are still true. */
+  recognise(held: Record<string, number[]>, answer: Fields): Fields;
+}
+
+/** For a route's answers. The named lists are compared item by item, by `id`. */
+export function differFor(schema: z.ZodObject, listNames: string[] = []): Differ {
+  const shape: Shape = { ...schema.shape };
+  const lists = listNames.map((name) => {
+    const { element } = shape[name] as z.ZodArray<z.ZodObject>;
+    delete shape[name];
+    return { name, element };
+  });
+  return {
+    between(before, after) {
+      let changes: Changes | undefined = fieldChanges(shape, before, after);
+      for (const { name, element } of lists) {
+        const old = before?.[name] as Item[] | undefined;
+        const steps = listSteps(element.shape, old, after[name] as Item[]);
+        if (steps) ((changes ??= {}).lists ??= {})[name] = steps;
+      }
+      return changes;
+    },
+    recognise: (held, answer) =>
+      Object.fromEntries(
+        lists.map(({ name, element }) => {
+          const items = answer[name] as Item[];
+          const known = new Map(items.map((item) => [checksumOf(element.parse(item)), item]));
+          return [name, held[name]?.map((checksum) => known.get(checksum))];
+        }),
+      ),
+  };
+}
