@@ -23,7 +23,7 @@ function outdatedBy(frame: ServerFrame): QueryKey[] {
       return frame.notice.hangId
         ? [keys.notices, keys.hang(frame.notice.hangId), keys.allMyHangs]
         : [keys.notices, keys.me];
-    case 'unread_changed':
+    case 'waiting_changed':
       return [keys.allMyHangs];
     case 'account_changed':
       return [keys.me, keys.notices];

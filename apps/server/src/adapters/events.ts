@@ -17,7 +17,11 @@ export type DomainEvent =
       people: string[];
     }
   | { type: 'thread'; hangId: string }
-  | { type: 'unread'; userIds: string[] }
+  | { type: 'unread'; hangId: string; userIds: string[] }
+  /** A hang that these members wait for has changed. */
+  | { type: 'waiting'; userIds: string[] }
+  /** A notice of theirs was read, changed or withdrawn. */
+  | { type: 'notices'; userIds: string[] }
   | { type: 'account'; userId: string }
   | { type: 'notice'; userId: string; noticeId: string }
   /** Made or lifted. Neither side's socket hears of it. */

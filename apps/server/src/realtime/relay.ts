@@ -13,9 +13,15 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
   const socketsOf = (userIds: string[]): Connection[] =>
     userIds.flatMap((id) => [...byUser.of(id)]);
 
-  const queueChanged = throttle(() => sendToAll(hub.staff, { type: 'queue_changed' }), QUEUE_GAP_MS);
+  const queueChanged = throttle(
+    () => sendToAll(hub.staff, { type: 'queue_changed' }),
+    QUEUE_GAP_MS,
+  );
 
-  function refreshAndTell(connections: Iterable<Connection>, type: 'account_changed' | 'resync'): void {
+  function refreshAndTell(
+    connections: Iterable<Connection>,
+    type: 'account_changed' | 'resync',
+  ): void {
     for (const connection of connections) {
       void hub.refresh(connection).then(() => send(connection, { type }));
     }
@@ -27,8 +33,9 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
         return sendToAll(socketsOf(event.people), { ...event, type: 'hang_state' });
       case 'thread':
         return void hub.rooms.deliver(event.hangId);
-      case 'unread':
-        return sendToAll(socketsOf(event.userIds), { type: 'unread_changed' });
+      case 'waiting':
+      case 'notices':
+        return sendToAll(socketsOf(event.userIds), { type: `${event.type}_changed` });
       case 'account':
         return refreshAndTell(byUser.of(event.userId), 'account_changed');
       case 'notice':

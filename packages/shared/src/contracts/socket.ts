@@ -88,16 +88,20 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     maxSize: z.number(),
     spotsLeft: z.number(),
   }),
+  /** How many of others' messages in a hang the viewer has not read. */
+  z.object({ type: z.literal('unread'), hangId: z.string(), unread: z.number() }),
   z.object({ type: z.literal('notice'), notice: noticeSchema }),
   /** How a followed answer differs from the last. The first comes at once. */
   z.object({ type: z.literal('changes'), followId, ...changesSchema.shape }),
   /** Its route would now refuse. Changes resume if that passes. */
   z.object({ type: z.literal('unavailable'), followId }),
-  // The next six name nobody: they only say what to fetch again.
+  // The next seven name nobody: they only say what to fetch again.
   z.object({ type: z.literal('presence_changed') }),
   /** Some hang at the viewer's airport. */
   z.object({ type: z.literal('hangs_changed') }),
-  z.object({ type: z.literal('unread_changed') }),
+  /** Some hang that the viewer waits for. */
+  z.object({ type: z.literal('waiting_changed') }),
+  z.object({ type: z.literal('notices_changed') }),
   /** The viewer's own account or notices. */
   z.object({ type: z.literal('account_changed') }),
   /** To staff: the verification or report queue. */
