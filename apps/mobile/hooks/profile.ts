@@ -1,13 +1,18 @@
 import {
   birthDateProblem,
+  firstNameProblem,
+  guessFirstName,
   profileInput,
+  tidyLine,
   type Me,
   type Person,
+  type Problem,
   type Profile,
 } from '@crew-meetup/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { UseFormReturn } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { plainDate } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { keys } from '@/lib/query-keys';
@@ -16,14 +21,45 @@ import { useAccount } from './account';
 import { useFormWrite, type FormWrite } from './form-write';
 import { useReference } from './reference';
 
-const schema = profileInput.extend({
-  birthDate: profileInput.shape.birthDate.superRefine((birthDate, context) => {
-    const message = birthDateProblem(birthDate, serverNow());
-    if (message) context.addIssue({ code: 'custom', message });
-  }),
+/** Until the member types a first name it is null, and follows the name. */
+export type ProfileValues = Omit<Profile, 'firstName'> & { firstName: string | null };
+export type ProfileControl = Control<ProfileValues, unknown, Profile>;
+
+export const shownFirstName = (firstName: string | null, displayName: string): string =>
+  firstName ?? guessFirstName(tidyLine(displayName)) ?? '';
+
+function refuse(context: z.RefinementCtx, message: Problem | null): void {
+  if (message) context.addIssue({ code: 'custom', message });
+}
+
+// A check on the whole object would wait until every other field is right.
+const schemaFor = (displayName: string): z.ZodType<Profile, ProfileValues> =>
+  profileInput.extend({
+    firstName: z
+      .string()
+      .nullable()
+      .transform((typed) => shownFirstName(typed, displayName))
+      .pipe(profileInput.shape.firstName.unwrap())
+      .superRefine((name, context) =>
+        refuse(context, firstNameProblem(name, tidyLine(displayName))),
+      ),
+    birthDate: profileInput.shape.birthDate.superRefine((birthDate, context) =>
+      refuse(context, birthDateProblem(birthDate, serverNow())),
+    ),
+  });
+
+const valuesOf = (profile: Profile): ProfileValues => ({
+  ...profile,
+  firstName: profile.firstName === guessFirstName(profile.displayName) ? null : profile.firstName,
 });
 
-export type ProfileForm = UseFormReturn<Profile>;
+const BLANK = {
+  displayName: '',
+  firstName: null,
+  birthDate: '',
+  airlineCode: '',
+  homeBaseIata: '',
+};
 
 interface ProfileFormOptions {
   draftName: string;
@@ -38,18 +74,12 @@ export function useProfileForm({
   initial,
   onSuccess,
   ...options
-}: ProfileFormOptions): FormWrite<Profile> {
+}: ProfileFormOptions): FormWrite<ProfileValues, Profile> {
   const { api, setMe } = useAccount();
-  return useFormWrite<Profile, Profile, Me>({
+  return useFormWrite<ProfileValues, Profile, Me>({
     ...options,
-    resolver: zodResolver(schema),
-    defaultValues: {
-      displayName: '',
-      birthDate: '',
-      airlineCode: '',
-      homeBaseIata: '',
-      ...initial,
-    },
+    resolver: (values, ...rest) => zodResolver(schemaFor(values.displayName))(values, ...rest),
+    defaultValues: initial ? valuesOf(initial) : BLANK,
     send: (body) => api.putProfile({ body }),
     refresh: [keys.me, keys.content],
     onSuccess(me) {
@@ -64,10 +94,11 @@ export function useProfileWords(): (profile: Profile) => Record<keyof Profile, s
   const { t } = useTranslation();
   const airlines = useReference('airlines');
   const airports = useReference('airports');
-  return ({ displayName, birthDate, gender, airlineCode, role, homeBaseIata }) => {
+  return ({ displayName, firstName, birthDate, gender, airlineCode, role, homeBaseIata }) => {
     const base = airports?.airportByCode(homeBaseIata);
     return {
       displayName,
+      firstName,
       birthDate: plainDate(birthDate),
       gender: t(`profile.genders.${gender}`),
       airlineCode: airlines?.airlineByCode(airlineCode)?.name ?? airlineCode,
@@ -78,7 +109,9 @@ export function useProfileWords(): (profile: Profile) => Record<keyof Profile, s
 }
 
 /** Words for a crew member's airline, then for their role and base. */
-export function useCrewFacts(): (person: Person) => [airline: string, roleAndBase: string] {
+export function useCrewFacts(): (
+  person: Omit<Person, 'id' | 'firstName'>,
+) => [airline: string, roleAndBase: string] {
   const airlines = useReference('airlines');
   return ({ airlineCode, role, homeBaseIata }) => [
     airlines?.airlineByCode(airlineCode)?.name ?? airlineCode,

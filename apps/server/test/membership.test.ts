@@ -40,6 +40,25 @@ test('at the cap Founding is off the list, yet a purchase under way still activa
   expect(await rita.getFounding()).toEqual({ cap: 1, sold: 2, foundingLeft: 0 });
 });
 
+test('a founder keeps the title while paid for, and can renew when it is sold out', async () => {
+  const ann = await unpaid('Ann');
+  await (await world.staff()).setFoundingCap({ body: { cap: 1 } });
+  await world.buy(ann, 'founding');
+  expect(await world.buy(ann, 'monthly')).toEqual({
+    plan: 'founding',
+    active: true,
+    expiresAt: '2028-02-06T12:00:00.000Z',
+  });
+  expect(await ann.getPlans()).toEqual({
+    plans: ['monthly', 'annual', 'founding'],
+    foundingLeft: 0,
+  });
+
+  await world.sql('update users set plan_expires_at = $1', [new Date().toISOString()]);
+  expect((await ann.getPlans()).plans).toEqual(['monthly', 'annual']);
+  expect((await world.buy(ann, 'monthly')).plan).toBe('monthly');
+});
+
 test('notices are kept whatever the switches say, marked read by their owner only, and expire', async () => {
   const [ann, bea] = await world.members('Ann', 'Bea');
   expect((await bea.setNoticeSwitches({ body: { hangs: false } })).notifications).toEqual({

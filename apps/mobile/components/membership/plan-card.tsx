@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import type { PlanOffer } from '@/services/billing';
-import { makeStyles, radius } from '@/theme';
+import { makeStyles, radius, space } from '@/theme';
 
 interface PlanCardProps {
   offer: PlanOffer;
@@ -16,50 +16,56 @@ interface PlanCardProps {
 }
 
 export function PlanCard({ offer, selected, onSelect }: PlanCardProps): ReactNode {
-  const { plan, price, period, spotsLeft } = offer;
+  const { plan, price, period, spotsLeft, isOffered } = offer;
   const { t } = useTranslation();
   const styles = useStyles();
-  const soldOut = spotsLeft === 0;
   return (
     <Card
       role="radio"
       aria-checked={selected}
-      disabled={soldOut}
-      variant={soldOut ? 'inset' : 'raised'}
+      disabled={!isOffered}
+      variant={isOffered ? 'raised' : 'inset'}
       onPress={onSelect}
-      style={selected && styles.selected}
+      style={[styles.card, selected && styles.selected]}
     >
-      <Row gap="md">
-        <View style={[styles.mark, selected && styles.marked, soldOut && styles.unmarkable]}>
-          {selected && <Icon name="check" size={18} color="onFill" />}
-        </View>
-        <Column grow gap="xs">
-          <Row wrap style={styles.heading}>
-            <Text preset="heading" color={soldOut ? 'muted' : 'ink'} style={styles.name}>
-              {t(`membership.plans.${plan}`)}
-            </Text>
-            {spotsLeft !== null && (
+      <View style={[styles.mark, selected && styles.marked, !isOffered && styles.unmarkable]}>
+        {selected && <Icon name="check" size={18} color="accentOnInk" />}
+      </View>
+      <Column grow gap="xs">
+        <Row wrap style={styles.heading}>
+          <Text preset="heading" color={isOffered ? 'ink' : 'muted'} style={styles.shrinks}>
+            {t(`membership.plans.${plan}`)}
+          </Text>
+          <Text preset="label" color={isOffered ? 'ink' : 'muted'} style={styles.shrinks}>
+            {t(`membership.price.${period}`, { price })}
+          </Text>
+        </Row>
+        <Text preset="caption" color="muted">
+          {t(`membership.about.${plan}`)}
+        </Text>
+        {spotsLeft !== null && (
+          <Row style={styles.spots}>
+            {spotsLeft > 0 ? (
+              <Tag tone="lime" label={t('membership.spotsLeft', { count: spotsLeft })} />
+            ) : (
               <Tag
-                tone={soldOut ? 'neutral' : 'warning'}
-                label={
-                  soldOut
-                    ? t('membership.soldOut')
-                    : t('membership.spotsLeft', { count: spotsLeft })
-                }
+                tone="ink"
+                label={t(isOffered ? 'membership.renewable' : 'membership.soldOut')}
               />
             )}
           </Row>
-          <Text color="muted">{t(`membership.price.${period}`, { price })}</Text>
-        </Column>
-      </Row>
+        )}
+      </Column>
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  selected: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  heading: { justifyContent: 'space-between' },
-  name: { flexShrink: 1 },
+  card: { flexDirection: 'row', borderWidth: 2, borderColor: 'transparent' },
+  selected: { borderColor: colors.ink },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  shrinks: { flexShrink: 1 },
+  spots: { marginTop: space.xs },
   mark: {
     width: 24,
     height: 24,
@@ -69,6 +75,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.outline,
   },
-  marked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  marked: { borderColor: colors.ink, backgroundColor: colors.ink },
   unmarkable: { borderColor: colors.rim },
 }));

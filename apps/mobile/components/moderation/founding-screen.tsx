@@ -19,14 +19,19 @@ function CapForm({ cap, sold, foundingLeft }: Founding): ReactNode {
   const progress = t('moderation.founding.sold', { sold, cap });
   return (
     <>
-      <Card>
-        <Text preset="hero" level={2}>
+      <Card variant="ink">
+        <Text preset="overline" color="accent">
+          {t('membership.plans.founding')}
+        </Text>
+        <Text preset="display" level={2}>
           {foundingLeft > 0
             ? t('membership.spotsLeft', { count: foundingLeft })
             : t('membership.soldOut')}
         </Text>
         <ProgressBar label={progress} value={cap > 0 ? sold / cap : 1} />
-        <Text color="muted">{progress}</Text>
+        <Text preset="code" color="muted">
+          {progress}
+        </Text>
       </Card>
       <FormTextField
         control={form.control}

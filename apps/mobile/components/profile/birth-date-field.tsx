@@ -1,13 +1,11 @@
-import type { Profile } from '@crew-meetup/shared';
 import { useRef, useState, type ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Field } from '@/components/ui/field';
-import { Column, Row } from '@/components/ui/flex';
-import { Text } from '@/components/ui/text';
+import { Row } from '@/components/ui/flex';
 import { TextField } from '@/components/ui/text-field';
 import { useFormField } from '@/hooks/form-field';
+import type { ProfileControl } from '@/hooks/profile';
 import { dateOf, digitsOf, partsOf, type DateParts } from '@/lib/birth-date';
 
 /** Three named boxes: 03/04 means different days to different crews, and a wheel is slow. */
@@ -17,7 +15,7 @@ const BOXES = [
   { part: 'year', length: 4, next: undefined },
 ] as const;
 
-export function BirthDateField({ control }: { control: Control<Profile> }): ReactNode {
+export function BirthDateField({ control }: { control: ProfileControl }): ReactNode {
   const { t } = useTranslation();
   const { value, onChange, focusRef, error } = useFormField({ control, name: 'birthDate' });
   const [typed, setTyped] = useState(() => partsOf(value));
@@ -27,34 +25,29 @@ export function BirthDateField({ control }: { control: Control<Profile> }): Reac
   const label = t('profile.fields.birthDate');
 
   return (
-    <Field label={label} hint={t('profile.hints.birthDate')} error={error}>
+    <Field label={label} hint={t('profile.hints.birthDate')} error={error} focusRef={focusRef}>
       <Row role="group" aria-label={label}>
         {BOXES.map(({ part, length, next }) => (
-          <Column key={part} gap="xs" style={{ flex: length + 2 }}>
-            <Text preset="caption" color="muted" aria-hidden>
-              {t(`profile.dateParts.${part}`)}
-            </Text>
-            <TextField
-              ref={(input) => {
-                inputs.current[part] = input;
-                if (part === 'day') focusRef(input);
-              }}
-              label={t(`profile.dateParts.${part}`)}
-              hideLabel
-              invalid={Boolean(error)}
-              placeholder={t(`profile.datePlaceholders.${part}`)}
-              inputMode="numeric"
-              autoComplete="off"
-              maxLength={length}
-              value={parts[part]}
-              onChangeText={(text) => {
-                const changed = { ...parts, [part]: digitsOf(text) };
-                setTyped(changed);
-                onChange(dateOf(changed));
-                if (next && changed[part].length === length) inputs.current[next]?.focus();
-              }}
-            />
-          </Column>
+          <TextField
+            key={part}
+            fieldStyle={{ flex: length + 4 }}
+            ref={(input) => {
+              inputs.current[part] = input;
+            }}
+            label={t(`profile.dateParts.${part}`)}
+            invalid={Boolean(error)}
+            placeholder={t(`profile.datePlaceholders.${part}`)}
+            inputMode="numeric"
+            autoComplete="off"
+            maxLength={length}
+            value={parts[part]}
+            onChangeText={(text) => {
+              const changed = { ...parts, [part]: digitsOf(text) };
+              setTyped(changed);
+              onChange(dateOf(changed));
+              if (next && changed[part].length === length) inputs.current[next]?.focus();
+            }}
+          />
         ))}
       </Row>
     </Field>

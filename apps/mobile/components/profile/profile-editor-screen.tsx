@@ -69,7 +69,7 @@ function ProfileEditor({ profile, status }: { profile: Profile; status: Me['stat
       <DraftNote draft={draft} />
       {isVerified && <Banner icon="shieldCheck" message={t('profile.edit.reviewed')} />}
       {status === 'pending' && <Banner icon="hourglass" message={t('profile.edit.pending')} />}
-      <ProfileFields form={form} />
+      <ProfileFields control={form.control} />
       <ConfirmSheet
         open={toReview !== undefined}
         onClose={() => setToReview(undefined)}

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { DraftNote } from '@/components/data/draft-note';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
+import { ItemRow } from '@/components/ui/item-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { signOut, useMe } from '@/hooks/account';
 import { useProfileForm } from '@/hooks/profile';
-import { space } from '@/theme';
+import { space, textScales } from '@/theme';
 import { ProfileFields } from './profile-fields';
 
 export function ProfileSetupScreen(): ReactNode {
@@ -30,7 +32,14 @@ export function ProfileSetupScreen(): ReactNode {
           onPress={() => router.push('/account')}
         />
       }
-      footer={<Button label={t('common.continue')} busy={isPending} onPress={submit} />}
+      footer={
+        <>
+          <Button label={t('common.continue')} busy={isPending} onPress={submit} />
+          <Text preset="caption" color="muted" center maxFontSizeMultiplier={textScales.headline}>
+            {t('profile.setup.accepting')}
+          </Text>
+        </>
+      }
     >
       {me.isStaff && (
         <Banner
@@ -41,9 +50,16 @@ export function ProfileSetupScreen(): ReactNode {
           action={{ label: t('profile.setup.staffConsole'), onPress: () => router.push('/staff') }}
         />
       )}
-      <Banner tone="accent" icon="lock" message={t('profile.setup.privacy')} />
       <DraftNote draft={draft} />
-      <ProfileFields form={form} />
+      <ProfileFields control={form.control} />
+      <Card rows>
+        <ItemRow
+          icon="document"
+          title={t('profile.setup.rules')}
+          subtitle={t('profile.setup.rulesHint')}
+          onPress={() => router.push('/rules')}
+        />
+      </Card>
       <Column gap="xs" style={{ marginTop: space.lg }}>
         <Text preset="caption" color="muted" center>
           {t('profile.setup.signedInAs', { identifier: me.identifier })}

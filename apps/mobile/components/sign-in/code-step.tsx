@@ -8,9 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { useBackButton } from '@/hooks/back-button';
 import { useCodeForm, useCodeTimes, useResend } from '@/hooks/sign-in';
 import type { SentCode } from '@/services/sent-code';
-import { textPresets } from '@/theme';
-
-const digits = { ...textPresets.figure, fontSize: 26, lineHeight: 32, letterSpacing: 8 };
+import { SupportLink } from '@/components/data/support-link';
 
 interface CodeStepProps {
   sent: SentCode;
@@ -48,7 +46,7 @@ export function CodeStep({ sent, onResent, onBack, children }: CodeStepProps): R
         control={form.control}
         name="code"
         label={t('signIn.code.label')}
-        hideLabel
+        code
         placeholder={'•'.repeat(limits.code.digits)}
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -56,7 +54,6 @@ export function CodeStep({ sent, onResent, onBack, children }: CodeStepProps): R
         selectTextOnFocus
         onChangeText={(code) => codeInput.safeParse(code).success && submit()}
         onSubmitEditing={() => submit()}
-        style={[digits, { textAlign: 'center' }]}
       />
       <Button
         variant="ghost"
@@ -69,6 +66,7 @@ export function CodeStep({ sent, onResent, onBack, children }: CodeStepProps): R
         busy={resend.isPending}
         onPress={() => resend.run()}
       />
+      {secondsToResend <= 0 && <SupportLink lead={t('signIn.code.support')} />}
     </Screen>
   );
 }

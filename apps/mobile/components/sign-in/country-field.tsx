@@ -10,7 +10,7 @@ import { useReference } from '@/hooks/reference';
 export function CountryField({ control }: { control: Control<IdentifierInput> }): ReactNode {
   const { t } = useTranslation();
   const countries = useReference('countries');
-  const { value, onChange, error } = useFormField({ control, name: 'country' });
+  const { value, onChange, error, focusRef } = useFormField({ control, name: 'country' });
   return (
     <SearchPicker
       label={t('signIn.country')}
@@ -24,6 +24,7 @@ export function CountryField({ control }: { control: Control<IdentifierInput> })
       value={countries?.countryByCode(value ?? '')}
       onChange={({ code }) => onChange(code)}
       error={error}
+      focusRef={focusRef}
     />
   );
 }

@@ -1,10 +1,12 @@
 export const signIn = {
   welcome: {
     headline: 'Never spend a layover alone',
-    points: {
-      verified: { title: 'Verified crew only', body: 'A person checks every badge.' },
-      hangs: { title: 'Hangs at your airport', body: 'Coffee, a run or dinner. Join in one tap.' },
-      private: { title: 'Seen only when you choose', body: 'Your exact location is never shared.' },
+    pitch:
+      'Meet verified crew at your airport for coffee, a run or dinner. You’re seen only when you choose.',
+    picture: { hang: 'Coffee at 18:30', going: '4 crew · 4 airlines' },
+    signedOut: {
+      title: 'You’ve been signed out',
+      body: 'This session was ended from another device, or went unused for {{days}} days. Sign in again to carry on.',
     },
     email: 'Continue with email',
     phone: 'Continue with phone',
@@ -37,6 +39,7 @@ export const signIn = {
     submit: 'Sign in',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{seconds}} s',
+    support: 'No code? Write to',
     resent: 'A new code is on its way.',
   },
   signOut: 'Sign out',

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { asciiDigits, tidyLine } from '../rules/text';
-import { done, instant, problem } from './fields';
+import { done, problem } from './fields';
 import { entitlementSchema } from './membership';
 import { noticeSwitchesSchema } from './notices';
 import { profileInput, profileSchema } from './profile';
 import type { Route } from './route';
-import { verificationStates } from './verification';
+import { verificationStandingSchema } from './verification';
 import { visibilitySchema } from './visibility';
 
 export const meSchema = z.object({
@@ -18,17 +18,7 @@ export const meSchema = z.object({
   isStaff: z.boolean(),
   ...visibilitySchema.shape,
   profile: profileSchema.nullable(),
-  /** A change was rejected, and the last approved profile can be taken back. */
-  canRestoreProfile: z.boolean(),
-  /** The latest submission. */
-  verification: z
-    .object({
-      id: z.string(),
-      state: z.enum(verificationStates),
-      reason: z.string().nullable(),
-      submittedAt: instant,
-    })
-    .nullable(),
+  ...verificationStandingSchema.shape,
   entitlement: entitlementSchema,
   notifications: noticeSwitchesSchema,
 });

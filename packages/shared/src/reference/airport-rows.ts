@@ -1901,7 +1901,7 @@ MAA|Chennai International Airport|Chennai|12.9901|80.1687|l|3400|Madras, செ�
 MYQ|Mysore Airport|Mysuru|12.3072|76.6497|s
 NAG|Dr. Babasaheb Ambedkar International Airport|Nagpur|21.0974|79.043|m
 NDC|Shri Guru Gobind Singh Ji Airport, Nanded|Nanded|19.1833|77.3167|m
-NMI|Navi Mumbai International Airport|Mumbai|18.9919|73.0617|l|4000|Bombay, मुंबई
+NMI|Navi Mumbai International Airport|Mumbai|18.9919|73.0617|l|4000|New Bombay, नवी मुंबई
 PAB|Bilaspur Airport||21.9884|82.111|m
 PAT|Jay Prakash Narayan International Airport|Patna|25.5949|85.0907|m
 PBD|Porbandar Airport|Porbandar|21.6472|69.6569|m

@@ -30,7 +30,7 @@ function givenWordOf(name: string): string | undefined {
   const [given] = wordsOf(afterComma);
   if (given) return given;
   // "SILVA Ana" starts with the surname, and "JJ Smith" doesn't.
-  if (rest.length > 0) return isInCapitals(first) && !isInCapitals(name) ? undefined : first;
+  if (rest.length > 0) return isInCapitals(first) && !isInCapitals(beforeComma) ? undefined : first;
   // One word is a surname after a title, and two names in "AnaSilva".
   const hasTitle = withoutTitles(name) !== name;
   return hasTitle || UNSPACED_SCRIPT.test(first) || RUN_TOGETHER.test(first) ? undefined : first;

@@ -1,7 +1,5 @@
 import { profileSchema, type Profile } from '../contracts/profile';
 
-export * from './first-name';
-
 /** The facts that an approval vouches for, or that hang filters rest on. */
 const reviewedFacts = profileSchema.pick({
   homeBaseIata: true,

@@ -2,14 +2,16 @@ import { changedFields, needsReview, withReviewedFacts } from '@crew-meetup/shar
 import { Failure, found } from '../../failure';
 import type { Handler } from '../handler';
 import { transact } from '../transaction';
-import { findSubmission, replaceSnapshot } from '../verification/records';
-import { readMe, restorableApprovalId } from './me';
+import { findSubmission, followProfileEdit } from '../verification/records';
+import { restorableApprovalId } from '../verification/standing';
+import { readMe } from './me';
 import { lockAccount, updateAccount } from '../accounts/rows';
 import { checkProfile } from '../accounts/check-profile';
 
 export const putProfile: Handler<'putProfile'> = async (context, { viewer, body }) => {
   await transact(context, async (work) => {
-    const { status, profile: before, verificationId } = await lockAccount(work, viewer.id);
+    const account = await lockAccount(work, viewer.id);
+    const { status, profile: before } = account;
     const profile = checkProfile(body, work.now, before);
     if (before && changedFields(before, profile).length === 0) return;
     if (before && status === 'verified' && needsReview(before, profile)) {
@@ -18,10 +20,7 @@ export const putProfile: Handler<'putProfile'> = async (context, { viewer, body 
     await updateAccount(work, viewer.id, {
       profile,
       ...(!before && { rulesAcceptedAt: work.now }),
-      verificationId:
-        status === 'pending'
-          ? await replaceSnapshot(work, found(verificationId), profile)
-          : verificationId,
+      verificationId: await followProfileEdit(work, account, profile),
     });
   });
   return readMe(context, viewer.id);
