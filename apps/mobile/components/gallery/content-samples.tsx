@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Avatar } from '@/components/ui/avatar';
+import { Avatar, AvatarGroup } from '@/components/ui/avatar';
 import { Banner } from '@/components/ui/banner';
 import { BrandMark } from '@/components/ui/brand-mark';
+import { CalendarTile } from '@/components/ui/calendar-tile';
 import { Card } from '@/components/ui/card';
-import { Column, Divider, Row } from '@/components/ui/flex';
+import { Column, Row } from '@/components/ui/flex';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { iconOutlines } from '@/components/ui/icons.generated';
 import { ItemRow } from '@/components/ui/item-row';
@@ -14,6 +15,8 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/stores/toasts';
 import { textPresets, tones, type TextPreset, type Tone } from '@/theme';
+
+const GUESTS = ['Ana', 'Omar', null, 'Jamie', 'Cleo'];
 
 const pressed = (): void => void showToast('Pressed');
 
@@ -34,6 +37,9 @@ export function ContentSamples(): ReactNode {
         <Avatar name="Émilie" size={56} />
         <Avatar name="さくら" />
         <Avatar />
+        <AvatarGroup on="page" names={GUESTS} />
+        <CalendarTile month="Oct" day={8} variant="ink" />
+        <CalendarTile month="Oct" day={11} />
       </Row>
       <Row wrap>
         {(Object.keys(tones) as Tone[]).map((tone) => (
@@ -46,6 +52,15 @@ export function ContentSamples(): ReactNode {
         ))}
       </Row>
       <SectionHeading title="Cards and rows" />
+      <Card variant="ink">
+        <Row wrap>
+          <Tag tone="lime" label="Hosting" />
+          <Tag label="Open" />
+        </Row>
+        <Text preset="hero">Sunrise run</Text>
+        <Text color="muted">Tomorrow, 06:30</Text>
+        <AvatarGroup names={GUESTS} most={5} />
+      </Card>
       <Card onPress={pressed}>
         <Text preset="heading">Ramen after landing</Text>
         <ProgressBar label="Seats taken" value={0.75} />
@@ -57,7 +72,6 @@ export function ContentSamples(): ReactNode {
           subtitle="Cabin crew · HKG"
           onPress={pressed}
         />
-        <Divider />
         <ItemRow icon="trash" title="Delete account" destructive onPress={pressed} />
       </Card>
       <SectionHeading title="States" />

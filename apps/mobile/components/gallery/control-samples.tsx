@@ -1,19 +1,24 @@
 import { useState, type ReactNode } from 'react';
+import { AppearanceChoice } from '@/components/ui/appearance-choice';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
-import { PillChoice } from '@/components/ui/pills';
+import { NumberedSection } from '@/components/ui/numbered-section';
+import { Pill, PillChoice } from '@/components/ui/pills';
 import { SearchPicker } from '@/components/ui/search-picker';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Stepper } from '@/components/ui/stepper';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
+import { Wheel } from '@/components/ui/wheel';
 import { showToast } from '@/stores/toasts';
 
 const CATEGORIES = (['coffee', 'food', 'workout', 'explore', 'nightlife', 'other'] as const).map(
   (value) => ({ value, icon: value, label: value.charAt(0).toUpperCase() + value.slice(1) }),
 );
+
+const HOURS = Array.from({ length: 24 }, (_, value) => ({ value, label: `${value}:00` }));
 
 const AIRPORTS = [
   { key: 'LHR', title: 'London Heathrow', subtitle: 'LHR · United Kingdom' },
@@ -28,6 +33,8 @@ export function ControlSamples(): ReactNode {
   const [visible, setVisible] = useState(true);
   const [airport, setAirport] = useState<(typeof AIRPORTS)[number]>();
   const [asking, setAsking] = useState(false);
+  const [hour, setHour] = useState(18);
+  const [sameAirline, setSameAirline] = useState(true);
   const undo = { label: 'Undo', onPress: () => showToast('Undone') };
   return (
     <>
@@ -37,6 +44,7 @@ export function ControlSamples(): ReactNode {
         icon="plusCircle"
         onPress={() => showToast('Saved', { tone: 'good', action: undo })}
       />
+      <Button label="Ink" variant="ink" />
       <Button label="Secondary" variant="secondary" />
       <Button label="Destructive" variant="destructive" onPress={() => setAsking(true)} />
       <Button
@@ -46,46 +54,59 @@ export function ControlSamples(): ReactNode {
       />
       <Row wrap>
         <Button label="Busy" compact busy />
+        <Button label="Tinted" compact variant="tinted" />
         <Button label="Ghost" compact variant="ghost" />
         <Button label="Leave" compact variant="ghostDestructive" />
-        <IconButton icon="plus" label="Add" variant="tinted" />
+        <IconButton icon="bell" label="3 notices" count={3} />
         <IconButton icon="send" label="Send" variant="filled" />
       </Row>
-      <SectionHeading title="Fields" />
-      <TextField
-        label="Title"
-        placeholder="Ramen after landing"
-        hint="Say what and where."
-        value={title}
-        onChangeText={setTitle}
-        countTo={60}
-      />
-      <TextField label="Note" multiline error="Use 300 characters or fewer." />
-      <SearchPicker
-        label="Home base"
-        value={airport}
-        onChange={setAirport}
-        describe={(item) => item}
-        search={(query) =>
-          AIRPORTS.filter((item) => item.title.toLowerCase().includes(query.toLowerCase()))
-        }
-      />
-      <PillChoice label="Category" options={CATEGORIES} value={category} onChange={setCategory} />
-      <Stepper
-        label="Group size"
-        hint="Including you"
-        min={2}
-        max={12}
-        value={people}
-        onChange={setPeople}
-      />
-      <SwitchRow
-        icon="eye"
-        title="Visible to crew"
-        subtitle="At this airport only"
-        value={visible}
-        onChange={setVisible}
-      />
+      <NumberedSection number={1} title="Fields" hint="Each holds its label.">
+        <TextField
+          label="Title"
+          placeholder="Ramen after landing"
+          hint="Say what and where."
+          value={title}
+          onChangeText={setTitle}
+          countTo={60}
+        />
+        <TextField label="Note" multiline error="Use 300 characters or fewer." />
+        <SearchPicker
+          label="Home base"
+          value={airport}
+          onChange={setAirport}
+          describe={(item) => item}
+          search={(query) =>
+            AIRPORTS.filter((item) => item.title.toLowerCase().includes(query.toLowerCase()))
+          }
+        />
+      </NumberedSection>
+      <NumberedSection number={2} title="Choices">
+        <AppearanceChoice />
+        <Row>
+          <Pill
+            label="Same airline"
+            selected={sameAirline}
+            onPress={() => setSameAirline(!sameAirline)}
+          />
+        </Row>
+        <Wheel label="Hour" options={HOURS} value={hour} onChange={setHour} />
+        <PillChoice label="Category" options={CATEGORIES} value={category} onChange={setCategory} />
+        <Stepper
+          label="Group size"
+          hint="Including you"
+          min={2}
+          max={12}
+          value={people}
+          onChange={setPeople}
+        />
+        <SwitchRow
+          icon="eye"
+          title="Visible to crew"
+          subtitle="At this airport only"
+          value={visible}
+          onChange={setVisible}
+        />
+      </NumberedSection>
       <ConfirmSheet
         destructive
         open={asking}

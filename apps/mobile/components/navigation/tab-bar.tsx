@@ -2,7 +2,7 @@ import type { BottomTabBarProps, BottomTabNavigationOptions } from 'expo-router/
 import { useEffect, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { useGlide } from '@/components/ui/motion';
+import { useAnimatedTo } from '@/components/ui/motion';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { t } from '@/lib/i18n';
@@ -19,13 +19,14 @@ const ICONS = {
 
 const COMPACT_SCALE = 0.86;
 
-/** The options for a tab's `Tabs.Screen`. */
-export function tabOptions(tab: keyof typeof ICONS): BottomTabNavigationOptions {
+/** The options for a tab's `Tabs.Screen`. With `news`, its icon has a dot that is read as those words. */
+export function tabOptions(tab: keyof typeof ICONS, news?: string): BottomTabNavigationOptions {
   return {
     title: t(`common.tabs.${tab}`),
     headerShown: false,
+    tabBarBadge: news,
     tabBarIcon: ({ focused }) => (
-      <Icon name={ICONS[tab]} size={24} color={focused ? 'accent' : 'muted'} />
+      <Icon name={ICONS[tab]} size={22} color={focused ? 'accentOnInk' : 'ink'} />
     ),
   };
 }
@@ -33,20 +34,22 @@ export function tabOptions(tab: keyof typeof ICONS): BottomTabNavigationOptions 
 /** The floating bar: `<Tabs tabBar={(props) => <TabBar {...props} />}>`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const scale = useGlide(useTabBar(({ compact }) => (compact ? COMPACT_SCALE : 1)));
+  const scale = useAnimatedTo(useTabBar(({ compact }) => (compact ? COMPACT_SCALE : 1)));
   useEffect(() => expandTabBar(), [state.index]);
   return (
     <View role="navigation" style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>
       <Animated.View role="tablist" style={[styles.bar, { transform: [{ scale }] }]}>
         <BarSurface />
         {state.routes.map((route, index) => {
-          const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
+          const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
           if (!tabBarIcon) return null;
           const focused = index === state.index;
           return (
             <Tappable
               key={route.key}
               role="tab"
+              haptic="choice"
+              aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : undefined}
               aria-selected={focused}
               style={[styles.tab, focused && styles.focused]}
               onPress={() => {
@@ -59,10 +62,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                   navigation.navigate(route.name, route.params);
               }}
             >
-              {tabBarIcon({ focused, color: '', size: 24 })}
+              <View>
+                {tabBarIcon({ focused, color: '', size: 22 })}
+                {Boolean(tabBarBadge) && <View style={[styles.dot, focused && styles.dotOnInk]} />}
+              </View>
               <Text
-                preset="tag"
-                color={focused ? 'accent' : 'muted'}
+                preset="smallLabel"
+                color={focused ? 'onFill' : 'muted'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.1}
                 style={styles.label}
@@ -104,6 +110,18 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     gap: 2,
     borderRadius: radius.round,
   },
-  focused: { backgroundColor: colors.accentTint },
+  focused: { backgroundColor: colors.ink },
+  dot: {
+    position: 'absolute',
+    top: -3,
+    right: -6,
+    width: 12,
+    height: 12,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.danger,
+  },
+  dotOnInk: { borderColor: colors.ink },
   label: { fontSize: 11, lineHeight: 14 },
 }));

@@ -37,7 +37,6 @@ export function ConfirmSheet({
           <Button
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'ink'}
-            decides={confirmLabel}
             busy={busy}
             onPress={() => onConfirm()}
           />

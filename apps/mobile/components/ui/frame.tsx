@@ -11,6 +11,7 @@ import { currentMe } from '@/hooks/account';
 import { startPathOf } from '@/lib/stage';
 import { followScroll } from '@/stores/tab-bar';
 import { makeStyles, size, space } from '@/theme';
+import { guardMovedControls } from './deciding-controls';
 import { ScreenTitleBar } from './screen-title-bar';
 import { ToastHost } from './toast-host';
 
@@ -56,7 +57,11 @@ export function useFrameScroll(
   frame: FrameProps,
 ): Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'onScroll' | 'scrollEventThrottle'
+  | 'contentContainerStyle'
+  | 'keyboardShouldPersistTaps'
+  | 'onScroll'
+  | 'onContentSizeChange'
+  | 'scrollEventThrottle'
 > {
   const { side, bottom } = useMargins(frame);
   return {
@@ -66,6 +71,7 @@ export function useFrameScroll(
       paddingBottom: space.xl + (frame.footer ? 0 : bottom),
     },
     keyboardShouldPersistTaps: 'handled',
+    onContentSizeChange: guardMovedControls,
     scrollEventThrottle: 32,
     onScroll: frame.tab
       ? ({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)
@@ -97,8 +103,13 @@ export function Frame({ children, ...frame }: FrameProps & { children: ReactNode
         </View>
       )}
       {banner && <View style={column}>{banner}</View>}
-      <View style={styles.fill}>{children}</View>
-      <ToastHost style={[column, { paddingBottom: space.sm + (footer ? 0 : bottom) }]} />
+      <View style={styles.fill} onLayout={guardMovedControls}>
+        {children}
+      </View>
+      <ToastHost
+        layer="screens"
+        style={[column, { paddingBottom: space.sm + (footer ? 0 : bottom) }]}
+      />
       {footer && (
         <View style={[styles.footer, column, { paddingBottom: bottom + space.md }]}>{footer}</View>
       )}

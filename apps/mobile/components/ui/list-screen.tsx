@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { space } from '@/theme';
+import { guardMovedControls } from './deciding-controls';
 import { Column } from './flex';
 import { Frame, useFrameScroll, type FrameProps } from './frame';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
@@ -36,6 +37,7 @@ export function ListScreen<T>(props: ListScreenProps<T>): ReactNode {
         {...scroll}
         {...KEYBOARD_SCROLLABLE}
         refreshControl={refreshControl}
+        onCommitLayoutEffect={guardMovedControls}
         onEndReachedThreshold={0.5}
         // Otherwise a new first row arrives out of sight, above the old one.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
 /** Follows `target` smoothly, or jumps to it for those who asked for less motion. */
-export function useGlide(target: number, from = target): Animated.Value {
+export function useAnimatedTo(target: number, from = target): Animated.Value {
   const [value] = useState(() => new Animated.Value(from));
   useEffect(() => {
     let current = true;

@@ -21,6 +21,8 @@ interface Search<T> {
   value: T | null | undefined;
   onChange: (item: T) => void;
   searchPlaceholder?: string;
+  /** Shown under the matches. */
+  children?: ReactNode;
 }
 
 const MOST_SHOWN = 40;
@@ -32,6 +34,7 @@ export function SearchPicker<T>({
   value,
   onChange,
   searchPlaceholder,
+  children,
   ...box
 }: Search<T> & SelectBoxProps): ReactNode {
   const [open, setOpen] = useState(false);
@@ -44,7 +47,7 @@ export function SearchPicker<T>({
       />
       {open && (
         <SearchSheet
-          {...{ search, describe, value, onChange, searchPlaceholder }}
+          {...{ search, describe, value, onChange, searchPlaceholder, children }}
           title={box.label}
           onClose={() => setOpen(false)}
         />
@@ -59,6 +62,7 @@ function SearchSheet<T>({
   value,
   onChange,
   searchPlaceholder,
+  children,
   title,
   onClose,
 }: Search<T> & { title: string; onClose: () => void }): ReactNode {
@@ -105,6 +109,7 @@ function SearchSheet<T>({
       }
     >
       {matches}
+      {children}
     </Sheet>
   );
 }

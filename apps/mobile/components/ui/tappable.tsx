@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { use, useLayoutEffect, useRef, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,8 +9,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { playHaptic, type Haptic } from '@/services/haptics';
+import { notePlaceFreed } from './deciding-controls';
 import { useAriaAndSpaceKey } from './use-aria-and-space-key';
-import { noteTap, useTapGuard, type Subject } from './use-tap-guard';
+import { DefaultSubject, useTapGuard, type Subject } from './use-tap-guard';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   children?: ReactNode;
@@ -40,7 +41,8 @@ export function Tappable({
   ...rest
 }: TappableProps): ReactNode {
   const control = useRef<View>(null);
-  const isGuarded = useTapGuard(decides);
+  const isGuarded = useTapGuard(decides ?? use(DefaultSubject), control);
+  useLayoutEffect(() => notePlaceFreed, []);
   const inactive = Boolean(unavailable || rest.disabled || isGuarded);
   useAriaAndSpaceKey(control, inactive);
   return (
@@ -54,7 +56,7 @@ export function Tappable({
       style={({ pressed }) => [style, pressed && !isGuarded && pressedStyle]}
       onPress={(event) => {
         if (isGuarded) return;
-        noteTap();
+        notePlaceFreed();
         if (haptic) playHaptic(haptic);
         onPress?.(event);
       }}

@@ -6,10 +6,11 @@ import { dismissToast, useToasts, type ToastMessage } from '@/stores/toasts';
 import { makeStyles, radius, size, space, tones } from '@/theme';
 import { TONE_ICONS } from './banner';
 import { Button } from './button';
+import { guardUncoveredControls } from './deciding-controls';
 import { Column } from './flex';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { useGlide } from './motion';
+import { useAnimatedTo } from './motion';
 import { InkColors } from './surfaces';
 import { Text } from './text';
 import { useScreenInFront } from './use-screen-in-front';
@@ -17,23 +18,28 @@ import { useScreenInFront } from './use-screen-in-front';
 const SHOWN_MS = 5000;
 const SHOWN_WITH_ACTION_MS = 9000;
 
-// The screen in front and each open sheet have a host, and the newest one draws.
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+// The screen in front and each open sheet have a host, and the one on top draws.
+const useHosts = create(() => ({ screens: [] as string[], sheets: [] as string[] }));
+
+interface ToastHostProps extends Pick<ViewProps, 'style'> {
+  layer: 'screens' | 'sheets';
+}
 
 /** Draws the toasts in room of their own, which it takes from its siblings, so they cover nothing. */
-export function ToastHost({ style }: Pick<ViewProps, 'style'>): ReactNode {
+export function ToastHost({ layer, style }: ToastHostProps): ReactNode {
   const id = useId();
   const isInFront = useScreenInFront();
-  const isNewest = useHosts(({ ids }) => ids.at(-1) === id);
+  const isOnTop = useHosts(({ screens, sheets }) => (sheets.at(-1) ?? screens.at(-1)) === id);
   const toasts = useToasts((state) => state.toasts);
   useEffect(() => {
     if (!isInFront) return;
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id, isInFront]);
+    useHosts.setState((hosts) => ({ [layer]: [...hosts[layer], id] }));
+    return () =>
+      useHosts.setState((hosts) => ({ [layer]: hosts[layer].filter((other) => other !== id) }));
+  }, [id, layer, isInFront]);
   return (
     <View aria-live="polite" style={{ alignSelf: 'stretch' }}>
-      {isNewest && toasts.length > 0 && (
+      {isOnTop && toasts.length > 0 && (
         <Column gap="sm" style={[{ alignItems: 'center', paddingTop: space.sm }, style]}>
           <InkColors>
             {toasts.map((toast) => (
@@ -49,13 +55,17 @@ export function ToastHost({ style }: Pick<ViewProps, 'style'>): ReactNode {
 function ToastCard({ id, message, tone = 'neutral', action }: ToastMessage): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const translateY = useGlide(0, space.sm);
+  const translateY = useAnimatedTo(0, space.sm);
   useEffect(() => {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => dismissToast(id), action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [id, message, action]);
+  function dismiss(): void {
+    dismissToast(id);
+    guardUncoveredControls();
+  }
   return (
     <Animated.View role="status" style={[styles.toast, { transform: [{ translateY }] }]}>
       <Icon name={TONE_ICONS[tone]} color={tone === 'good' ? 'accent' : tones[tone].text} />
@@ -69,7 +79,7 @@ function ToastCard({ id, message, tone = 'neutral', action }: ToastMessage): Rea
           label={action.label}
           style={styles.action}
           onPress={() => {
-            dismissToast(id);
+            dismiss();
             action.onPress();
           }}
         />
@@ -79,7 +89,7 @@ function ToastCard({ id, message, tone = 'neutral', action }: ToastMessage): Rea
         variant="plain"
         color="faint"
         label={t('common.dismiss')}
-        onPress={() => dismissToast(id)}
+        onPress={dismiss}
       />
     </Animated.View>
   );
