@@ -1,18 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import {
-  done,
-  id,
-  idParams,
-  instant,
-  line,
-  pageOf,
-  pageQuery,
-  paragraphs,
-  problem,
-} from './fields';
+import { done, id, idParams, instant, line, pageOf, paragraphs, problem } from './fields';
 import { authorSchema, personSchema } from './profile';
-import type { Route } from './route';
+import { keysetQuery, type Route } from './route';
 
 export const hangCategories = [
   'coffee',
@@ -42,6 +32,18 @@ export const refusals = [
 ] as const;
 export type Refusal = (typeof refusals)[number];
 
+/** Phones lack time-zone data, so the server sends offsets, with a clock change that is near. */
+export const airportClockSchema = z.object({
+  utcOffsetMinutes: z.number(),
+  change: z.object({ at: instant, utcOffsetMinutes: z.number() }).nullable(),
+});
+
+const hangStartSchema = z.object({ startAt: instant, utcOffsetMinutes: z.number() });
+export type HangStart = z.output<typeof hangStartSchema>;
+
+export const hangMoveSchema = z.object({ from: hangStartSchema, to: hangStartSchema });
+export type HangMove = z.output<typeof hangMoveSchema>;
+
 /** A hang as a list shows it to one viewer. */
 export const hangCardSchema = z.object({
   id: z.string(),
@@ -63,6 +65,11 @@ export const hangCardSchema = z.object({
   areaText: z.string().nullable(),
   /** Null likewise, and when the host has gone or is blocked. */
   host: authorSchema,
+  /**
+   * The guests' first names, for those in the hang alone. An outsider's card is saved on their
+   * phone and isn't fetched again when someone goes invisible, so it names only the host.
+   */
+  guestNames: z.array(z.string()),
   relation: z.enum(['host', 'guest']).nullable(),
   /** Null for someone who may join or is already in. */
   refusal: z.enum(refusals).nullable(),
@@ -71,13 +78,19 @@ export const hangCardSchema = z.object({
 });
 export type HangCard = z.output<typeof hangCardSchema>;
 
+const myHangSchema = hangCardSchema.extend({
+  /** Other people's messages that the viewer hasn't read. Lines about changes don't count. */
+  unread: z.number(),
+});
+export type MyHang = z.output<typeof myHangSchema>;
+
 const seatSchema = z.union([
   personSchema.extend({ isHost: z.boolean() }),
   z.object({ id: z.null(), firstName: z.null(), isHost: z.boolean() }).describe('“Crew member”'),
 ]);
 export type Seat = z.output<typeof seatSchema>;
 
-const hangSchema = hangCardSchema.extend({
+export const hangSchema = myHangSchema.extend({
   hostId: z.string().nullable(),
   note: z.string().nullable(),
   createdAt: instant,
@@ -89,6 +102,12 @@ const hangSchema = hangCardSchema.extend({
   waitingCount: z.number().nullable(),
   /** The viewer is a guest and has blocked another guest, so the app offers Leave. */
   blockedGuest: z.boolean(),
+  /** The airport's, so that the host can move the start from anywhere. */
+  clock: airportClockSchema,
+  /** The thread's messages were deleted for their age. */
+  threadPurged: z.boolean(),
+  /** The host deleted their account, and the area and note went with it. */
+  hostDeleted: z.boolean(),
 });
 export type Hang = z.output<typeof hangSchema>;
 
@@ -116,9 +135,9 @@ export const hangInput = hangFields.refine(
 );
 export type HangInput = z.output<typeof hangInput>;
 
-// Strict, so that an attempt to change the time or a filter is refused and not silently ignored.
+// Strict, so that an attempt to change a filter is refused and not silently ignored.
 export const hangChangeInput = hangFields
-  .pick({ maxSize: true, areaText: true, note: true })
+  .pick({ maxSize: true, areaText: true, note: true, title: true, startAt: true })
   .partial()
   .strict();
 
@@ -149,7 +168,8 @@ export const hangRoutes = {
     ...oneHang,
     method: 'PATCH',
     path: '/hangs/:id',
-    summary: 'The host changes the size (before the start), the area or the note.',
+    summary:
+      'The host changes the title, area or note and, until the start, the size or the start itself. Seats are kept.',
     body: hangChangeInput,
     rate: 'hangEdits',
     output: hangSchema,
@@ -161,6 +181,7 @@ export const hangRoutes = {
     path: '/hangs/:id/join',
     summary: 'Take a seat. Succeeds too when you already have one.',
     airport: true,
+    rate: 'joins',
     output: hangSchema,
     errors: refusals,
   },
@@ -210,9 +231,10 @@ export const hangRoutes = {
     method: 'GET',
     path: '/me/hangs',
     summary:
-      'Hangs that you host or joined: `upcoming` (soonest first, started ones included), `past` (latest first), or all of them, latest first.',
+      'Hangs that you host or joined: `upcoming` (soonest first, started ones included), `past` (latest first), or all of them, latest first. `waiting` gives those in which you wait for a spot instead, soonest first.',
     access: 'member',
-    query: pageQuery.extend({ when: z.enum(['upcoming', 'past']).optional() }),
-    output: pageOf(hangCardSchema),
+    airport: true,
+    query: keysetQuery.extend({ when: z.enum(['upcoming', 'past', 'waiting']).optional() }),
+    output: pageOf(myHangSchema),
   },
 } as const satisfies Record<string, Route>;

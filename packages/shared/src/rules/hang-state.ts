@@ -27,11 +27,21 @@ export const isOver = (state: HangState): state is 'cancelled' | 'ended' =>
 export const smallestSize = (headcount: number): number =>
   Math.max(headcount, limits.hang.size.min);
 
+/** `createdAt` is for a hang that is being moved, so that it can't be put off for ever. */
+export const latestStart = (now: Date, createdAt = now): Date =>
+  new Date(
+    Math.min(
+      now.getTime() + limits.hang.latestStartMs,
+      createdAt.getTime() + limits.hang.latestMovedStartMs,
+    ),
+  );
+
 export function startProblem(
   startAt: Date,
   now: Date,
-): Extract<Problem, 'start_in_past' | 'start_too_far'> | null {
-  const lead = startAt.getTime() - now.getTime();
-  if (lead < -limits.hang.startGraceMs) return 'start_in_past';
-  return lead > limits.hang.latestStartMs ? 'start_too_far' : null;
+  createdAt = now,
+): Extract<Problem, 'start_in_past' | 'start_too_far' | 'start_too_late'> | null {
+  if (now.getTime() - startAt.getTime() > limits.hang.startGraceMs) return 'start_in_past';
+  if (startAt > latestStart(now)) return 'start_too_far';
+  return startAt > latestStart(now, createdAt) ? 'start_too_late' : null;
 }

@@ -1,5 +1,5 @@
 import { aPerson } from './account';
-import { idOf, pageOf } from './common';
+import { done, idOf, pageOf } from './common';
 
 export const aHang = (changes = {}) => ({
   id: idOf(100),
@@ -17,6 +17,7 @@ export const aHang = (changes = {}) => ({
   ageMax: null,
   areaText: 'Arrivals café',
   host: { id: idOf(2), firstName: 'Ben' },
+  guestNames: [],
   relation: null,
   refusal: null,
   waiting: false,
@@ -27,6 +28,23 @@ export const aHang = (changes = {}) => ({
   canWait: false,
   waitingCount: null,
   blockedGuest: false,
+  unread: 0,
+  clock: { utcOffsetMinutes: 0, change: null },
+  threadPurged: false,
+  hostDeleted: false,
+  ...changes,
+});
+
+export const aMessage = (seq, changes = {}) => ({
+  id: idOf(1000 + seq),
+  hangId: idOf(100),
+  seq,
+  kind: 'text',
+  body: `Message ${seq}`,
+  move: null,
+  userId: idOf(2),
+  author: { id: idOf(2), firstName: 'Ben' },
+  sentAt: new Date().toISOString(),
   ...changes,
 });
 
@@ -34,4 +52,5 @@ export const hangsReplies = {
   getHang: ({ params }) => aHang({ id: params.id }),
   listMyHangs: pageOf([]),
   listMessages: pageOf([]),
+  markThreadRead: done,
 };

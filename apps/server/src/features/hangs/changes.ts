@@ -1,15 +1,23 @@
-import { hangStateAt, isOver, type MessageKind } from '@crew-meetup/shared';
+import { hangStateAt, isLive, isOver } from '@crew-meetup/shared';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { chunk, xor } from 'es-toolkit';
 import { prepare } from '../../db/prepared';
-import { hangMembers, hangMessages, hangs, notices, users, type SeatStatus } from '../../db/schema';
+import { hangMembers, hangs, users, type SeatStatus } from '../../db/schema';
 import { hasBlocked } from '../../db/visibility';
 import { Failure, found } from '../../failure';
-import { notify } from '../notices/notices';
-import type { Work } from '../transaction';
-import { findHang, guestIds, type HangRecord } from './records';
+import type { Context } from '../context';
+import { notify, notifyUnlessUnread } from '../notices/notices';
+import { recordWhatWasShown } from '../shown/record';
+import { transact, type Work } from '../transaction';
+import { findHang, guestIds, isSeated, type HangRecord } from './records';
+import { addThreadLines } from './thread-lines';
+import { queueWrite } from './write-queue';
+
+/** An event has to fit in one PostgreSQL notification. */
+const IDS_PER_EVENT = 100;
 
 /** The lock is a statement of its own, or the seats would be read as they were before the wait. */
-export async function lockHangIfAny({ tx }: Work, id: string): Promise<HangRecord | undefined> {
+async function lockHangIfAny({ tx }: Work, id: string): Promise<HangRecord | undefined> {
   await tx.select({ id: hangs.id }).from(hangs).where(eq(hangs.id, id)).for('no key update');
   return findHang(tx, id);
 }
@@ -17,16 +25,29 @@ export async function lockHangIfAny({ tx }: Work, id: string): Promise<HangRecor
 export const lockHang = async (work: Work, id: string): Promise<HangRecord> =>
   found(await lockHangIfAny(work, id));
 
+/** A transaction on one hang. Its time is read after the wait, during which the start may pass. */
+export const withLockedHang = <Result>(
+  context: Context,
+  id: string,
+  change: (work: Work, hang: HangRecord | undefined) => Promise<Result>,
+): Promise<Result> =>
+  queueWrite(context, id, () =>
+    transact(context, async (work) => {
+      const hang = await lockHangIfAny(work, id);
+      return change({ ...work, now: context.clock() }, hang);
+    }),
+  );
+
 export function assertNotOver(hang: HangRecord, now: Date): void {
   const state = hangStateAt(hang, now);
   if (isOver(state)) throw new Failure(state);
 }
 
-const upsertMembers = prepare('set_standings', (db) =>
+const upsertMembers = prepare('set_seat_statuses', (db) =>
   db
     .insert(hangMembers)
     .select(
-      sql`select (m ->> 0)::uuid, (m ->> 1)::uuid, m ->> 2, ${sql.placeholder('now')}::timestamptz
+      sql`select (m ->> 0)::uuid, (m ->> 1)::uuid, m ->> 2, ${sql.placeholder('now')}::timestamptz, 0
         from json_array_elements(${sql.placeholder('members')}::text::json) m`,
     )
     .onConflictDoUpdate({
@@ -42,46 +63,41 @@ export async function setSeatStatuses(
   if (members.length > 0) await upsertMembers(tx, { members: JSON.stringify(members), now });
 }
 
-/** A line in the thread that nobody wrote. It names no one. */
-export async function addThreadLine(
-  work: Work,
-  hangId: string,
-  kind: Exclude<MessageKind, 'text'>,
-  body = '',
-): Promise<void> {
-  const [hang] = await work.tx
-    .update(hangs)
-    .set({ lastSeq: sql`${hangs.lastSeq} + 1` })
-    .where(eq(hangs.id, hangId))
-    .returning({ seq: hangs.lastSeq });
-  await work.tx
-    .insert(hangMessages)
-    .values({ hangId, ...found(hang), kind, body, sentAt: work.now });
-  work.emit({ type: 'thread', hangId });
-}
-
-async function tellThoseWaiting(work: Work, hang: HangRecord): Promise<void> {
+/** Leaves out anyone for whom the hang doesn't exist, since someone in it has blocked them. */
+async function waitingIdsToTell({ tx }: Work, hang: HangRecord): Promise<string[]> {
+  if (hang.waitingIds.length === 0) return [];
   const blockedBySomeoneIn = sql`exists (
     select from hang_members seat
     where seat.hang_id = ${hang.id} and seat.standing = 'seated'
       and ${hasBlocked(sql`seat.user_id`, users.id)})`;
-  const waiting = await work.tx
+  const waiting = await tx
     .select({ id: users.id })
     .from(users)
     .where(and(inArray(users.id, hang.waitingIds), not(blockedBySomeoneIn)));
-  const ids = waiting.map(({ id }) => id);
-  const subject = { kind: 'spot_open', hangId: hang.id } as const;
-  // An older notice of a seat that has gone since would only be noise.
-  await work.tx
-    .delete(notices)
-    .where(
-      and(
-        inArray(notices.userId, ids),
-        eq(notices.hangId, hang.id),
-        eq(notices.kind, subject.kind),
-      ),
-    );
-  await notify(work, ids, subject);
+  return waiting.map(({ id }) => id);
+}
+
+async function tellThoseWaiting(work: Work, before: HangRecord, after: HangRecord): Promise<void> {
+  const [was, is] = [hangStateAt(before, work.now), hangStateAt(after, work.now)];
+  if (!isLive(was)) return;
+  const hangId = after.id;
+  if (was === 'full' && is === 'open') {
+    await notifyUnlessUnread(work, await waitingIdsToTell(work, after), {
+      kind: 'spot_open',
+      hangId,
+    });
+  } else if (is === 'cancelled') {
+    await notify(work, await waitingIdsToTell(work, after), { kind: 'hang_cancelled', hangId });
+  }
+  // One member's starting or ending a wait changes nothing that the others see.
+  const startedOrEnded = xor(before.waitingIds, after.waitingIds);
+  const onlyWaitsChanged = startedOrEnded.length > 0 && before.headcount === after.headcount;
+  for (const userIds of chunk(
+    onlyWaitsChanged ? startedOrEnded : before.waitingIds,
+    IDS_PER_EVENT,
+  )) {
+    work.emit({ type: 'waiting', userIds });
+  }
 }
 
 /** Every change to a locked hang ends here. Returns the hang as it is now. */
@@ -91,14 +107,12 @@ export async function announce(
   known?: HangRecord,
 ): Promise<HangRecord> {
   const after = known ?? found(await findHang(work.tx, before.id));
-  const state = hangStateAt(after, work.now);
-  const reopened = state === 'open' && hangStateAt(before, work.now) === 'full';
-  if (reopened && after.waitingIds.length > 0) await tellThoseWaiting(work, after);
+  await tellThoseWaiting(work, before, after);
   work.emit({
     type: 'hang',
     hangId: after.id,
     airportIata: after.airportIata,
-    state,
+    state: hangStateAt(after, work.now),
     maxSize: after.maxSize,
     spotsLeft: after.maxSize - after.headcount,
     people: [...new Set([...before.seats, ...after.seats].map(({ userId }) => userId))],
@@ -108,9 +122,15 @@ export async function announce(
 
 export async function cancel(work: Work, hang: HangRecord): Promise<HangRecord> {
   await work.tx.update(hangs).set({ cancelled: true }).where(eq(hangs.id, hang.id));
-  await addThreadLine(work, hang.id, 'cancelled');
+  await addThreadLines(work, [{ hangId: hang.id, kind: 'cancelled' }]);
   await notify(work, guestIds(hang), { kind: 'hang_cancelled', hangId: hang.id });
   return announce(work, hang);
+}
+
+/** While they still have the seat. To the other guests, a removal looks like any other leaving. */
+async function recordLeaving(work: Work, hangId: string, userId: string): Promise<void> {
+  await recordWhatWasShown(work, [hangId]);
+  await addThreadLines(work, [{ hangId, kind: 'left', userId }]);
 }
 
 /** Frees a seat or ends a wait. A removal stays on record. */
@@ -119,6 +139,10 @@ export async function releaseSeat(
   hang: HangRecord,
   userId: string,
 ): Promise<HangRecord> {
+  if (hang.hostId && isSeated(hang, userId)) {
+    await recordLeaving(work, hang.id, userId);
+    await notify(work, [hang.hostId], { kind: 'guest_left', hangId: hang.id, guestId: userId });
+  }
   await work.tx
     .delete(hangMembers)
     .where(
@@ -132,7 +156,8 @@ export async function releaseSeat(
 }
 
 export async function remove(work: Work, hang: HangRecord, userId: string): Promise<HangRecord> {
+  await recordLeaving(work, hang.id, userId);
   await setSeatStatuses(work, [[hang.id, userId, 'removed']]);
-  await notify(work, [userId], { kind: 'hang_removed', hangId: hang.id });
+  await notify(work, [userId], { kind: 'hang_removed', hangId: hang.id, hangTitle: hang.title });
   return announce(work, hang);
 }

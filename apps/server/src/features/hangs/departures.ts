@@ -1,9 +1,10 @@
-/** What happens to hangs when a member's standing changes elsewhere. */
-import { and, asc, eq, ne } from 'drizzle-orm';
-import { hangMembers, hangs } from '../../db/schema';
+/** What happens to hangs when a member is withdrawn, changed, blocked or deleted. */
+import { and, asc, eq, inArray, ne } from 'drizzle-orm';
+import { endedIfStartedBy, notOver } from '../../db/hang-conditions';
+import { hangMembers, hangMessages, hangs } from '../../db/schema';
 import type { Work } from '../transaction';
 import { announce, cancel, releaseSeat, lockHang, remove } from './changes';
-import { endedIfStartedBy, isSeated, notOver, type HangRecord } from './records';
+import { isSeated, type HangRecord } from './records';
 
 /** The hangs that someone sits in or waits for, locked in one order. */
 async function* currentHangsOf(work: Work, userId: string): AsyncGenerator<HangRecord> {
@@ -46,4 +47,19 @@ export async function separate(work: Work, blockerId: string, blockedId: string)
       await releaseSeat(work, hang, blockedId);
     }
   }
+}
+
+/** A deleted host's hangs stay for their guests, but an area or note tends to describe the host. */
+export async function erasePlacesOf({ tx }: Work, hostId: string): Promise<void> {
+  const hosted = eq(hangs.hostId, hostId);
+  await tx.update(hangs).set({ note: '', areaText: '' }).where(hosted);
+  await tx
+    .update(hangMessages)
+    .set({ body: '' })
+    .where(
+      and(
+        inArray(hangMessages.hangId, tx.select({ id: hangs.id }).from(hangs).where(hosted)),
+        eq(hangMessages.kind, 'area_changed'),
+      ),
+    );
 }

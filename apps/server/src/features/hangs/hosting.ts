@@ -1,27 +1,26 @@
-import { filterRefusal, hangStateAt, limits, startProblem, type Hang } from '@crew-meetup/shared';
-import { tzOffset } from '@date-fns/tz';
+import { filterRefusal, limits, type Hang } from '@crew-meetup/shared';
 import { and, eq } from 'drizzle-orm';
+import { liveAt } from '../../db/hang-conditions';
 import { hangs } from '../../db/schema';
-import { Failure, found, invalidField } from '../../failure';
+import { Failure, found } from '../../failure';
 import { assertStillMember, lockAccount } from '../accounts/rows';
 import type { Member } from '../viewer';
 import type { Context } from '../context';
 import type { Handler } from '../handler';
-import { notify } from '../notices/notices';
-import { knownAirport, requireAirport } from '../presence/whereabouts';
+import { requireAirport } from '../presence/whereabouts';
 import { transact, type Work } from '../transaction';
 import {
-  addThreadLine,
   announce,
   assertNotOver,
   cancel,
-  lockHang,
   remove,
   setSeatStatuses,
+  withLockedHang,
 } from './changes';
+import { editHang, checkedStart } from './editing';
 import { hangDetailFor } from './reading';
-import { findHang, guestIds, isSeated, liveAt, type HangRecord } from './records';
-import { detailFor, hangViewerOf } from './views';
+import { findHang, isSeated, type HangRecord } from './records';
+import { cardFor, hangViewerOf } from './views';
 
 const OWN_FILTER_FIELD = {
   women_only: 'womenOnly',
@@ -36,10 +35,8 @@ export const createHang: Handler<'createHang'> = async (context, call) => {
   if (repeated) return hangDetailFor(context, repeated, viewer);
 
   const now = context.clock();
-  const startAt = new Date(body.startAt);
-  const problem = startProblem(startAt, now);
-  if (problem) throw invalidField('startAt', problem);
-  const airport = knownAirport(await requireAirport(context, viewer, call.claimedAirport));
+  const airportIata = await requireAirport(context, viewer, call.claimedAirport);
+  const start = checkedStart(new Date(body.startAt), { airportIata, createdAt: now }, now);
   const filters = {
     womenOnly: body.womenOnly ?? false,
     onlyAirlineCode: body.sameAirline ? viewer.profile.airlineCode : null,
@@ -62,11 +59,10 @@ export const createHang: Handler<'createHang'> = async (context, call) => {
     await tx.insert(hangs).values({
       ...body,
       ...filters,
+      ...start,
       id,
       hostId: viewer.id,
-      airportIata: airport.iata,
-      startAt: startAt < now ? now : startAt,
-      utcOffsetMinutes: tzOffset(airport.timeZone, startAt),
+      airportIata,
       createdAt: now,
     });
     await setSeatStatuses(work, [[id, viewer.id, 'seated']]);
@@ -81,9 +77,9 @@ async function asHost(
   { viewer, params }: { viewer: Member; params: { id: string } },
   change: (work: Work, hang: HangRecord) => Promise<HangRecord>,
 ): Promise<Hang> {
-  const changed = await transact(context, async (work) => {
-    const hang = await lockHang(work, params.id);
-    found(detailFor(hang, hangViewerOf(viewer, work.now)));
+  const changed = await withLockedHang(context, params.id, (work, locked) => {
+    const hang = found(locked);
+    found(cardFor(hang, hangViewerOf(viewer, work.now)));
     if (hang.hostId !== viewer.id) throw new Failure('not_host');
     return change(work, hang);
   });
@@ -91,22 +87,7 @@ async function asHost(
 }
 
 export const changeHang: Handler<'changeHang'> = (context, call) =>
-  asHost(context, call, async (work, hang) => {
-    assertNotOver(hang, work.now);
-    const { maxSize = hang.maxSize, areaText = hang.areaText, note = hang.note } = call.body;
-    if (maxSize !== hang.maxSize) {
-      if (hangStateAt(hang, work.now) === 'started') throw new Failure('started');
-      if (maxSize < hang.headcount) throw new Failure('below_headcount');
-      await addThreadLine(work, hang.id, 'resized', String(maxSize));
-    }
-    if (areaText !== hang.areaText) await addThreadLine(work, hang.id, 'area_changed');
-    if (note !== hang.note) await addThreadLine(work, hang.id, 'note_changed');
-    if (areaText !== hang.areaText || note !== hang.note) {
-      await notify(work, guestIds(hang), { kind: 'hang_changed', hangId: hang.id });
-    }
-    await work.tx.update(hangs).set({ maxSize, areaText, note }).where(eq(hangs.id, hang.id));
-    return announce(work, hang);
-  });
+  asHost(context, call, (work, hang) => editHang(work, hang, call.body));
 
 export const cancelHang: Handler<'cancelHang'> = (context, call) =>
   asHost(context, call, async (work, hang) => {

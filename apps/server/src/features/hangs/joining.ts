@@ -4,14 +4,13 @@ import { Failure, found } from '../../failure';
 import type { Context } from '../context';
 import { DONE, type Call, type Handler } from '../handler';
 import { airportOf } from '../presence/whereabouts';
-import { transact } from '../transaction';
-import { assertNotOver, releaseSeat, lockHangIfAny } from './changes';
+import { assertNotOver, releaseSeat, withLockedHang } from './changes';
 import { requestSeat, type SeatRequest } from './seat-requests';
 import { getHang, hangDetailFor } from './reading';
 import { isSeated } from './records';
 import { refusalFor } from './views';
 
-async function askToBe(
+async function requestStatus(
   wants: SeatRequest['wants'],
   context: Context,
   { viewer, params, claimedAirport }: Call<Routes['joinHang' | 'waitForSpot']>,
@@ -32,7 +31,7 @@ async function askToBe(
 }
 
 export const joinHang: Handler<'joinHang'> = (context, call) =>
-  askToBe('seated', context, call, (hang, hangViewer) => {
+  requestStatus('seated', context, call, (hang, hangViewer) => {
     const refusal = refusalFor(hang, hangViewer, hangStateAt(hang, hangViewer.now));
     // Last, so that a join that would fail anyway says nothing about who is in.
     const meetsBlock = hang.seats.some(({ userId }) =>
@@ -44,7 +43,7 @@ export const joinHang: Handler<'joinHang'> = (context, call) =>
 export const waitForSpot: Handler<'waitForSpot'> = async (context, call) => {
   // Not found for someone who may not see the hang, before they are counted as waiting.
   await getHang(context, { ...call });
-  return askToBe('waiting', context, call, (hang, hangViewer) => {
+  return requestStatus('waiting', context, call, (hang, hangViewer) => {
     const state = hangStateAt(hang, hangViewer.now);
     const refusal = refusalFor(hang, hangViewer, state === 'full' ? 'open' : state);
     return refusal ?? (state === 'open' ? 'not_full' : null);
@@ -54,15 +53,13 @@ export const waitForSpot: Handler<'waitForSpot'> = async (context, call) => {
 // These two succeed for any id, so that neither tells a hidden hang from one that never was.
 
 export const stopWaiting: Handler<'stopWaiting'> = (context, { viewer, params }) =>
-  transact(context, async (work) => {
-    const hang = await lockHangIfAny(work, params.id);
+  withLockedHang(context, params.id, async (work, hang) => {
     if (hang?.waitingIds.includes(viewer.id)) await releaseSeat(work, hang, viewer.id);
     return DONE;
   });
 
 export const leaveHang: Handler<'leaveHang'> = (context, { viewer, params }) =>
-  transact(context, async (work) => {
-    const hang = await lockHangIfAny(work, params.id);
+  withLockedHang(context, params.id, async (work, hang) => {
     if (!hang || !isSeated(hang, viewer.id)) return DONE;
     if (hang.hostId === viewer.id) throw new Failure('host_cannot_leave');
     assertNotOver(hang, work.now);

@@ -1,22 +1,15 @@
 import type { Hang } from '@crew-meetup/shared';
-import { and, asc, desc, eq, not } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
+import { endedIfStartedBy, liveAt, notOver, unreadCount } from '../../db/hang-conditions';
 import { hangMembers, hangs } from '../../db/schema';
 import { found } from '../../failure';
-import type { Member } from '../viewer';
 import type { Context } from '../context';
 import type { Handler } from '../handler';
-import { byOffset, PAGE_AND_ONE, toPage } from '../paging';
+import { bySortKey, keyset, PAGE_AND_ONE, toPage } from '../paging';
 import { airportOf } from '../presence/whereabouts';
-import {
-  endedIfStartedBy,
-  findHang,
-  hangColumns,
-  hasSeat,
-  isSeated,
-  notOver,
-  toRecord,
-  type HangRecord,
-} from './records';
+import type { Member } from '../viewer';
+import { findHang, hangColumns, isSeated, toRecord, type HangRecord } from './records';
+import { unreadCounts } from './unread';
 import { cardFor, detailFor, hangViewerOf } from './views';
 
 /** Throws `not_found` for a hang that this viewer may not see. Not for use in a transaction. */
@@ -27,25 +20,49 @@ export async function hangDetailFor(
   claimedAirport: string | null = null,
 ): Promise<Hang> {
   // A hang that you are in works from anywhere.
-  const at = isSeated(hang, viewer.id) ? null : await airportOf(context, viewer, claimedAirport);
+  if (isSeated(hang, viewer.id)) {
+    const [own] = await unreadCounts(context.db, hang.id, [viewer.id]);
+    return {
+      unread: own?.unread ?? 0,
+      ...found(detailFor(hang, hangViewerOf(viewer, context.clock()))),
+    };
+  }
+  const at = await airportOf(context, viewer, claimedAirport);
   const crew = at === hang.airportIata ? await context.listedCrew(at) : undefined;
-  return found(detailFor(hang, hangViewerOf(viewer, context.clock(), at, crew)));
+  return { unread: 0, ...found(detailFor(hang, hangViewerOf(viewer, context.clock(), at, crew))) };
 }
 
 export const getHang: Handler<'getHang'> = async (context, { viewer, params, claimedAirport }) =>
   hangDetailFor(context, found(await findHang(context.db, params.id)), viewer, claimedAirport);
 
-export const listMyHangs: Handler<'listMyHangs'> = async ({ db, clock }, { viewer, query }) => {
-  const { when, cursor: offset = 0 } = query;
-  const hangViewer = hangViewerOf(viewer, clock());
-  const upcoming = notOver(endedIfStartedBy(hangViewer.now));
-  const rows = await db
-    .select(hangColumns)
+export const listMyHangs: Handler<'listMyHangs'> = async (context, call) => {
+  const { viewer } = call;
+  const { when, cursor } = call.query;
+  const now = context.clock();
+  const upcoming = notOver(endedIfStartedBy(now));
+  const direction = when === 'upcoming' || when === 'waiting' ? 'asc' : 'desc';
+  const order = keyset([hangs.startAt, direction, 'time'], [hangs.id, 'asc', 'id']);
+  const rows = await context.db
+    .select({ ...hangColumns, unread: unreadCount, sortKey: order.sortKey })
     .from(hangs)
-    .innerJoin(hangMembers, hasSeat(viewer.id))
-    .where(and(eq(hangs.hidden, false), when && (when === 'upcoming' ? upcoming : not(upcoming))))
-    .orderBy((when === 'upcoming' ? asc : desc)(hangs.startAt), asc(hangs.id))
-    .offset(offset)
+    .innerJoin(hangMembers, eq(hangMembers.hangId, hangs.id))
+    .where(
+      and(
+        eq(hangMembers.userId, viewer.id),
+        eq(hangMembers.standing, when === 'waiting' ? 'waiting' : 'seated'),
+        not(hangs.hidden),
+        when && { upcoming, past: not(upcoming), waiting: liveAt(now) }[when],
+        order.after(cursor),
+      ),
+    )
+    .orderBy(...order.orderBy)
     .limit(PAGE_AND_ONE);
-  return toPage(rows, byOffset(offset), (row) => found(cardFor(toRecord(row), hangViewer)));
+
+  const at = when === 'waiting' ? await airportOf(context, viewer, call.claimedAirport) : null;
+  const hangViewer = hangViewerOf(viewer, now, at, at ? await context.listedCrew(at) : undefined);
+  const { items, nextCursor } = toPage(rows, bySortKey, (row) => {
+    const card = cardFor(toRecord(row), hangViewer);
+    return card ? [{ unread: row.unread, ...card }] : [];
+  });
+  return { items: items.flat(), nextCursor };
 };

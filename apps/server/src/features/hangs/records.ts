@@ -1,10 +1,10 @@
-import { limits, type Person } from '@crew-meetup/shared';
-import { and, eq, getTableColumns, gt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Person } from '@crew-meetup/shared';
+import { and, eq, getTableColumns, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { liveAt } from '../../db/hang-conditions';
 import { prepare, prepareAllOrSome } from '../../db/prepared';
-import { hangMembers, hangs, users, type SeatStatus } from '../../db/schema';
+import { hangs, users, type SeatStatus } from '../../db/schema';
 import { asPerson, inGoodStanding } from '../../db/visibility';
-import { earlier } from '../time';
 
 export interface SeatRecord {
   userId: string;
@@ -12,7 +12,7 @@ export interface SeatRecord {
   person: Person | null;
 }
 
-type HangRow = Omit<typeof hangs.$inferSelect, 'lastSeq' | 'threadPurged'>;
+type HangRow = Omit<typeof hangs.$inferSelect, 'lastSeq'>;
 
 /** All there is to know about a hang. Only `views` decides what a viewer gets of it. */
 export interface HangRecord extends HangRow {
@@ -21,7 +21,7 @@ export interface HangRecord extends HangRow {
   headcount: number;
   waitingIds: string[];
   removedIds: string[];
-  /** Formatted once, since a snapshot's hang is shown many times. */
+  /** Formatted once, since a cached hang is shown many times. */
   startIso: string;
 }
 
@@ -66,6 +66,7 @@ export function toRecord(row: HangRow & { members: MemberRecord[] | null }): Han
     ageMax: row.ageMax,
     cancelled: row.cancelled,
     hidden: row.hidden,
+    threadPurged: row.threadPurged,
     createdAt: row.createdAt,
     seats,
     headcount: seats.length,
@@ -103,18 +104,6 @@ export function withMember(
 
 export const guestIds = (hang: HangRecord): string[] =>
   hang.seats.map(({ userId }) => userId).filter((userId) => userId !== hang.hostId);
-
-// These two select the rows for which `hangStateAt` gives a live state, or one that isn't over.
-
-export const liveAt = (now: SQLWrapper | Date): SQL =>
-  sql`(not ${hangs.cancelled} and ${gt(hangs.startAt, now)})`;
-
-export const endedIfStartedBy = (now: Date): Date => earlier(now, limits.hang.durationMs);
-
-export const notOver = (endedBy: SQLWrapper | Date): SQL => liveAt(endedBy);
-
-export const hasSeat = (userId: SQLWrapper | string): SQL =>
-  sql`${and(eq(hangMembers.hangId, hangs.id), eq(hangMembers.userId, userId))} and ${hangMembers.standing} = 'seated'`;
 
 export const hostingCount = (hostId: SQLWrapper | string, now: SQLWrapper | Date): SQL<number> =>
   sql`(select count(*) from hangs where ${eq(hangs.hostId, hostId)} and ${liveAt(now)})`.mapWith(

@@ -12,6 +12,8 @@ import {
   type Refusal,
 } from '@crew-meetup/shared';
 import { blockedEitherWay, hasBlocks } from '../../db/visibility';
+import { airportClock } from '../presence/airport-clock';
+import { knownAirport } from '../presence/whereabouts';
 import type { Member } from '../viewer';
 import { isSeated, type HangRecord, type SeatRecord } from './records';
 
@@ -103,31 +105,12 @@ const personIn = (
     ? seat.person
     : null;
 
-/** The cards made of each record so far. Few differ, and one that is reused is serialised once. */
-const cardsOf = new WeakMap<HangRecord, HangCard[]>();
-
 function toCard(hang: HangRecord, hangViewer: HangViewer, access: HangAccess): HangCard {
   const { id: viewerId } = hangViewer.viewer;
-  const { state } = access;
+  const { state, seated } = access;
   const first = hang.seats[0];
-  const areaText = access.details ? hang.areaText : null;
-  const host = first?.userId === hang.hostId ? personIn(first, hang, hangViewer, access) : null;
-  const relation = access.seated ? (viewerId === hang.hostId ? 'host' : 'guest') : null;
-  const refusal = access.seated ? null : refusalFor(hang, hangViewer, state);
-  const waiting = isLive(state) && hang.waitingIds.includes(viewerId);
-
-  const cards = cardsOf.get(hang) ?? [];
-  const same = cards.find(
-    (card) =>
-      card.state === state &&
-      card.areaText === areaText &&
-      card.host === host &&
-      card.relation === relation &&
-      card.refusal === refusal &&
-      card.waiting === waiting,
-  );
-  if (same) return same;
-  const card: HangCard = {
+  const guests = seated ? hang.seats.filter(({ userId }) => userId !== hang.hostId) : [];
+  return {
     id: hang.id,
     airportIata: hang.airportIata,
     category: hang.category,
@@ -136,20 +119,18 @@ function toCard(hang: HangRecord, hangViewer: HangViewer, access: HangAccess): H
     utcOffsetMinutes: hang.utcOffsetMinutes,
     maxSize: hang.maxSize,
     spotsLeft: hang.maxSize - hang.headcount,
+    state,
     sameAirline: hang.onlyAirlineCode !== null,
     womenOnly: hang.womenOnly,
     ageMin: hang.ageMin,
     ageMax: hang.ageMax,
-    // These depend on the viewer, so each is compared above.
-    state,
-    areaText,
-    host,
-    relation,
-    refusal,
-    waiting,
+    areaText: access.details ? hang.areaText : null,
+    host: first?.userId === hang.hostId ? personIn(first, hang, hangViewer, access) : null,
+    guestNames: guests.flatMap((seat) => personIn(seat, hang, hangViewer, access)?.firstName ?? []),
+    relation: seated ? (viewerId === hang.hostId ? 'host' : 'guest') : null,
+    refusal: seated ? null : refusalFor(hang, hangViewer, state),
+    waiting: isLive(state) && hang.waitingIds.includes(viewerId),
   };
-  cardsOf.set(hang, [...cards, card]);
-  return card;
 }
 
 export function cardFor(hang: HangRecord, hangViewer: HangViewer): HangCard | null {
@@ -157,7 +138,7 @@ export function cardFor(hang: HangRecord, hangViewer: HangViewer): HangCard | nu
   return access && toCard(hang, hangViewer, access);
 }
 
-export function detailFor(hang: HangRecord, hangViewer: HangViewer): Hang | null {
+export function detailFor(hang: HangRecord, hangViewer: HangViewer): Omit<Hang, 'unread'> | null {
   const access = accessTo(hang, hangViewer);
   if (!access) return null;
   const card = toCard(hang, hangViewer, access);
@@ -174,6 +155,9 @@ export function detailFor(hang: HangRecord, hangViewer: HangViewer): Hang | null
     canWait: card.refusal === 'full' && !refusalFor(hang, hangViewer, 'open'),
     waitingCount: card.relation === 'host' ? hang.waitingIds.length : null,
     blockedGuest: card.relation === 'guest' && hang.seats.some(({ userId }) => blocked.has(userId)),
+    clock: airportClock(knownAirport(hang.airportIata).timeZone, hangViewer.now),
+    threadPurged: hang.threadPurged,
+    hostDeleted: access.seated && hang.hostId === null,
     ...card,
   };
 }

@@ -1,1 +1,2 @@
-export { listNotices, readNotices } from './notices';
+export { dismissNotices, readNotices } from './marking';
+export { listNotices } from './reading';

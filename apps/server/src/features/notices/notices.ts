@@ -1,23 +1,129 @@
-import { limits, type Notice } from '@crew-meetup/shared';
-import { and, desc, eq, inArray, isNull, lt, lte, not, type SQL } from 'drizzle-orm';
+import { limits } from '@crew-meetup/shared';
+import { and, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
 import type { Db } from '../../db/database';
-import { hangs, notices, verifications } from '../../db/schema';
+import { prepare } from '../../db/prepared';
+import { notices, staffEmails } from '../../db/schema';
 import type { Context } from '../context';
-import { DONE, type Handler } from '../handler';
-import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
-import { earlier } from '../time';
-import { type Work } from '../transaction';
+import { earlier, later } from '../time';
+import type { Work } from '../transaction';
+import { outgoingWording } from './outgoing-message';
+import { stillTrue, stillTrueValues } from './still-true';
+import { findNotice as find } from './reading';
 
-type NoticeSubject = Pick<typeof notices.$inferInsert, 'kind' | 'hangId' | 'verificationId'>;
+type NoticeSubject = Pick<
+  typeof notices.$inferInsert,
+  'kind' | 'hangId' | 'verificationId' | 'guestId' | 'hangTitle' | 'movedFrom' | 'areaChanged'
+>;
+type NewNotice = NoticeSubject & { userId: string };
 
-/** Stored first, so that someone whose app is closed gets it on the next open. */
-export async function notify(work: Work, userIds: string[], subject: NoticeSubject): Promise<void> {
-  if (userIds.length === 0) return;
-  const stored = await work.tx
+export const firstSendTime = (now: Date): Date => later(now, limits.noticeUnreadBeforeSendingMs);
+
+/** Equal for two notices to one member about the same thing. */
+const subjectKey = (notice: NewNotice): string =>
+  [
+    notice.userId,
+    notice.kind,
+    notice.hangId ?? notice.verificationId,
+    notice.guestId,
+    notice.areaChanged ?? false,
+  ].join();
+
+const anyOf = (name: string): SQL => sql`any(${sql.placeholder(name)})`;
+
+const selectRelated = prepare('related_notices', (db) =>
+  db
+    .select()
+    .from(notices)
+    .where(
+      and(
+        eq(notices.userId, anyOf('userIds')),
+        eq(notices.kind, anyOf('kinds')),
+        eq(sql`coalesce(${notices.hangId}, ${notices.verificationId})`, anyOf('subjectIds')),
+      ),
+    ),
+);
+
+async function deleteReplaced(
+  tx: Db,
+  fresh: NewNotice[],
+): Promise<(typeof notices.$inferSelect)[]> {
+  const related = await selectRelated(tx, {
+    userIds: fresh.map(({ userId }) => userId),
+    kinds: fresh.map(({ kind }) => kind),
+    subjectIds: fresh.flatMap(({ hangId, verificationId }) => hangId ?? verificationId ?? []),
+  });
+  const keys = new Set(fresh.map(subjectKey));
+  const ids = related.filter((old) => keys.has(subjectKey(old))).map(({ id }) => id);
+  return ids.length === 0 ? [] : tx.delete(notices).where(inArray(notices.id, ids)).returning();
+}
+
+/**
+ * A notice replaces an earlier one about the same thing. If that was never seen, the new one
+ * starts from the same time and shares its email, so that several changes in a row read as one.
+ */
+export async function notifyEach(work: Work, fresh: NewNotice[]): Promise<void> {
+  if (fresh.length === 0) return;
+  const { tx, now } = work;
+  const replaced = await deleteReplaced(tx, fresh);
+  const unseen = new Map(
+    replaced.filter(({ readAt }) => !readAt).map((old) => [subjectKey(old), old]),
+  );
+  const rows = fresh.map((notice) => {
+    const old = unseen.get(subjectKey(notice));
+    const inARow = old && old.createdAt > earlier(now, limits.noticeQuietMs);
+    const sendAt = inARow ? old.sendAt : firstSendTime(now);
+    return {
+      ...notice,
+      createdAt: now,
+      movedFrom: old?.movedFrom ?? notice.movedFrom,
+      sendAt: outgoingWording(notice) ? sendAt : null,
+    };
+  });
+  const stored = await tx
     .insert(notices)
-    .values(userIds.map((userId) => ({ ...subject, userId, createdAt: work.now })))
+    .values(rows)
     .returning({ noticeId: notices.id, userId: notices.userId });
   for (const notice of stored) work.emit({ type: 'notice', ...notice });
+}
+
+export const notify = (work: Work, userIds: string[], subject: NoticeSubject): Promise<void> =>
+  notifyEach(
+    work,
+    userIds.map((userId) => ({ ...subject, userId })),
+  );
+
+const selectRecentlyTold = prepare('recently_told', (db) =>
+  db
+    .select({ userId: notices.userId })
+    .from(notices)
+    .where(
+      and(
+        eq(notices.userId, anyOf('userIds')),
+        eq(notices.kind, sql.placeholder('kind')),
+        eq(notices.hangId, sql.placeholder('hangId')),
+        gt(notices.createdAt, sql.placeholder('since')),
+        isNull(notices.readAt),
+        stillTrue,
+      ),
+    ),
+);
+
+/** For what can turn true and false again and again: a recent unread notice just shows once more. */
+export async function notifyUnlessUnread(
+  work: Work,
+  userIds: string[],
+  subject: NoticeSubject & { hangId: string },
+): Promise<void> {
+  const since = earlier(work.now, limits.noticeQuietMs);
+  const told = await selectRecentlyTold(work.tx, {
+    ...stillTrueValues(work.now),
+    ...subject,
+    userIds,
+    since,
+  });
+  const toldIds = told.map(({ userId }) => userId);
+  await notify(work, difference(userIds, toldIds), subject);
 }
 
 export async function withdrawReviewNotices(
@@ -30,42 +136,10 @@ export async function withdrawReviewNotices(
     .where(and(eq(notices.userId, userId), eq(notices.verificationId, verificationId)));
 }
 
-async function selectNotices(db: Db, where?: SQL): Promise<(Notice & { seq: number })[]> {
-  const rows = await db
-    .select({ notice: notices, hangTitle: hangs.title, reason: verifications.reason })
-    .from(notices)
-    .leftJoin(hangs, and(eq(hangs.id, notices.hangId), not(hangs.hidden)))
-    .leftJoin(verifications, eq(verifications.id, notices.verificationId))
-    .where(where)
-    .orderBy(desc(notices.seq))
-    .limit(PAGE_AND_ONE);
-  return rows.map(({ notice, ...subject }) => ({
-    ...notice,
-    ...subject,
-    createdAt: notice.createdAt.toISOString(),
-    readAt: notice.readAt?.toISOString() ?? null,
-  }));
-}
-
-export const findNotice = async (db: Db, id: string): Promise<Notice | undefined> =>
-  (await selectNotices(db, eq(notices.id, id)))[0];
-
-export const listNotices: Handler<'listNotices'> = async ({ db }, { viewer, query }) => {
-  const older = query.cursor === undefined ? undefined : lt(notices.seq, query.cursor);
-  const rows = await selectNotices(db, and(eq(notices.userId, viewer.id), older));
-  return toPage(rows, bySeq, (notice) => notice);
-};
-
-export const readNotices: Handler<'readNotices'> = async ({ db, clock }, { viewer, body }) => {
-  await db
-    .update(notices)
-    .set({ readAt: clock() })
-    .where(
-      and(eq(notices.userId, viewer.id), inArray(notices.id, body.ids), isNull(notices.readAt)),
-    );
-  return DONE;
-};
-
 export async function sweepNotices({ db, clock }: Context): Promise<void> {
   await db.delete(notices).where(lte(notices.createdAt, earlier(clock(), limits.noticeKeptMs)));
+  await db.delete(staffEmails).where(lte(staffEmails.nextAt, clock()));
 }
+
+export const findNotice = (db: Db, id: string): ReturnType<typeof find> =>
+  find({ db, clock: () => new Date() } as Context, id);

@@ -1,1 +1,1 @@
-export { listMessages } from './thread';
+export { listMessages, markThreadRead } from './thread';

@@ -1,18 +1,37 @@
 import { limits, type Message } from '@crew-meetup/shared';
-import { and, asc, desc, eq, gt, inArray, lt, lte, not, notExists, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  lt,
+  lte,
+  not,
+  notExists,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { endedIfStartedBy, hasSeat, notOver } from '../../db/hang-conditions';
 import { prepare } from '../../db/prepared';
 import { hangMembers, hangMessages, hangs, users } from '../../db/schema';
-import { asAuthor, writingShownTo } from '../../db/visibility';
+import { asAuthor, personShownTo, writingShownTo } from '../../db/visibility';
 import { Failure, found } from '../../failure';
-import { personOf, type Member } from '../viewer';
 import type { Context } from '../context';
-import type { Handler } from '../handler';
+import { DONE, type Handler } from '../handler';
+import { assertNotOver, withLockedHang } from '../hangs/changes';
+import { findHang, isSeated } from '../hangs/records';
+import { unreadCounts } from '../hangs/unread';
+import { queueWrite } from '../hangs/write-queue';
+import { clearUnreadMessagesNotice, markHangNoticesRead } from '../notices/marking';
+import { firstSendTime } from '../notices/notices';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
 import { earlier } from '../time';
 import { transact } from '../transaction';
-import { assertNotOver } from '../hangs/changes';
-import { endedIfStartedBy, findHang, hasSeat, isSeated, notOver } from '../hangs/records';
+import { personOf, type Member } from '../viewer';
 
 type MessageRow = typeof hangMessages.$inferSelect;
 
@@ -103,36 +122,41 @@ export async function deliveriesAfter(
 
 // One statement, so that the hang's lock is held for no round trip.
 const insertMessage = prepare('insert_message', (db) => {
-  const [id, hangId, userId] = ['id', 'hangId', 'userId'].map(
-    (name) => sql`${sql.placeholder(name)}`,
-  );
+  const value = (name: string): SQL => sql`${sql.placeholder(name)}`;
+  const [id, hangId, userId, now] = [value('id'), value('hangId'), value('userId'), value('now')];
   const next = db.$with('next').as(
     db
       .update(hangs)
       .set({ lastSeq: sql`${hangs.lastSeq} + 1` })
       .where(
         and(
-          sql`${hangs.id} = ${hangId}`,
+          eq(hangs.id, hangId),
           notOver(sql.placeholder('endedBy')),
-          sql`exists (select from hang_members where ${hasSeat(sql`${userId}`)})`,
-          notExists(
-            db
-              .select()
-              .from(hangMessages)
-              .where(sql`${hangMessages.id} = ${id}`),
-          ),
+          sql`exists (select from hang_members where ${hasSeat(userId)})`,
+          notExists(db.select().from(hangMessages).where(eq(hangMessages.id, id))),
         ),
       )
       .returning({ seq: hangs.lastSeq }),
   );
+  const readers = db.$with('readers', {}).as(sql`
+    select seat.user_id from ${next}, hang_members seat, users
+    where seat.hang_id = ${hangId} and seat.standing = 'seated' and seat.user_id <> ${userId}
+      and ${users.id} = ${userId} and ${personShownTo(sql`seat.user_id`)}`);
+  const notified = db.$with('notified', {}).as(sql`
+    insert into notices (user_id, kind, hang_id, created_at, send_at)
+    select user_id, 'messages_unread', ${hangId}, ${now}, ${value('sendAt')} from readers
+    on conflict do nothing`);
   return db
-    .with(next)
+    .with(next, readers, notified)
     .insert(hangMessages)
     .select(
-      sql`select ${id}, ${hangId}, last_seq, 'text', ${userId}, ${sql.placeholder('body')}, false, ${sql.placeholder('now')} from ${next}`,
+      sql`select ${id}, ${hangId}, last_seq, 'text', ${userId}, ${value('body')}, false, ${now}, null from ${next}`,
     )
     .onConflictDoNothing()
-    .returning();
+    .returning({
+      ...getTableColumns(hangMessages),
+      readerIds: sql<string[]>`array(select user_id::text from readers)`,
+    });
 });
 
 export async function postMessage(
@@ -141,20 +165,52 @@ export async function postMessage(
   draft: { id: string; hangId: string; body: string },
 ): Promise<Message> {
   const { db, events, rates } = context;
+  const { hangId } = draft;
   await rates.spend('messages', viewer.id);
   const now = context.clock();
-  const values = { ...draft, userId: viewer.id, now, endedBy: endedIfStartedBy(now) };
-  let [message] = await insertMessage(db, values);
+  const values = {
+    ...draft,
+    userId: viewer.id,
+    now,
+    endedBy: endedIfStartedBy(now),
+    sendAt: firstSendTime(now),
+  };
+  const [inserted] = await queueWrite(context, hangId, () => insertMessage(db, values));
   // Nothing was stored: either this is a repeat, or the thread is closed to them.
-  message ??= (await db.select().from(hangMessages).where(eq(hangMessages.id, draft.id)))[0];
+  const message =
+    inserted ?? (await db.select().from(hangMessages).where(eq(hangMessages.id, draft.id)))[0];
   if (!message) {
-    const hang = found(await findHang(db, draft.hangId));
+    const hang = found(await findHang(db, hangId));
     if (isSeated(hang, viewer.id)) assertNotOver(hang, now);
     throw new Failure('not_found');
   }
-  events.publish({ type: 'thread', hangId: draft.hangId });
+  events.publish({ type: 'thread', hangId });
+  if (inserted) events.publish({ type: 'unread', hangId, userIds: inserted.readerIds });
   return toMessage({ message, author: personOf(viewer) });
 }
+
+export const markThreadRead: Handler<'markThreadRead'> = (context, { viewer, params, body }) =>
+  // Locked, or a message written meanwhile would rely on a notice that is about to go.
+  withLockedHang(context, params.id, async (work) => {
+    const { id: hangId } = params;
+    const lastSeq = await threadEndFor(work.tx, hangId, viewer.id);
+    const seq = Math.min(body.seq, lastSeq);
+    await work.tx
+      .update(hangMembers)
+      .set({ readSeq: seq })
+      .where(
+        and(
+          eq(hangMembers.hangId, hangId),
+          eq(hangMembers.userId, viewer.id),
+          lt(hangMembers.readSeq, seq),
+        ),
+      );
+    const [own] = await unreadCounts(work.tx, hangId, [viewer.id]);
+    if (own?.unread === 0) await clearUnreadMessagesNotice(work, viewer.id, hangId);
+    if (seq === lastSeq) await markHangNoticesRead(work, viewer.id, hangId);
+    work.emit({ type: 'unread', hangId, userIds: [viewer.id] });
+    return DONE;
+  });
 
 export const sweepThreads = (context: Context): Promise<void> =>
   transact(context, async ({ tx, now }) => {
