@@ -8,6 +8,7 @@ import {
   signIn,
   test,
 } from './support';
+import { failOnce } from './support/faults';
 
 const profileSetup = (page) => page.getByRole('heading', { name: 'Your crew profile' });
 
@@ -85,12 +86,20 @@ test('a late code still signs in after a resend, and only once', async ({
   await expect(api.finishSignIn({ body: { email, code } })).rejects.toThrow('wrong_code');
 });
 
-test('a phone number is one account however it is spelled', async ({ open, server, accounts }) => {
-  const page = await open(null, { locale: 'de-DE' });
+test('a phone number is one account however it is spelled, and mending its country clears the error', async ({
+  open,
+  server,
+  accounts,
+}) => {
+  const page = await open(null, { locale: 'fr-FR' });
   await button(page, 'Continue with phone').click();
-  await pick(page, 'Country', 'uk', 'United Kingdom');
   await page.getByRole('textbox', { name: 'Phone number' }).fill('07400 123456');
   await button(page, 'Send code').click();
+  await expect(page.getByText('Enter a valid phone number')).toBeVisible();
+  await pick(page, 'Country', 'uk', 'United Kingdom');
+  await expect(page.getByText('Enter a valid phone number')).toBeHidden();
+  await button(page, 'Send code').click();
+  await expect(page.getByText(/We sent it to .?\+447400123456/)).toBeVisible();
   const code = await server.nextCode('+447400123456');
 
   const { api } = await accounts.newcomer();
@@ -107,4 +116,56 @@ test('signing out leaves nothing in the browser', async ({ open, accounts }) => 
   await button(page, 'Sign out').click();
   await expect(button(page, 'Continue with email')).toBeVisible();
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('Retry sends the address on screen, the code step outlives a restart, and an expired code is replaced', async ({
+  open,
+  server,
+  accounts,
+}) => {
+  const email = 'ana@example.com';
+  const page = await open(null, { path: '/sign-in' });
+  await failOnce(page, '/auth/start');
+  await page.getByRole('textbox', { name: 'Email' }).fill('typo@example.com');
+  await button(page, 'Send code').click();
+  await button(page, 'Retry').waitFor();
+  await page.getByRole('textbox', { name: 'Email' }).fill(' Ana@Example.com');
+  await button(page, 'Retry').click();
+  const first = await server.nextCode(email);
+  await expect(page.getByText(/We sent it to .?ana@example.com/)).toBeVisible();
+
+  await page.clock.install();
+  await page.goto('/app/');
+  await expect(page.getByText(/We sent it to .?ana@example.com/)).toBeVisible();
+
+  // The server's clock can't be moved. Using the code up voids it there, and ends the wait to resend.
+  await (await accounts.newcomer()).api.finishSignIn({ body: { email, code: first } });
+  await page.clock.fastForward('10:01');
+  await expect(page.getByText(/has expired\. Ask for a new one/)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Send code').click();
+  const second = await server.nextCode(email);
+  await page
+    .getByRole('textbox', { name: 'Code' })
+    .fill(second.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]));
+  await expect(profileSetup(page)).toBeVisible();
+  expect(await page.evaluate(() => localStorage.getItem('sign-in.v1'))).toBeNull();
+});
+
+test('a lost phone is signed out from a new one, and its Welcome says why', async ({
+  open,
+  accounts,
+}) => {
+  const ana = await accounts.member();
+  const lost = await open(ana, { path: '/base' });
+  await expect(lost.getByText('Be the first to post')).toBeVisible();
+  const fresh = await accounts.newcomer(ana.email);
+  const page = await open(fresh, { path: '/settings' });
+  await button(page, /^Sign out of other devices/).click();
+  await button(page, 'Sign them out').click();
+  await expect(page.getByText('Your other devices are signed out.')).toBeVisible();
+
+  await expect(lost.getByText(/ended from another device/)).toBeVisible();
+  await expectAccessible(lost);
+  expect((await fresh.api.getMe()).id).toBe(ana.id);
 });

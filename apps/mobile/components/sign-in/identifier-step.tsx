@@ -6,7 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Introduction } from '@/components/ui/introduction';
 import { Screen } from '@/components/ui/screen';
 import { useService } from '@/hooks/service';
-import { useIdentifierForm, type SentCode, type SignInMethod } from '@/hooks/sign-in';
+import { useIdentifierForm, type SignInMethod } from '@/hooks/sign-in';
+import type { SentCode } from '@/services/sent-code';
 import { CountryField } from './country-field';
 
 const keypads = {

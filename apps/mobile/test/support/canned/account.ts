@@ -1,4 +1,4 @@
-import { defaultFirstName } from '@crew-meetup/shared';
+import { defaultFirstName, defaultNoticeSwitches } from '@crew-meetup/shared';
 import { done, idOf } from './common';
 
 export const aProfile = (changes = {}) => ({
@@ -27,8 +27,12 @@ export const aMember = (changes = {}) => ({
   profile: aProfile(),
   canRestoreProfile: false,
   verification: null,
+  badgeExpires: null,
+  usualWaitSeconds: null,
+  submissionsLeft: 3,
+  nextSubmissionAt: null,
   entitlement: { plan: 'annual', active: true, expiresAt: '2099-01-01T00:00:00.000Z' },
-  notifications: { review: true, hangs: true, spots: true },
+  notifications: defaultNoticeSwitches,
   ...changes,
 });
 

@@ -1,4 +1,4 @@
-import type { Me } from '@crew-meetup/shared';
+import { defaultNoticeSwitches, type Me } from '@crew-meetup/shared';
 import { eq, sql } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
 import { presence, users } from '../../db/schema';
@@ -31,7 +31,7 @@ export async function readMe({ db, clock, staff }: Context, userId: string): Pro
     profile: account.profile,
     ...(await readVerificationStanding(db, account, clock())),
     entitlement: entitlementOf(account, clock()),
-    notifications: { review: true, hangs: true, spots: true, ...account.noticeSwitches },
+    notifications: { ...defaultNoticeSwitches, ...account.noticeSwitches },
   };
 }
 
