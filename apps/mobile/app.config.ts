@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
+import { ink } from './constants/brand.json';
+
 const APP_ID = 'app.crewmeetup';
 
 /** Up to Android 9, expo-image-picker opens the camera only with the storage permission. */
@@ -20,7 +22,7 @@ const config: ExpoConfig = {
   name: 'Crew Meetup',
   slug: 'crew-meetup',
   scheme: 'crewmeetup',
-  version: '0.1.0',
+  version: '0.2.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
@@ -31,7 +33,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: '#7132F5',
+      backgroundColor: ink,
     },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -44,13 +46,16 @@ const config: ExpoConfig = {
   // The router strips this prefix from any path, so no route's name may start with "app".
   experiments: { typedRoutes: true, baseUrl: '/app' },
   plugins: [
+    // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     [
       'expo-image-picker',
       {
         cameraPermission:
           'Crew Meetup uses the camera for two photos of your crew badge. Only our reviewers see them.',
-        photosPermission: false,
+        // App Store Connect refuses an app that links Photos or Core Motion without a purpose string.
+        photosPermission: 'Crew Meetup never opens your photo library. It only uses the camera.',
         microphonePermission: false,
       },
     ],
@@ -61,7 +66,7 @@ const config: ExpoConfig = {
           'Crew Meetup works out which airport you are at. Your exact position never leaves this phone.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: 'Crew Meetup never reads your motion or fitness activity.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -70,8 +75,7 @@ const config: ExpoConfig = {
       {
         image: './assets/splash.png',
         imageWidth: 112,
-        backgroundColor: '#FFFFFF',
-        dark: { backgroundColor: '#0E0D12' },
+        backgroundColor: ink,
       },
     ],
     'expo-localization',

@@ -132,7 +132,12 @@ export async function expectAccessible(page: Page) {
   // Text that is still fading in would be measured at the wrong contrast.
   await expect
     .poll(async () => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      // The app has no frames, so axe needs no second page, and is injected once.
+      const hasAxe = await page.evaluate(() => 'axe' in window);
+      const { violations } = await new AxeBuilder({ page, axeSource: hasAxe ? ';' : undefined })
+        .options({ resultTypes: ['violations'] })
+        .setLegacyMode()
+        .analyze();
       return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' ')}`);
     })
     .toEqual([]);

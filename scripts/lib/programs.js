@@ -24,7 +24,8 @@ export function postgresFolder() {
 export function chromiumPath() {
   return [
     process.env.CHROMIUM,
-    ...['chromium', 'chromium-browser', 'google-chrome'].map(onPath),
+    // The shell has no windows or toolbars to set up, so it runs the tests several times as fast.
+    ...['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].map(onPath),
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
   ].find((path) => path && existsSync(path));

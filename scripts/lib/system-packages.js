@@ -2,7 +2,7 @@ import { chromiumPath, onPath, postgresFolder } from './programs.js';
 import { fail, succeeds } from './run.js';
 
 const packages = {
-  chromium: { find: chromiumPath, brew: 'brew install --cask chromium' },
+  'chromium-headless-shell': { find: chromiumPath, brew: 'brew install --cask chromium' },
   postgresql: { find: postgresFolder, brew: 'brew install postgresql@17' },
 };
 
