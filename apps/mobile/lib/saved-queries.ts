@@ -26,12 +26,13 @@ const withoutCrew = (home: Home): CachedHome => ({
 /** The allow-list. Who is at an airport must never be on it. */
 const savers: [prefix: QueryKey, save: (data: never) => unknown][] = [
   [keys.me, whole],
-  [keys.home(null).slice(0, -1), withoutCrew],
+  [keys.homes, withoutCrew],
   [keys.hangs, (hang: Hang) => (hang.relation ? hang : undefined)],
   [keys.messages('').slice(0, -1), savedThread],
   [keys.allMyHangs, firstPage],
   [keys.feeds, firstPage],
   [keys.post('').slice(0, -1), whole],
+  [keys.comments('').slice(0, -1), whole],
 ];
 
 /** The part of a query's data that may be written to disk, if any. */

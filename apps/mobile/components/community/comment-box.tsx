@@ -1,4 +1,4 @@
-import { commentInput, type PostComment } from '@crew-meetup/shared';
+import { commentInput } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftNote } from '@/components/data/draft-note';
@@ -9,7 +9,7 @@ import { useOnline } from '@/hooks/online';
 
 interface CommentBoxProps {
   postId: string;
-  onSent: (comment: PostComment) => void;
+  onSent: () => void;
 }
 
 export function CommentBox({ postId: id, onSent }: CommentBoxProps): ReactNode {

@@ -1,6 +1,6 @@
-import { postTypes, type Post, type PostType } from '@crew-meetup/shared';
+import { postTypes, type Post } from '@crew-meetup/shared';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedScreen } from '@/components/data/paged-screen';
 import { AddButton } from '@/components/ui/add-button';
@@ -12,8 +12,6 @@ import { requireMembership } from '@/hooks/membership';
 import { useNow } from '@/hooks/now';
 import { requireOnline, useOnline } from '@/hooks/online';
 import { useReference } from '@/hooks/reference';
-import { useRefreshOnFocus } from '@/hooks/refresh';
-import { keys } from '@/lib/query-keys';
 import { PostCard } from './post-card';
 
 const FILTERS = ['all', ...postTypes] as const;
@@ -23,11 +21,9 @@ export function FeedScreen(): ReactNode {
   const base = useMe().profile?.homeBaseIata ?? '';
   const airport = useReference('airports')?.airportByCode(base);
   const now = useNow();
-  const [filter, setFilter] = useState<PostType | 'all'>('all');
-  const type = filter === 'all' ? undefined : filter;
+  const { feed, type, setType } = useFeed();
+  const filter = type ?? 'all';
   const rememberPost = useRememberPost();
-  const feed = useFeed(type);
-  useRefreshOnFocus(keys.feeds);
 
   const compose = {
     unavailable: !useOnline(),
@@ -55,7 +51,7 @@ export function FeedScreen(): ReactNode {
           hideLabel
           options={FILTERS.map((value) => ({ value, label: t(`community.filters.${value}`) }))}
           value={filter}
-          onChange={setFilter}
+          onChange={(next) => setType(next === 'all' ? undefined : next)}
         />
       }
       list={feed}

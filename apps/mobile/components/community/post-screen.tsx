@@ -1,4 +1,4 @@
-import type { Author, PostComment } from '@crew-meetup/shared';
+import type { PostComment } from '@crew-meetup/shared';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -8,23 +8,21 @@ import { PagedScreen } from '@/components/data/paged-screen';
 import { QueryState } from '@/components/data/query-state';
 import { useLeave } from '@/components/navigation/use-leave';
 import { MiniProfile, type PersonInContext } from '@/components/people/mini-profile';
-import { ReportingSheet } from '@/components/safety/reporting-sheet';
-import { Divider, Row } from '@/components/ui/flex';
-import { IconButton } from '@/components/ui/icon-button';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/flex';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/account';
-import { useComments, usePost } from '@/hooks/community';
+import { useComments, usePost, type Writing } from '@/hooks/community';
 import { useNow } from '@/hooks/now';
-import { requireOnline } from '@/hooks/online';
-import type { Reported } from '@/hooks/people';
 import { usePullRefresh } from '@/hooks/refresh';
 import { keys } from '@/lib/query-keys';
 import { Byline } from './byline';
 import { CommentBox } from './comment-box';
 import { CommentRow } from './comment-row';
 import { PostTypeTag } from './post-type';
+import { WritingActionButton, WritingActionSheet } from './writing-action';
 
 export function PostScreen(): ReactNode {
   const { t } = useTranslation();
@@ -36,11 +34,13 @@ export function PostScreen(): ReactNode {
   const comments = useComments(id);
   const refresh = usePullRefresh(keys.post(id), keys.comments(id));
   const [person, setPerson] = useState<PersonInContext | null>(null);
-  const [reported, setReported] = useState<Reported | null>(null);
+  const [actedOn, setActedOn] = useState<Writing>();
   const list = useRef<FlashListRef<PostComment>>(null);
+  // Earlier pages may still arrive, and push a comment that was just sent down.
+  const [sentCount, setSentCount] = useState(0);
   useEffect(() => {
-    if (comments.sentIndex >= 0) list.current?.scrollToEnd({ animated: false });
-  }, [comments.sentIndex]);
+    if (sentCount > 0) list.current?.scrollToEnd({ animated: false });
+  }, [sentCount, comments.items.length]);
 
   const post = query.data;
   if (!post) {
@@ -51,24 +51,23 @@ export function PostScreen(): ReactNode {
     );
   }
 
-  const reporter = (author: Author, target: Reported): (() => void) | undefined =>
-    author?.id === me.id ? undefined : () => requireOnline() && setReported(target);
-  const reportPost = reporter(post.author, { targetType: 'post', targetId: id });
   const header = (
     <>
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Byline
-          writing={post}
-          now={now}
-          onOpen={(author) => setPerson({ ...author, via: 'post', viaId: id })}
-        />
-        <PostTypeTag type={post.type} />
-      </Row>
-      <Text preset="title" level={2} selectable>
-        {post.title}
-      </Text>
-      <Text selectable>{post.body}</Text>
-      <Divider />
+      <Card>
+        {' '}
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Byline
+            writing={post}
+            now={now}
+            onOpen={(author) => setPerson({ ...author, via: 'post', viaId: id })}
+          />
+          <PostTypeTag type={post.type} />
+        </Row>
+        <Text preset="title" level={2} selectable>
+          {post.title}
+        </Text>
+        <Text selectable>{post.body}</Text>
+      </Card>
       <SectionHeading title={t('community.post.comments')} />
     </>
   );
@@ -76,16 +75,7 @@ export function PostScreen(): ReactNode {
     <>
       <PagedScreen
         title={t('community.post.title')}
-        action={
-          reportPost && (
-            <IconButton
-              icon="flag"
-              color="muted"
-              label={t('community.post.report')}
-              onPress={reportPost}
-            />
-          )
-        }
+        action={<WritingActionButton writing={post} onPress={() => setActedOn(post)} />}
         banner={<LastUpdated query={query} />}
         header={header}
         list={comments}
@@ -95,19 +85,25 @@ export function PostScreen(): ReactNode {
             comment={item}
             now={now}
             onOpenAuthor={(author) => setPerson({ ...author, via: 'comment', viaId: item.id })}
-            onReport={reporter(item.author, { targetType: 'comment', targetId: item.id })}
+            onAction={() => setActedOn(item)}
           />
         )}
         empty={<Text color="muted">{t('community.post.noComments')}</Text>}
         onRefresh={refresh}
-        footer={<CommentBox postId={id} onSent={comments.addSent} />}
+        footer={<CommentBox postId={id} onSent={() => setSentCount(sentCount + 1)} />}
       />
       <MiniProfile
         person={person}
         onClose={() => setPerson(null)}
         onBlocked={(blocked) => blocked.id === post.author?.id && leave()}
       />
-      <ReportingSheet target={reported} onClose={() => setReported(null)} />
+      {actedOn && (
+        <WritingActionSheet
+          writing={actedOn}
+          onClose={() => setActedOn(undefined)}
+          onDeleted={actedOn.id === id ? leave : undefined}
+        />
+      )}
     </>
   );
 }

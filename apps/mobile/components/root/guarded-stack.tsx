@@ -62,6 +62,9 @@ export function GuardedStack(): ReactNode {
         <Stack.Screen name="staff/suspensions" />
         <Stack.Screen name="staff/founding" />
       </Stack.Protected>
+      <Stack.Screen name="rules" />
+      <Stack.Screen name="privacy" />
+      <Stack.Screen name="delete-account" />
     </Stack>
   );
 }

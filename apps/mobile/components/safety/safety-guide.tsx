@@ -1,8 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
-import { Point } from '@/components/ui/point';
+import { Card } from '@/components/ui/card';
 import { Introduction } from '@/components/ui/introduction';
+import { ItemRow } from '@/components/ui/item-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 
@@ -46,14 +47,16 @@ export function SafetyGuide(): ReactNode {
       {GUIDE.map(({ section, tips }) => (
         <Fragment key={section}>
           <SectionHeading title={t(`safety.sections.${section}`)} />
-          {tips.map(([tip, icon]) => (
-            <Point
-              key={tip}
-              icon={icon}
-              title={t(`safety.tips.${tip}.title`)}
-              body={t(`safety.tips.${tip}.body`)}
-            />
-          ))}
+          <Card rows>
+            {tips.map(([tip, icon]) => (
+              <ItemRow
+                key={tip}
+                icon={icon}
+                title={t(`safety.tips.${tip}.title`)}
+                subtitle={t(`safety.tips.${tip}.body`)}
+              />
+            ))}
+          </Card>
         </Fragment>
       ))}
     </Screen>

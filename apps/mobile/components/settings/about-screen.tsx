@@ -2,12 +2,12 @@ import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SupportLink } from '@/components/data/support-link';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
 import { ItemRow } from '@/components/ui/item-row';
-import { Point } from '@/components/ui/point';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
@@ -29,7 +29,7 @@ const CREDITS = [
   ['positions', 'airportsdata, © Mike Borsetti and mwgg', 'MIT'],
   ['countries', 'libphonenumber-js and Unicode CLDR', 'MIT, Unicode'],
   ['icons', 'Unicons, by Iconscout', 'Apache 2.0'],
-  ['fonts', 'Inter and Plus Jakarta Sans', 'SIL OFL 1.1'],
+  ['fonts', 'Inter, Plus Jakarta Sans and IBM Plex Mono', 'SIL OFL 1.1'],
 ] as const;
 
 export function AboutScreen(): ReactNode {
@@ -45,34 +45,36 @@ export function AboutScreen(): ReactNode {
           {t('settings.about.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </Column>
-      {POINTS.map(([point, icon]) => (
-        <Point
-          key={point}
-          icon={icon}
-          title={t(`settings.about.${point}.title`)}
-          body={t(`settings.about.${point}.body`)}
-        />
-      ))}
-      <SectionHeading title={t('settings.about.credits')} />
-      <Card variant="inset" rows>
-        {CREDITS.map(([use, source, licence]) => (
+      <Card rows>
+        {POINTS.map(([point, icon]) => (
           <ItemRow
-            key={use}
-            title={source}
-            subtitle={`${t(`settings.about.uses.${use}`)} · ${licence}`}
+            key={point}
+            icon={icon}
+            title={t(`settings.about.${point}.title`)}
+            subtitle={t(`settings.about.${point}.body`)}
           />
         ))}
       </Card>
-      <Text preset="detail" color="muted">
-        {t('settings.about.changed')}
-      </Text>
-      <Button
-        variant="secondary"
-        role="link"
-        icon="external"
-        label={t('settings.about.licence')}
-        onPress={() => openURL(CC_BY)}
-      />
+      <SectionHeading title={t('settings.about.credits')} />
+      <Card>
+        {CREDITS.map(([use, source, licence]) => (
+          <Text key={use} preset="caption" color="muted">
+            <Text preset="caption">{source}</Text> · {t(`settings.about.uses.${use}`)} · {licence}
+          </Text>
+        ))}
+        <Text preset="caption" color="muted">
+          {t('settings.about.changed')}
+        </Text>
+        <Button
+          compact
+          variant="secondary"
+          role="link"
+          icon="external"
+          label={t('settings.about.licence')}
+          onPress={() => openURL(CC_BY)}
+        />
+      </Card>
+      <SupportLink />
     </Screen>
   );
 }

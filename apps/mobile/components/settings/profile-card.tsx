@@ -10,9 +10,8 @@ import { Column, Row } from '@/components/ui/flex';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useReference } from '@/hooks/reference';
-import type { Tone } from '@/theme';
 
-const STATUS_TONES: Record<Me['status'], Tone> = {
+const STATUS_TONES: Record<Me['status'], keyof typeof TONE_ICONS> = {
   unverified: 'neutral',
   pending: 'accent',
   verified: 'verified',
@@ -31,11 +30,11 @@ export function ProfileCard({ profile, status }: ProfileCardProps): ReactNode {
   const airline = useReference('airlines')?.airlineByCode(airlineCode)?.name ?? airlineCode;
   const tone = STATUS_TONES[status];
   return (
-    <Card>
+    <Card variant="ink">
       <Row gap="md" style={{ alignItems: 'flex-start' }}>
         <Avatar name={displayName} size={56} />
         <Column grow gap="xs">
-          <Text preset="heading">{displayName}</Text>
+          <Text preset="title">{displayName}</Text>
           <Text preset="detail" color="muted">
             {[t(`profile.roles.${role}`), airline, homeBaseIata].join(' · ')}
           </Text>

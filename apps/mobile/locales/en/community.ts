@@ -31,11 +31,24 @@ export const community = {
   },
   post: {
     title: 'Post',
-    report: 'Report post',
     comments: 'Comments',
     noComments: 'No comments yet. Start the conversation.',
     comment: 'Add a comment',
     send: 'Send comment',
-    reportComment: 'Report comment by {{name}}',
+  },
+  report: { post: 'Report post', comment: 'Report comment by {{name}}' },
+  deletion: {
+    post: {
+      button: 'Delete post',
+      title: 'Delete this post?',
+      body: 'Its comments go with it. This can’t be undone.',
+    },
+    comment: {
+      button: 'Delete comment',
+      title: 'Delete this comment?',
+      body: 'This can’t be undone.',
+    },
+    confirm: 'Delete',
+    done: 'Deleted.',
   },
 } as const;

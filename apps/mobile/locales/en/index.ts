@@ -7,6 +7,7 @@ import { membership } from './membership';
 import { moderation } from './moderation';
 import { notices } from './notices';
 import { people } from './people';
+import { policies } from './policies';
 import { profile } from './profile';
 import { review } from './review';
 import { safety } from './safety';
@@ -32,4 +33,5 @@ export const en = {
   membership,
   settings,
   notices,
+  policies,
 } as const;

@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  deleteAccount: 'Delete account',
   editProfile: 'Edit profile',
   statuses: {
     unverified: 'Not verified yet',
@@ -8,7 +9,12 @@ export const settings = {
     rejected: 'Needs another try',
     suspended: 'Suspended',
   },
-  sections: { privacy: 'Privacy and safety', account: 'Account' },
+  sections: {
+    privacy: 'Privacy and safety',
+    account: 'Account',
+    app: 'The app',
+    data: 'Your data and devices',
+  },
   visibleByDefault: {
     title: 'Visible by default',
     on: 'While you’re visible, you stay visible at the next airport.',
@@ -26,15 +32,15 @@ export const settings = {
     version: 'Version {{version}}',
     independent: {
       title: 'Independent of every airline',
-      body: 'No airline owns, runs or endorses Crew Meetup. Airline names only say where members work.',
+      body: 'None owns, runs or endorses it.',
     },
     adults: {
       title: 'For verified adults',
-      body: 'Members are 18 or older, and a person has checked each one’s crew badge.',
+      body: '18 or older, with a badge that a person has checked.',
     },
     location: {
       title: 'Your position stays on your phone',
-      body: 'The app works out which airport you’re at by itself. Only the airport’s code is sent.',
+      body: 'Only the airport’s code is sent.',
     },
     credits: 'Data and credits',
     changed: 'The airport and airline data was filtered and corrected.',

@@ -1,4 +1,4 @@
-// Generates the native projects, as a release build would, and checks what they ask of the user.
+// Generates the native projects, as a release build would, and checks how they start and what they ask for.
 // `expo prebuild` rewrites files, so it works on a copy of the app.
 import assert from 'node:assert/strict';
 import {
@@ -11,7 +11,7 @@ import {
   symlinkSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { mobile, root, run } from './lib/run.js';
 
 const workspace = mkdtempSync(join(tmpdir(), 'crew-meetup-prebuild-'));
@@ -30,7 +30,15 @@ const plist = plists.map((name) => read(app, 'ios', name)).join();
 assert.deepEqual(plist.match(/NS\w+UsageDescription/g).sort(), [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // Never asked for, but App Store Connect wants a string for each framework that is linked.
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ]);
+assert.doesNotMatch(plist, /Allow \$\(PRODUCT_NAME\)/, 'A purpose string is a library’s default.');
+assert.match(plist, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+const appDelegate = read(app, 'ios', dirname(plists[0]), 'AppDelegate.swift');
+assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+assert.doesNotMatch(appDelegate, /UIWindow\(frame:/, 'The scene delegate has to make the window.');
 assert.doesNotMatch(plist, /UIBackgroundModes|NSAllowsArbitraryLoads<\/key>\s*<true/);
 
 // Gradle merges each library's manifest into the app's, less what the app marks for removal.
@@ -50,6 +58,7 @@ const removed = entries.filter((entry) => entry.includes('tools:node="remove"'))
 const asked = new Set(entries.map(nameOf).filter((name) => !removed.includes(name)));
 // Android grants these without asking.
 for (const name of ['INTERNET', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE']) asked.delete(name);
+assert.ok(asked.delete('VIBRATE'), 'expo-haptics throws without VIBRATE.');
 assert.deepEqual([...asked].sort(), [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
@@ -61,4 +70,6 @@ assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
 assert.match(manifest, /android:allowBackup="false"/);
 assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
 
-console.log('The native projects ask only for the camera and when-in-use location.');
+console.log(
+  'The iOS project uses scenes, and both ask only for the camera and when-in-use location.',
+);

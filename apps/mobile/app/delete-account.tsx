@@ -1,0 +1,1 @@
+export { DeletionPolicyScreen as default } from '@/components/policies/policy-screens';
