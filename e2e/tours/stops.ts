@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { button } from '../support';
 
 type Step = (page: Page) => Promise<unknown>;
 /** `:name` in a path is one of the scene's ids. */
