@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 import tseslint from 'typescript-eslint';
 
 const forbidImports = (files, patterns) => ({
@@ -9,19 +10,23 @@ const forbidImports = (files, patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+const importsUpward = (layers, index) => ({
+  regex: `^(@/|(\\.\\./)+)(${layers.slice(0, index).flat().join('|')})(/|$)`,
+  message: `Imports run one way: ${layers.map((layer) => layer.join(', ')).join(' → ')}.`,
+});
+
 /** Each layer may import from its own folders and the layers after it, never from one before. */
-const layered = (root, layers, everywhere) =>
-  layers.map((folders, index) => {
-    const above = layers.slice(0, index).flat();
-    const upward = {
-      regex: `^(@/|(\\.\\./)+)(${above.join('|')})(/|$)`,
-      message: `Imports run one way: ${layers.map((layer) => layer.join(', ')).join(' → ')}.`,
-    };
-    return forbidImports(
+const layered = (root, layers, everywhere, byFolder = {}) =>
+  layers.map((folders, index) =>
+    forbidImports(
       folders.map((folder) => `${root}/${folder}/**`),
-      above.length > 0 ? [upward, ...everywhere] : everywhere,
-    );
-  });
+      [
+        ...(index > 0 ? [importsUpward(layers, index)] : []),
+        ...everywhere,
+        ...(byFolder[folders[0]] ?? []),
+      ],
+    ),
+  );
 
 const appsStayApart = {
   regex: '^@crew-meetup/(server|mobile)|^(\\.\\./)+(apps/)?(server|mobile)/',
@@ -31,6 +36,55 @@ const heavyBarrels = {
   regex: '^(date-fns|@expo-google-fonts/[^/]+)$',
   message: 'Import by subpath: Metro bundles the whole package otherwise.',
 };
+
+const noReact = { regex: '^react$', message: 'sync/ starts and stops without React.' };
+const onlyThroughHooks = [
+  { regex: '^@/services/(api|socket)$', message: 'Components call hooks, never the API.' },
+  {
+    regex: '^@/hooks/account$',
+    importNames: ['useAccount'],
+    message: 'Components call a resource’s hooks.',
+  },
+];
+
+const serverLayers = [
+  ['commands'],
+  ['demo'],
+  ['http'],
+  ['realtime'],
+  ['jobs'],
+  ['features'],
+  ['adapters'],
+  ['db'],
+];
+/** What spans subjects comes before them, so no two folders import each other. */
+const featureOrder = [
+  'own-data',
+  'sessions',
+  'me',
+  'safety',
+  'home',
+  'verification',
+  'withdrawal',
+  'thread',
+  'hangs',
+  'community',
+  'membership',
+  'presence',
+  'notices',
+  'shown',
+  'staff-log',
+  'accounts',
+  'service',
+];
+const featureFolders = readdirSync(new URL('apps/server/src/features', import.meta.url), {
+  withFileTypes: true,
+}).filter((entry) => entry.isDirectory());
+for (const { name } of featureFolders) {
+  if (!featureOrder.includes(name))
+    throw new Error(`Give features/${name} a place in featureOrder.`);
+}
+const belowEntryPoints = importsUpward(serverLayers, serverLayers.flat().indexOf('features'));
 
 const NOT_ON_HERMES = 'The phone’s JavaScript engine lacks it, though Node and browsers have it.';
 const hermesLacks = {
@@ -98,11 +152,42 @@ export default defineConfig(
     ['packages/shared/src/**'],
     [appsStayApart, { regex: '^node:', message: 'The shared package does no I/O.' }],
   ),
+  layered('apps/server/src', serverLayers, [appsStayApart]),
   layered(
-    'apps/server/src',
-    [['commands', 'demo'], ['http', 'realtime', 'jobs'], ['features'], ['db', 'adapters']],
-    [appsStayApart],
+    'apps/server/src/features',
+    featureOrder.map((folder) => [folder]),
+    [appsStayApart, belowEntryPoints],
   ),
+  {
+    ...forbidImports(
+      ['apps/server/src/features/*.ts'],
+      [
+        appsStayApart,
+        belowEntryPoints,
+        {
+          regex: '^\\./[^/]+/',
+          message: 'Every subject imports these files, so they import none.',
+        },
+      ],
+    ),
+    ignores: ['**/{handlers,create-context}.ts'],
+  },
+  {
+    files: ['apps/mobile/sync/**'],
+    rules: {
+      'no-restricted-syntax': [
+        ...hermesLacks['no-restricted-syntax'],
+        ...[
+          'VariableDeclaration[kind="let"]',
+          'VariableDeclaration > VariableDeclarator > :matches(NewExpression, CallExpression)',
+        ].map((state) => ({
+          selector: `:matches(Program, ExportNamedDeclaration) > ${state}`,
+          message:
+            'State in sync/ belongs to the function that starts it, so that it goes with the account.',
+        })),
+      ],
+    },
+  },
   layered(
     'apps/mobile',
     [
@@ -116,5 +201,6 @@ export default defineConfig(
       ['lib', 'theme', 'locales', 'constants', 'types'],
     ],
     [appsStayApart, heavyBarrels],
+    { components: onlyThroughHooks, sync: [noReact] },
   ),
 );

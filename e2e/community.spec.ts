@@ -57,6 +57,9 @@ test('a long feed pages, and a comment after a long discussion shows', async ({
   await button(page, 'Send comment').click();
   await expect(page.getByRole('textbox', { name: 'Add a comment' })).toHaveValue('');
   await expect(page.getByText('The last word')).toBeInViewport();
+
+  await button(page, 'Back').click();
+  await expect(button(page, /The oldest post.*56 comments/)).toBeInViewport();
 });
 
 test('acceptance 10: a reported post that staff hide leaves the feed', async ({
@@ -163,8 +166,6 @@ test('blocked but listed: after A blocks B, each sees only C, who sees both', as
   await button(a, 'Block').click();
   await button(a.getByRole('dialog', { name: 'Block Ben?' }), 'Block').click();
   await expect(a.getByText(/^Ben is blocked/)).toBeVisible();
-  // B is sent no event, which would tell of the block.
-  await Promise.all([b.reload(), c.reload()]);
   for (const page of [a, b]) {
     await expect(crewOn(page)).toHaveText([/Cleo/]);
     await expect(page.getByText(/^1 crew/i)).toBeVisible();

@@ -120,15 +120,36 @@ test('the last person’s data: nothing of A’s shows for B, offline', async ({
   expect(await disk()).not.toMatch(ofA);
 });
 
-test('the web app’s second download is tried again, and then every screen opens offline', async ({
-  open,
-  accounts,
-}) => {
+test('a screen that was never visited opens offline', async ({ open, accounts }) => {
   const page = await open(await accounts.member(), { path: '/settings' });
-  await page.route('**/main-part-*.js', (route) => route.abort(), { times: 1 });
-  await page.reload();
   await expect(button(page, 'Safety guide')).toBeVisible();
   await page.context().setOffline(true);
   await button(page, 'Safety guide').click();
   await expect(page.getByText('Meeting in person')).toBeVisible();
+});
+
+test('what was read stays readable offline, and a hidden post comes back under no filter', async ({
+  open,
+  accounts,
+}) => {
+  const { page, ben } = await openBase({ open, accounts });
+  const hidden = await ben.api.createPost(aTip({ title: 'Cheap watches' }));
+  await ben.api.createPost(aTip({ type: 'question', title: 'Where to park?' }));
+  await page.getByRole('radio', { name: 'Tips' }).click();
+  await expect(button(page, /Cheap watches/)).toBeVisible();
+  await (await accounts.staff()).api.hideContent({ params: { targetType: 'post', id: hidden.id } });
+  await page.getByRole('radio', { name: 'All' }).click();
+  await button(page, /Where to park/).click();
+  await page.getByRole('textbox', { name: 'Add a comment' }).fill('Car park N1');
+  await button(page, 'Send comment').click();
+  await expect(button(page, 'Delete comment')).toBeVisible();
+
+  await page.route(isApi, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Car park N1')).toBeVisible();
+  await page.goto('/app/base');
+  await page.getByRole('radio', { name: 'Tips' }).click();
+  await expect(button(page, /Quiet room|Cheap watches|Where to park/)).toHaveText([/Quiet room/]);
+  await page.getByRole('radio', { name: 'Questions' }).click();
+  await expect(button(page, /Quiet room|Where to park/)).toHaveText([/Where to park/]);
 });

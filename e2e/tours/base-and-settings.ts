@@ -11,6 +11,9 @@ export const tour: Tour = {
     ['new-post', 'host', '/posts/new', 'Leave out crew hotels'],
     ['settings', 'host', '/settings', 'Verified crew'],
     ['safety', 'host', '/safety', 'Meeting in person'],
+    ['rules', 'visitor', '/rules', 'Child safety'],
+    ['privacy', 'visitor', '/privacy', 'help@example.com'],
+    ['how-to-delete', 'visitor', '/delete-account', 'What stays'],
     ['about', 'host', '/about', 'Data and credits'],
   ],
 };
