@@ -1,1 +1,1 @@
-export { clearPresence, reportPresence } from './presence';
+export { clearPresence, reportPresence } from './reports';

@@ -1,117 +1,78 @@
-import { limits, type Routes } from '@crew-meetup/shared';
 import { eq, lte, sql } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
 import { presence, users } from '../../db/schema';
-import { found } from '../../failure';
-import { assertStillMember, lockAccount, updateAccount, type Account } from '../accounts/rows';
-import { isMember } from '../viewer';
+import type { Account } from '../accounts/rows';
 import type { Context } from '../context';
-import { DONE, type Call, type Handler } from '../handler';
-import { earlier } from '../time';
 import { transact, type Work } from '../transaction';
-import { claimAirport } from './whereabouts';
+import { lapsedBefore, type PresenceRow } from './views';
 
-// Each change here runs under the account's lock, so a late heartbeat can't undo going invisible.
+// Each change here is made under the account's lock.
 
-type Row = typeof presence.$inferSelect;
-
-const ownRow = eq(presence.userId, sql.placeholder('userId'));
+const userId = sql.placeholder('userId');
+const ownRow = eq(presence.userId, userId);
 const selectRow = prepare('presence', (db) => db.select().from(presence).where(ownRow));
-const removeRow = prepare('delete_presence', (db) => db.delete(presence).where(ownRow).returning());
+const deleteRow = prepare('delete_presence', (db) => db.delete(presence).where(ownRow).returning());
+const updateChoice = prepare('store_visibility', (db) =>
+  db
+    .update(users)
+    .set({
+      visible: sql`${sql.placeholder('visible')}`,
+      visibleByDefault: sql`${sql.placeholder('visibleByDefault')}`,
+      presenceRevision: sql`${users.presenceRevision} + 1`,
+    })
+    .where(eq(users.id, userId)),
+);
 
-const findRow = async ({ tx }: Work, userId: string): Promise<Row | undefined> =>
-  (await selectRow(tx, { userId }))[0];
+export const findPresence = async ({ tx }: Work, userId: string): Promise<PresenceRow | null> =>
+  (await selectRow(tx, { userId }))[0] ?? null;
 
-const lapsedBefore = (now: Date): Date => earlier(now, limits.presence.lifetimeMs);
-
-async function deleteRow(work: Work, userId: string): Promise<void> {
-  const [row] = await removeRow(work.tx, { userId });
+export async function unlist(work: Work, userId: string): Promise<void> {
+  const [row] = await deleteRow(work.tx, { userId });
   if (row) work.emit({ type: 'presence', airportIata: row.airportIata, userId });
 }
 
-async function writeRow(work: Work, userId: string, airportIata: string, row?: Row): Promise<void> {
-  const { tx, now } = work;
-  if (row?.airportIata === airportIata && row.lastSeenAt > lapsedBefore(now)) {
-    await tx.update(presence).set({ lastSeenAt: now }).where(eq(presence.userId, userId));
-    return;
-  }
-  if (row) await deleteRow(work, userId);
-  await tx.insert(presence).values({ userId, airportIata, enteredAt: now, lastSeenAt: now });
+export async function listAt(
+  work: Work,
+  userId: string,
+  airportIata: string,
+): Promise<PresenceRow> {
+  const row = { userId, airportIata, enteredAt: work.now, lastSeenAt: work.now };
+  await unlist(work, userId);
+  await work.tx.insert(presence).values(row);
   work.emit({ type: 'presence', airportIata, userId });
+  return row;
+}
+
+export async function renew({ tx, now }: Work, row: PresenceRow): Promise<PresenceRow> {
+  await tx.update(presence).set({ lastSeenAt: now }).where(eq(presence.userId, row.userId));
+  return { ...row, lastSeenAt: now };
+}
+
+/** Stores the choice under a new revision, which outdates every request that is still on its way. */
+export async function revise(
+  work: Work,
+  account: Account,
+  choice: Partial<Pick<Account, 'visible' | 'visibleByDefault'>> = {},
+): Promise<Account> {
+  const revised = { ...account, ...choice, presenceRevision: account.presenceRevision + 1 };
+  await updateChoice(work.tx, { ...revised, userId: account.id });
+  work.emit({ type: 'account', userId: account.id });
+  return revised;
+}
+
+export const isOutdated = (account: Account, ifRevision?: number): boolean =>
+  ifRevision !== undefined && ifRevision !== account.presenceRevision;
+
+/** With the default on invisible, a tap on Visible holds for one stay only. */
+export async function leaveAirport(work: Work, account: Account): Promise<Account> {
+  await unlist(work, account.id);
+  return revise(work, account, { visible: account.visible && account.visibleByDefault === true });
 }
 
 /** For when the way that others see a member has changed. */
 export async function announcePresence(work: Work, userId: string): Promise<void> {
-  const row = await findRow(work, userId);
+  const row = await findPresence(work, userId);
   if (row) work.emit({ type: 'presence', airportIata: row.airportIata, userId });
-}
-
-/** With the default on invisible, a tap on Visible holds for one stay only. */
-export async function leaveAirport(work: Work, account: Account): Promise<void> {
-  await deleteRow(work, account.id);
-  if (account.visible && !account.visibleByDefault) {
-    await updateAccount(work, account.id, { visible: false });
-  }
-}
-
-export const reportPresence: Handler<'reportPresence'> = async (context, { viewer, body }) => {
-  const airportIata = await claimAirport(context, viewer.id, body.airportIata);
-  if (!viewer.visible) return { visible: false };
-  return transact(context, async (work) => {
-    const account = await lockAccount(work, viewer.id);
-    assertStillMember(account);
-    if (!account.visible) return { visible: false };
-    const row = await findRow(work, account.id);
-    const stayIsOver =
-      row && (row.airportIata !== airportIata || row.lastSeenAt <= lapsedBefore(work.now));
-    if (stayIsOver && !account.visibleByDefault) {
-      await leaveAirport(work, account);
-      return { visible: false };
-    }
-    await writeRow(work, account.id, airportIata, row);
-    return { visible: true };
-  });
-};
-
-export const clearPresence: Handler<'clearPresence'> = (context, { viewer }) =>
-  transact(context, async (work) => {
-    await leaveAirport(work, await lockAccount(work, viewer.id));
-    return DONE;
-  });
-
-/** It takes the account's lock too. The first choice of `visible` also sets the default. */
-const storeChoice = prepare('store_visibility', (db) => {
-  const [visible, byDefault] = [sql.placeholder('visible'), sql.placeholder('visibleByDefault')];
-  return db
-    .update(users)
-    .set({
-      visible: sql`coalesce(${visible}, ${users.visible})`,
-      visibleByDefault: sql`coalesce(${byDefault}, ${users.visibleByDefault}, ${visible})`,
-    })
-    .where(eq(users.id, sql.placeholder('userId')))
-    .returning({ id: users.id, status: users.status, suspendedAt: users.suspendedAt });
-});
-
-export async function storeVisibility(
-  context: Context,
-  { viewer, body }: Call<Routes['setVisibility']>,
-): Promise<void> {
-  const showAt =
-    body.visible && body.airportIata && isMember(viewer)
-      ? await claimAirport(context, viewer.id, body.airportIata)
-      : null;
-  await transact(context, async (work) => {
-    const { visible = null, visibleByDefault = null } = body;
-    const account = found(
-      (await storeChoice(work.tx, { userId: viewer.id, visible, visibleByDefault }))[0],
-    );
-    work.emit({ type: 'account', userId: account.id });
-    if (body.visible === false) await deleteRow(work, account.id);
-    if (showAt) {
-      assertStillMember(account);
-      await writeRow(work, account.id, showAt, await findRow(work, account.id));
-    }
-  });
 }
 
 /** Reads already ignore a lapsed row; this forgets it and tells the airport. */

@@ -7,10 +7,13 @@ export type PresenceRow = typeof presence.$inferSelect;
 
 export const lapsedBefore = (now: Date): Date => earlier(now, limits.presence.lifetimeMs);
 
+export const liveAirportOf = (row: PresenceRow | null, now: Date): string | null =>
+  row && row.lastSeenAt > lapsedBefore(now) ? row.airportIata : null;
+
 export const visibilityOf = (account: Account, row: PresenceRow | null, now: Date): Visibility => ({
   visible: account.visible,
   visibleByDefault: account.visibleByDefault ?? false,
   visibilityChosen: account.visibleByDefault !== null,
-  presentAt: row && row.lastSeenAt > lapsedBefore(now) ? row.airportIata : null,
+  presentAt: liveAirportOf(row, now),
   presenceRevision: account.presenceRevision,
 });
