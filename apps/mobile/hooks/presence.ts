@@ -1,10 +1,14 @@
 import { useStore } from 'zustand';
 import type { Place } from '@/lib/place';
+import type { VisibilityStatus } from '@/sync/presence/state';
 import { useAccount, useMe } from './account';
 import { useAccountSwitch, type AccountSwitch } from './account-switch';
-import { useWrite } from './write';
+import { requireOnline } from './online';
+import { useWrite, type Write } from './write';
 
 interface PlaceActions {
+  /** Why the server hasn't been told. */
+  error: unknown;
   /** Shows the system's permission dialog, where it still can be shown. */
   askPermission(): Promise<void>;
   recheck(): Promise<void>;
@@ -14,40 +18,62 @@ interface PlaceActions {
 export function usePlace(): Place & PlaceActions {
   const { presence } = useAccount();
   return {
-    ...useStore(presence.state).place,
+    ...useStore(presence.state, ({ place }) => place),
+    error: useStore(presence.state, ({ error }) => error),
     askPermission: () => presence.checkPlace({ ask: true }),
     recheck: () => presence.checkPlace(),
   };
 }
 
-interface Visibility {
+interface VisibilityChoice {
+  status: VisibilityStatus;
+  /** What the member last chose, confirmed or not. */
   visible: boolean;
-  /** False until the member's first choice. */
-  chosen: boolean;
-  /** Invisible on this device, but others may see the member until the server hears of it. */
-  hideQueued: boolean;
-  /** Going visible, which counts only once the server agrees. */
-  isPending: boolean;
+  /** The choice hasn't reached the server, and is being tried again. */
+  isRetrying: boolean;
+  /** With the default off each airport starts invisible, so away from one there is no choice. */
+  canShow: boolean;
   setVisible(visible: boolean): void;
 }
 
-export function useVisibility(): Visibility {
+export function useVisibility(): VisibilityChoice {
   const { presence } = useAccount();
-  const me = useMe();
-  const hideQueued = useStore(presence.choice).hideQueued;
-  const appear = useWrite(() => presence.goVisible(presence.currentAirport()));
+  const { visibleByDefault, visibilityChosen } = useMe();
+  const { status, place, error } = useStore(presence.state);
   return {
-    visible: me.visible && !hideQueued,
-    chosen: me.visibilityChosen || hideQueued,
-    hideQueued: hideQueued && me.visible,
-    isPending: appear.isPending,
-    setVisible: (visible) => void (visible ? appear.run() : presence.goInvisible()),
+    status,
+    visible: status === 'visible' || status === 'showing',
+    isRetrying: error !== null,
+    canShow: place.airport !== null || visibleByDefault || !visibilityChosen,
+    setVisible(visible) {
+      if (!visible) presence.goInvisible();
+      else if (requireOnline()) presence.goVisible();
+    },
   };
 }
 
+/** A new member is invisible already, so this first choice is an ordinary write. */
+export function useStayInvisible(): Write<void, unknown> {
+  const { api, setMe } = useAccount();
+  return useWrite(() => api.setVisibility({ body: { visible: false } }), { onSuccess: setMe });
+}
+
+/** Turning it on is a tap on Visible. */
 export function useVisibilityDefault(): AccountSwitch {
-  const { api } = useAccount();
-  return useAccountSwitch(useMe().visibleByDefault, (visibleByDefault) =>
-    api.setVisibility({ body: { visibleByDefault } }),
+  const { api, presence } = useAccount();
+  const { visibleByDefault, presenceRevision } = useMe();
+  const { status } = useVisibility();
+  const stored = useAccountSwitch(visibleByDefault, (on) =>
+    api.setVisibility({
+      body: { visibleByDefault: on, ifRevision: on ? presenceRevision : undefined },
+    }),
   );
+  return {
+    ...stored,
+    onChange(on) {
+      if (status === 'showing') return;
+      if (!on || status === 'visible') stored.onChange(on);
+      else if (requireOnline()) presence.goVisible({ byDefault: true });
+    },
+  };
 }

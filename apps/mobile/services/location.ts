@@ -1,21 +1,30 @@
+import { openSettings, sendIntent } from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import type { Fix } from '@/lib/place';
-
-export type LocationAccess = 'granted' | 'not_asked' | 'denied';
+import type { Fix, LocationAccess } from '@/lib/place';
 
 const FIX_TIMEOUT_MS = 15_000;
 
 /** With `ask`, the system's dialog is shown where it still can be. */
-export async function readLocationPermission(ask: boolean): Promise<LocationAccess> {
-  const { status } = await (ask
+export async function readLocationAccess(ask: boolean): Promise<LocationAccess> {
+  const { status, ios, android } = await (ask
     ? Location.requestForegroundPermissionsAsync()
     : Location.getForegroundPermissionsAsync());
   if (status === Location.PermissionStatus.UNDETERMINED) return 'not_asked';
-  // Location switched off for the whole phone has the same remedy: Settings.
-  return status === Location.PermissionStatus.GRANTED && (await Location.hasServicesEnabledAsync())
-    ? 'granted'
-    : 'denied';
+  if (status !== Location.PermissionStatus.GRANTED) return 'denied';
+  if (!(await Location.hasServicesEnabledAsync())) return 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+}
+
+/** Leads to wherever the phone lets the member turn precise location on. */
+export async function openLocationSettings(): Promise<void> {
+  if (Platform.OS !== 'android') return openSettings();
+  // The app's own page has no switch for the whole phone.
+  if (!(await Location.hasServicesEnabledAsync())) {
+    return sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  }
+  // Android reports a lapsed "Only this time" as a refusal, though it would ask again.
+  if ((await readLocationAccess(true)) !== 'granted') return openSettings();
 }
 
 const options = {

@@ -1,3 +1,4 @@
+import type { Person } from '@crew-meetup/shared';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,11 +6,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MiniProfile, type PersonInContext } from '@/components/people/mini-profile';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/flex';
+import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ItemRow } from '@/components/ui/item-row';
-import { Tappable } from '@/components/ui/tappable';
+import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
+import { useSteadyOrder } from '@/components/ui/use-steady-order';
 import { useOnline } from '@/hooks/online';
 import { useCrewFacts } from '@/hooks/profile';
 import type { CachedHome } from '@/lib/saved-queries';
@@ -17,46 +19,66 @@ import { size, space } from '@/theme';
 import { useTextScale } from '@/theme/text-scale';
 
 const MOST_IN_STRIP = 12;
-const FITS_WITHOUT_SCROLLING = 3;
+/** The same with nobody here, so that no Join button moves when the first person arrives. */
+const STRIP_HEIGHT = 76;
 
-/** One row however many are here, so that the hangs stay in reach. "See all" has the rest. */
-export function CrewStrip({
-  home,
-  hasFailed,
-}: {
+function CrewCard({ person, onPress }: { person: Person; onPress(): void }): ReactNode {
+  const line = { numberOfLines: 1, style: [styles.line, { maxWidth: 150 * useTextScale() }] };
+  return (
+    <Card onPress={onPress} style={styles.person}>
+      <Avatar name={person.firstName} size={40} />
+      <View>
+        <Text {...line} preset="label">
+          {person.firstName}
+        </Text>
+        {useCrewFacts()(person).map((fact) => (
+          <Text {...line} key={fact} preset="caption" color="muted">
+            {fact}
+          </Text>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+interface CrewStripProps {
   home: CachedHome;
   hasFailed: boolean;
-}): ReactNode {
+}
+
+/** One row however many are here, so that the hangs stay in reach. "See all" has the rest. */
+export function CrewStrip({ home, hasFailed }: CrewStripProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const line = { maxWidth: 160 * useTextScale() };
-  const factsOf = useCrewFacts();
   const [opened, setOpened] = useState<PersonInContext | null>(null);
-  const { crew, crewCount, crewOmitted } = home;
+  const { crewCount, crewOmitted } = home;
+  const crew = useSteadyOrder(home.crew).slice(0, MOST_IN_STRIP);
   const whyOmitted = !isOnline ? 'offline' : hasFailed ? 'failed' : 'loading';
   return (
     <View>
-      <Row style={styles.heading}>
-        <Text preset="overline" color="faint" level={2} style={styles.fill}>
-          {crewCount > 0 ? t('home.crew.count', { count: crewCount }) : t('home.crew.heading')}
-        </Text>
-        {crewCount > FITS_WITHOUT_SCROLLING && (
-          <Button
-            compact
-            variant="ghost"
-            label={t('home.crew.seeAll')}
-            onPress={() => router.push('/crew')}
-            style={styles.seeAll}
-          />
-        )}
-      </Row>
+      <SectionHeading
+        title={crewCount > 0 ? t('home.crew.count', { count: crewCount }) : t('home.crew.heading')}
+        style={styles.heading}
+        action={
+          crewCount > 1 && (
+            <Button
+              compact
+              variant="ghost"
+              label={t('home.crew.seeAll')}
+              onPress={() => router.push('/crew')}
+              style={styles.seeAll}
+            />
+          )
+        }
+      />
       {crew.length === 0 ? (
-        <ItemRow
-          leading={<IconTile icon="users" tone="neutral" size={48} />}
-          title={t(`home.crew.${crewOmitted ? whyOmitted : 'none'}`)}
-          subtitle={crewOmitted ? undefined : t('home.crew.noneHint')}
-          style={crewOmitted && styles.placeholder}
-        />
+        <Card rows style={styles.nobody}>
+          <ItemRow
+            leading={<IconTile icon="users" tone="neutral" />}
+            title={t(`home.crew.${crewOmitted ? whyOmitted : 'none'}`)}
+            subtitle={crewOmitted ? undefined : t('home.crew.noneHint')}
+          />
+        </Card>
       ) : (
         <ScrollView
           horizontal
@@ -64,22 +86,12 @@ export function CrewStrip({
           style={styles.strip}
           contentContainerStyle={styles.people}
         >
-          {crew.slice(0, MOST_IN_STRIP).map((person) => (
-            <Tappable
+          {crew.map((person) => (
+            <CrewCard
               key={person.id}
-              style={styles.person}
+              person={person}
               onPress={() => setOpened({ ...person, via: 'airport' })}
-            >
-              <Avatar name={person.firstName} size={48} />
-              <Text preset="label" numberOfLines={1} style={[line, styles.name]}>
-                {person.firstName}
-              </Text>
-              {factsOf(person).map((fact) => (
-                <Text key={fact} preset="caption" color="muted" numberOfLines={1} style={line}>
-                  {fact}
-                </Text>
-              ))}
-            </Tappable>
+            />
           ))}
         </ScrollView>
       )}
@@ -89,14 +101,18 @@ export function CrewStrip({
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: size.touch, marginTop: -space.sm },
-  fill: { flex: 1 },
+  heading: { minHeight: size.touch, marginTop: -space.sm, paddingTop: 0 },
   seeAll: { paddingHorizontal: 0 },
-  // As high as the people who will replace it, so that no Join button moves under a thumb.
-  placeholder: { minHeight: 106 },
+  nobody: { minHeight: STRIP_HEIGHT, justifyContent: 'center' },
   strip: { marginHorizontal: -space.lg },
-  people: { gap: space.md, paddingHorizontal: space.lg },
-  person: { minWidth: 92, alignItems: 'center' },
-
-  name: { marginTop: space.xs },
+  people: { gap: space.sm, paddingHorizontal: space.lg },
+  person: {
+    minHeight: STRIP_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+  },
+  // Or a name in Arabic script would sit at the far end from its avatar.
+  line: { textAlign: 'left' },
 });

@@ -97,7 +97,24 @@ test('Open Settings opens the phone’s settings', async () => {
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
+test('without precise location, Home says so, names no airport and leads to Settings', async () => {
+  fakeDevice.isPrecise = false;
+  Linking.openSettings.mockClear();
+  await openApp();
+  await screen.findByText('Precise location is off');
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect([...fakeServer.calls('reportPresence'), ...fakeServer.calls('clearPresence')]).toEqual([]);
+});
+
 if (Platform.OS === 'android') {
+  test('with location off for the whole phone, Open Settings leads to that switch', async () => {
+    fakeDevice.isLocationOn = false;
+    await openApp();
+    await press('Open Settings');
+    expect(Linking.sendIntent.mock.lastCall[0]).toBe('android.settings.LOCATION_SOURCE_SETTINGS');
+  });
+
   test('a permission for one time only is asked for again, with no trip to Settings', async () => {
     fakeDevice.permission = 'denied';
     Linking.openSettings.mockClear();

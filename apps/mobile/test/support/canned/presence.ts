@@ -1,6 +1,7 @@
+import { aMember } from './account';
 import { done } from './common';
 
 export const presenceReplies = {
-  reportPresence: { visible: true },
-  clearPresence: done,
+  reportPresence: ({ body }) => aMember({ presentAt: body.airportIata }),
+  clearPresence: () => ({ ...done, ...aMember({ presentAt: null }) }),
 };
