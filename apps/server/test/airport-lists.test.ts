@@ -6,19 +6,17 @@ function airportWith(lapses) {
   const lists = cacheByAirport(
     () => new Date(airport.now),
     { mayHaveMissedSince: () => false },
-    {
-      async load(_airport, now, ids) {
-        airport.loads.push(ids ?? 'all');
-        return (ids ?? Object.keys(lapses))
-          .filter((id) => lapses[id] > now.getTime())
-          .map((id) => ({ id, lapsesAt: lapses[id] }));
-      },
-      compare: (a, b) => a.id.localeCompare(b.id),
-      lapsesAt: ({ lapsesAt }) => lapsesAt,
+    async (_airport, now, ids) => {
+      airport.loads.push(ids ?? 'all');
+      if (airport.isDown) throw new Error('The database is down');
+      return (ids ?? Object.keys(lapses))
+        .filter((id) => lapses[id] > now.getTime())
+        .map((id) => ({ id, sortKey: id, userIds: [`account of ${id}`], lapsesAt: lapses[id] }));
     },
   );
   return Object.assign(airport, {
-    changed: (id) => lists.changed('LHR', id),
+    changed: (id) => lists.itemChanged('LHR', id),
+    accountChanged: lists.accountChanged,
     read: async () => (await lists.read('LHR')).sorted.map(({ id }) => id),
   });
 }
@@ -44,5 +42,26 @@ test('someone who goes invisible while the list loads is gone from the next read
   delete airport.lapses.ann;
   airport.changed('ann');
   expect(await loading).toEqual(['ann', 'bea']);
+  expect(await airport.read()).toEqual(['bea']);
+});
+
+test('a change to an account reads again what was made from it, even during a load, and nothing else', async () => {
+  const airport = airportWith({ ann: 900_000, bea: 900_000 });
+  const loading = airport.read();
+  airport.accountChanged('account of bea');
+  await loading;
+  airport.accountChanged('account of someone elsewhere');
+  await airport.read();
+  expect(airport.loads).toEqual(['all', ['bea']]);
+});
+
+test('a change whose read failed is not forgotten', async () => {
+  const airport = airportWith({ ann: 900_000, bea: 900_000 });
+  await airport.read();
+  delete airport.lapses.ann;
+  airport.changed('ann');
+  airport.isDown = true;
+  await expect(airport.read()).rejects.toThrow('down');
+  airport.isDown = false;
   expect(await airport.read()).toEqual(['bea']);
 });

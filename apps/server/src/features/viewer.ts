@@ -1,4 +1,4 @@
-import { firstNameOf, type Access, type Person, type Profile } from '@crew-meetup/shared';
+import type { Access, Person, Profile } from '@crew-meetup/shared';
 import { hash } from 'node:crypto';
 import { type Blocks } from '../db/visibility';
 import { Failure } from '../failure';
@@ -41,7 +41,7 @@ export const isMember = (viewer: Viewer): viewer is Member =>
 /** The caller as others see them. */
 export const personOf = ({ id, profile }: Member): Person => ({
   id,
-  firstName: firstNameOf(profile.displayName),
+  firstName: profile.firstName,
   airlineCode: profile.airlineCode,
   role: profile.role,
   homeBaseIata: profile.homeBaseIata,

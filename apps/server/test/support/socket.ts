@@ -1,4 +1,4 @@
-import { serverFrameSchema } from '@crew-meetup/shared';
+import { applyChanges, serverFrameSchema } from '@crew-meetup/shared';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
@@ -25,7 +25,21 @@ export async function openSocket(url, protocols, options) {
     send(frame);
     return nth(type, count + 1);
   }
+  let lastFollowId = 0;
+  /** Follows Home or a hang. `now()` is what a client then has, or null while it is unavailable. */
+  async function subscribe(frame) {
+    const followId = ++lastFollowId;
+    const received = () => frames.filter((one) => one.followId === followId);
+    send({ ...frame, followId });
+    while (received().length === 0) await once(socket, 'message');
+    return {
+      received,
+      now: () => (received().at(-1).type === 'changes' ? received().reduce(applyChanges, {}) : null),
+    };
+  }
   return {
+    followHome: (more) => subscribe({ type: 'follow_home', airportIata: 'LHR', ...more }),
+    followHang: ({ id }) => subscribe({ type: 'follow_hang', hangId: id }),
     socket,
     texts,
     closed,

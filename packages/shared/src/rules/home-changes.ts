@@ -23,7 +23,7 @@ function withFields(before: object | undefined, { set, unset = [] }: FieldChange
 
 const listFrom = (before: Fields[], steps: ListStep[]): Fields[] =>
   steps.flatMap((step) =>
-    Array.isArray(step) ? before.slice(...step) : withFields(before[step.from ?? -1], step),
+    Array.isArray(step) ? before.slice(...step) : [withFields(before[step.from ?? -1], step)],
   );
 
 /** What a followed answer has become. `before` is left as it was. */
