@@ -20,8 +20,6 @@ interface Followable {
   queryKey: QueryKey;
   most: number;
   schema: z.ZodType;
-  /** What the first changes apply to. They set every other field. */
-  listsIn?(held: unknown): object | undefined;
   followFrame(followId: number, subject: string, held: unknown): ClientFrame;
   unfollowFrame(subject: string): ClientFrame;
 }
@@ -30,7 +28,6 @@ const HOME: Followable = {
   queryKey: keys.homes,
   most: 1,
   schema: routes.getHome.output,
-  listsIn: (home: Home | undefined) => home && { crew: home.crew, hangs: home.hangs },
   followFrame: (followId, airportIata, home: Home | undefined) => ({
     type: 'follow_home',
     followId,
@@ -46,7 +43,12 @@ const HANG: Followable = {
   queryKey: keys.hangs,
   most: limits.socket.followedHangs,
   schema: routes.getHang.output,
-  followFrame: (followId, hangId) => ({ type: 'follow_hang', followId, hangId }),
+  followFrame: (followId, hangId, hang) => ({
+    type: 'follow_hang',
+    followId,
+    hangId,
+    held: hang ? checksumOf(hang) : undefined,
+  }),
   unfollowFrame: (hangId) => ({ type: 'unfollow_hang', hangId }),
 };
 
@@ -98,7 +100,7 @@ export function followShownAnswers(services: AccountServices): Unsubscribe {
       // An answer that is on its way would be sent a second time.
       if (follow ? follow.cached === data : fetchStatus === 'fetching') continue;
       const followId = ++lastFollowId;
-      follows.set(query, { followId, kind, received: kind.listsIn?.(data), cached: data });
+      follows.set(query, { followId, kind, received: data as object | undefined, cached: data });
       socket.send(kind.followFrame(followId, subjectOf(query), data));
     }
   }

@@ -31,7 +31,12 @@ const item = fc.record(
   { requiredKeys: ['id', 'seats', 'host', 'secret'] },
 );
 const answer = fc.record(
-  { count: fc.nat(1), note: name, secret, items: fc.uniqueArray(item, { selector: ({ id }) => id }) },
+  {
+    count: fc.nat(1),
+    note: name,
+    secret,
+    items: fc.uniqueArray(item, { selector: ({ id }) => id }),
+  },
   { requiredKeys: ['count', 'secret', 'items'] },
 );
 const check = (...property) => fc.assert(fc.property(...property), { seed: 27, numRuns: 300 });
@@ -44,7 +49,7 @@ function overTheWire(changes = {}) {
 
 test('a client that applies each change has what the route would answer, whatever it began with', () =>
   check(answer, fc.array(answer, { minLength: 1 }), (stale, answers) => {
-    let client = { items: schema.parse(stale).items };
+    let client = schema.parse(stale);
     let before = differ.recognise({ items: client.items.map(checksumOf) }, answers[0]);
     for (const after of answers) {
       client = applyChanges(client, overTheWire(differ.between(before, after)));
@@ -59,8 +64,10 @@ test('a change to private fields alone is no change', () =>
     expect(differ.between(before, after)).toBeUndefined();
   }));
 
-test('items that the client holds are not sent again', () =>
+test('what the client holds is not sent again', () =>
   check(answer, (now) => {
     const held = { items: schema.parse(now).items.map(checksumOf) };
     expect(differ.between(differ.recognise(held, now), now).lists).toBeUndefined();
+    const whole = checksumOf(schema.parse(now));
+    expect(differ.between(differ.recognise(whole, now), now)).toBeUndefined();
   }));

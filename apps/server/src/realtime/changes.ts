@@ -1,10 +1,16 @@
 import { checksumOf, type Changes, type FieldChanges, type ListStep } from '@crew-meetup/shared';
-import { isEqual } from 'es-toolkit';
+import { isEqual, mapValues } from 'es-toolkit';
 import type { z } from 'zod';
 
 type Fields = Record<string, unknown>;
 type Shape = Record<string, z.ZodType>;
 type Item = Fields & { id: string };
+
+/** The checksum of a client's whole answer, or those of each list's items. */
+export type Held = number | Record<string, number[]>;
+
+/** A field whose value at the client isn't known. */
+const UNKNOWN = Symbol();
 
 /** Most values are the very same ones as before, which is far quicker to see. */
 const isSame = (a: unknown, b: unknown): boolean => a === b || isEqual(a, b);
@@ -24,7 +30,7 @@ function fieldChanges(
     if (isSame(old, after[name])) continue;
     const schema = shape[name]!;
     const value = schema.parse(after[name]);
-    if (old !== undefined && isEqual(schema.parse(old), value)) continue;
+    if (old !== undefined && old !== UNKNOWN && isEqual(schema.parse(old), value)) continue;
     changes ??= {};
     if (value === undefined) (changes.unset ??= []).push(name);
     else (changes.set ??= {})[name] = value;
@@ -59,9 +65,9 @@ function listSteps(
 
 export interface Differ {
   /** What turns one answer into the other. Undefined when a client would see no difference. */
-  between(before: Fields | undefined, after: Fields): Changes | undefined;
-  /** The lists of a client that has given its items' checksums, as far as they are still true. */
-  recognise(held: Record<string, number[]>, answer: Fields): Fields;
+  between(before: Fields, after: Fields): Changes | undefined;
+  /** What a client has, as far as its checksums match the answer. */
+  recognise(held: Held | undefined, answer: Fields): Fields;
 }
 
 /** For a route's answers. The named lists are compared item by item, by `id`. */
@@ -76,19 +82,22 @@ export function differFor(schema: z.ZodObject, listNames: string[] = []): Differ
     between(before, after) {
       let changes: Changes | undefined = fieldChanges(shape, before, after);
       for (const { name, element } of lists) {
-        const old = before?.[name] as Item[] | undefined;
+        const old = before[name] as Item[] | undefined;
         const steps = listSteps(element.shape, old, after[name] as Item[]);
         if (steps) ((changes ??= {}).lists ??= {})[name] = steps;
       }
       return changes;
     },
-    recognise: (held, answer) =>
-      Object.fromEntries(
-        lists.map(({ name, element }) => {
-          const items = answer[name] as Item[];
-          const known = new Map(items.map((item) => [checksumOf(element.parse(item)), item]));
-          return [name, held[name]?.map((checksum) => known.get(checksum))];
-        }),
-      ),
+    recognise(held, answer) {
+      if (typeof held === 'number' && held === checksumOf(schema.parse(answer))) return answer;
+      const known: Fields = mapValues(shape, () => UNKNOWN);
+      if (typeof held !== 'object') return known;
+      for (const { name, element } of lists) {
+        const items = answer[name] as Item[];
+        const byChecksum = new Map(items.map((item) => [checksumOf(element.parse(item)), item]));
+        known[name] = held[name]?.map((checksum) => byChecksum.get(checksum));
+      }
+      return known;
+    },
   };
 }

@@ -1,9 +1,10 @@
 import { routes, type ClientFrame } from '@crew-meetup/shared';
 import type { Context } from '../features/context';
 import { findHang } from '../features/hangs/records';
+import { unreadCounts } from '../features/hangs/unread';
 import { detailFor, hangViewerOf } from '../features/hangs/views';
 import { homeOf } from '../features/home/home';
-import { differFor, type Differ } from './changes';
+import { differFor, type Differ, type Held } from './changes';
 import type { Subscription } from './connection';
 
 type Frame<Type> = Extract<ClientFrame, { type: Type }>;
@@ -18,7 +19,7 @@ const hangDiffer = differFor(routes.getHang.output);
  */
 function follow(
   differ: Differ,
-  { followId, held }: { followId: number; held?: Record<string, number[]> },
+  { followId, held }: { followId: number; held?: Held },
   answerFor: (...seen: Parameters<Subscription>) => Promise<Answer | null>,
 ): Subscription {
   let sent: Answer | undefined;
@@ -28,7 +29,7 @@ function follow(
     const mustAnswer = wasAvailable !== (answer !== null);
     wasAvailable = answer !== null;
     if (!answer) return mustAnswer ? [{ type: 'unavailable', followId }] : [];
-    const changes = differ.between(sent ?? (held && differ.recognise(held, answer)), answer);
+    const changes = differ.between(sent ?? differ.recognise(held, answer), answer);
     sent = answer;
     return changes || mustAnswer ? [{ type: 'changes', followId, ...changes }] : [];
   };
@@ -44,5 +45,7 @@ export const followHang = (context: Context, frame: Frame<'follow_hang'>): Subsc
     const { hangId } = frame;
     const hang = airport?.hangs.list.byId.get(hangId)?.item ?? (await findHang(context.db, hangId));
     const hangViewer = airport?.hangViewer ?? hangViewerOf(viewer, context.clock());
-    return hang ? detailFor(hang, hangViewer) : null;
+    const detail = hang && detailFor(hang, hangViewer);
+    const [own] = detail?.relation ? await unreadCounts(context.db, hangId, [viewer.id]) : [];
+    return detail ? { unread: own?.unread ?? 0, ...detail } : null;
   });

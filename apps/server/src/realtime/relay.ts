@@ -1,8 +1,9 @@
 import { throttle } from 'es-toolkit';
 import type { DomainEvent } from '../adapters/events';
-import { findNotice } from '../features/notices/notices';
+import { findNotice } from '../features/notices/reading';
 import { send, sendToAll, type Connection } from './connection';
 import type { Hub } from './hub';
+import { unreadSender } from './unread';
 
 /** The frame makes every reviewer fetch the queues again. */
 const QUEUE_GAP_MS = 1_000;
@@ -13,6 +14,7 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
   const socketsOf = (userIds: string[]): Connection[] =>
     userIds.flatMap((id) => [...byUser.of(id)]);
 
+  const sendUnread = unreadSender(hub);
   const queueChanged = throttle(
     () => sendToAll(hub.staff, { type: 'queue_changed' }),
     QUEUE_GAP_MS,
@@ -33,6 +35,8 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
         return sendToAll(socketsOf(event.people), { ...event, type: 'hang_state' });
       case 'thread':
         return void hub.rooms.deliver(event.hangId);
+      case 'unread':
+        return sendUnread(event.hangId, event.userIds);
       case 'waiting':
       case 'notices':
         return sendToAll(socketsOf(event.userIds), { type: `${event.type}_changed` });
@@ -41,7 +45,7 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
       case 'notice':
         for (const connection of byUser.of(event.userId)) {
           void hub.enqueue(connection, async () => {
-            const notice = await findNotice(context.db, event.noticeId);
+            const notice = await findNotice(context, event.noticeId);
             if (notice) send(connection, { type: 'notice', notice });
           });
         }

@@ -1,14 +1,9 @@
 import { z } from 'zod';
-import { instant, pageOf } from './fields';
-import { hangCardSchema } from './hangs';
+import { pageOf } from './fields';
+import { airportClockSchema, hangCardSchema } from './hangs';
 import { personSchema } from './profile';
 import { keysetQuery, type Route } from './route';
 
-/** Phones lack time-zone data, so the server sends offsets, with a clock change that is near. */
-const airportClockSchema = z.object({
-  utcOffsetMinutes: z.number(),
-  change: z.object({ at: instant, utcOffsetMinutes: z.number() }).nullable(),
-});
 export type AirportClock = z.output<typeof airportClockSchema>;
 
 const homeSchema = z.object({

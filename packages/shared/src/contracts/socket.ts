@@ -67,8 +67,8 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
   }),
   /** Ends all three. */
   z.object({ type: z.literal('unfollow_home') }),
-  /** Asks for `changes` to a hang's detail. */
-  z.object({ type: z.literal('follow_hang'), followId, hangId: id }),
+  /** Asks for `changes` to a hang's detail. `held` is the `checksumOf` the client's copy. */
+  z.object({ type: z.literal('follow_hang'), followId, hangId: id, held: z.int().optional() }),
   z.object({ type: z.literal('unfollow_hang'), hangId: id }),
   z.object({ type: z.literal('ping') }),
 ]);

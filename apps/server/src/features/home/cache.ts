@@ -1,4 +1,4 @@
-import { limits, type Person } from '@crew-meetup/shared';
+import { foldText, limits, type Person } from '@crew-meetup/shared';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepareAllOrSome } from '../../db/prepared';
@@ -35,10 +35,6 @@ const selectCrew = prepareAllOrSome('crew_at_airport', presence.userId, (db, som
     ),
 );
 
-/** Without its accent, É sorts with E. */
-const sortName = ({ firstName }: Person): string =>
-  firstName.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
-
 const crewIn =
   (db: Db): ListSource<Person> =>
   async (airportIata, now, ids) => {
@@ -47,7 +43,7 @@ const crewIn =
     return rows.map(({ person, lastSeenAt }) => ({
       id: person.id,
       item: person,
-      sortKey: [sortName(person), person.id].join('\t'),
+      sortKey: [foldText(person.firstName), person.id].join('\t'),
       userIds: [person.id],
       lapsesAt: lastSeenAt.getTime() + lifetimeMs,
     }));
