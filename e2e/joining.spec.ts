@@ -26,7 +26,7 @@ test('acceptance 6: a man who opens a women-only hang finds Join disabled, with 
   await expect(words(page, 'Place and people are hidden')).toBeVisible();
   await expect(words(page, 'This hang is for women only.')).toBeVisible();
   await expect(joinButton(page)).toBeDisabled();
-  await expect(page.locator('body')).not.toContainText(/Arrivals café|Red scarf|Hosted by/);
+  await expect(page.locator('body')).not.toContainText(/Arrivals café|Red scarf|with Ana/);
   await expectAccessible(page);
 });
 
@@ -88,6 +88,23 @@ test('the loser of the last seat is told kindly, and can ask to hear of the next
   await button(page, 'Notify me').click();
   await expect(card(page)).toContainText('Waiting for a spot');
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a second tap on Join, however soon, never joins the hang that the list puts under it', async ({
+  open,
+  accounts,
+}) => {
+  const [ana, ben] = [await accounts.member(), await accounts.member(BEN)];
+  await ana.host({ maxSize: 2 });
+  await ana.host({ title: 'Second' });
+  const page = await open(ben);
+  await joinButton(card(page)).hover();
+  await expect(joinButton(card(page))).toBeEnabled();
+  const until = Date.now() + 450;
+  while (Date.now() < until) await page.mouse.down().then(() => page.mouse.up());
+
+  await expect(page.getByText('You’re in')).toBeAttached();
+  expect((await ben.api.listMyHangs()).items).toMatchObject([{ title: TITLE }]);
 });
 
 test('a join that is retried after a lost reply succeeds, with one seat', async ({
@@ -220,10 +237,10 @@ test('a guest sees the host’s edit, opens their profile, reports the hang and 
   const hang = await ana.host({ maxSize: 2 });
   await ben.join(hang);
   const [hostPage, page] = [await open(ana, at(hang)), await open(ben, at(hang))];
-  await button(hostPage, 'Edit').click();
+  await button(hostPage, /^Edit hang/).click();
   await field(hostPage, 'Meeting area').fill('Departures, zone C');
   await expectAccessible(hostPage);
-  await button(hostPage, 'Save').click();
+  await button(hostPage, 'Save changes').click();
   await expect(words(page, `The details of “${TITLE}” changed.`)).toBeVisible();
   await expect(words(page, 'Departures, zone C')).toBeVisible();
 

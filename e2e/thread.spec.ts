@@ -1,16 +1,11 @@
 import { button, expect, expectAccessible, test } from './support';
-import { BEN, CLEO, field, say, setInForeground, words } from './support/hangs';
+import { BEN, CLEO, field, say, setInForeground, words, write } from './support/hangs';
 
 async function hostAndGuest(accounts) {
   const [ana, ben] = [await accounts.member(), await accounts.member(BEN)];
   const { id } = await ana.host();
   await ben.join({ id });
   return { ana, ben, id, thread: { path: `/hangs/${id}/thread` } };
-}
-
-async function write(page, text) {
-  await field(page, 'Message').fill(text);
-  await button(page, 'Send').click();
 }
 
 /** The list reuses its rows, so their order on screen isn't their order in the page. */
@@ -39,16 +34,16 @@ test('participants talk, report a message and open a profile, and an outsider ca
 }) => {
   const { ana, ben, thread } = await hostAndGuest(accounts);
   const [anaPage, benPage] = [await open(ana, thread), await open(ben, thread)];
-  await expect(words(anaPage, 'No messages yet')).toBeVisible();
+  await expect(words(anaPage, 'Ben joined')).toBeVisible();
   await expectAccessible(anaPage);
   await write(anaPage, '<b>Window</b> table 👩‍✈️');
   await expect(field(anaPage, 'Message')).toHaveValue('');
-  await write(benPage, 'On my way');
+  await write(benPage, 'In the lift');
   await expect(words(benPage, '<b>Window</b> table 👩‍✈️')).toBeVisible();
   await expect(words(benPage, 'Sending…')).toBeHidden();
-  await expect(words(benPage, 'On my way')).toHaveCount(1);
+  await expect(words(benPage, 'In the lift')).toHaveCount(1);
 
-  await button(anaPage, 'Ben: On my way').click();
+  await button(anaPage, 'Ben: In the lift').click();
   await expectAccessible(anaPage);
   await button(anaPage, 'Report message').click();
   await anaPage.getByRole('radio', { name: /^Spam/ }).click();
@@ -76,7 +71,7 @@ test('Dead socket: after 10 minutes in the background, three messages and a canc
   const page = await open(ben, thread);
   await page.clock.install();
   const link = await unreliableLink(page);
-  await expect(words(page, 'No messages yet')).toBeVisible();
+  await expect(words(page, 'You joined')).toBeVisible();
   await say(server, ana, id, ['Word 0']);
   await expect(words(page, 'Word 0')).toBeVisible();
 
@@ -125,7 +120,7 @@ test('a message lost on the way up, and one whose receipt is lost, each arrive o
     (await ana.api.listMessages({ params: { id } })).items.map(({ body }) => body);
   const page = await open(ben, thread);
   const link = await unreliableLink(page);
-  await expect(words(page, 'No messages yet')).toBeVisible();
+  await expect(words(page, 'You joined')).toBeVisible();
 
   link.losesDown = true;
   await write(page, 'First');
@@ -176,6 +171,17 @@ test('a long thread opens at its end, follows new messages and pages back to its
   await scrollUpTo('Line 0');
   expect(await words(page, /^Line \d+$/).count()).toBeLessThan(70);
 
+  // A message that arrives out of sight is announced, and stays unread until it has been seen.
+  const unread = async () => (await ben.api.getHang({ params: { id } })).unread;
+  await say(server, ana, id, ['Line 111']);
+  await expect(button(page, '1 new message')).toBeVisible();
+  await expect(words(page, 'Line 0')).toBeInViewport();
+  expect(await unread()).toBe(1);
+  await button(page, '1 new message').click();
+  await expect(words(page, 'Line 111')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
+
+  await scrollUpTo('Line 0');
   await write(page, 'Back down');
   await expect(words(page, 'Sending…')).toBeHidden();
   await expect(words(page, 'Back down')).toBeInViewport();

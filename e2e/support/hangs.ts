@@ -33,6 +33,33 @@ export async function dismissAdvice(page: Page) {
   await button(page.getByRole('dialog', { name: 'Before you go' }), 'Got it').click();
 }
 
+export async function write(page: Page, text: string) {
+  await field(page, 'Message').fill(text);
+  await button(page, 'Send').click();
+}
+
+/** Picks the next time at which the airport's clocks read this, by keyboard. */
+export async function pickStart(page: Page, time: string) {
+  const wheel = (name: string) => page.getByRole('spinbutton', { name });
+  async function turnTo(name: string, row: string) {
+    await wheel(name).press('Home');
+    const last = Number(await wheel(name).getAttribute('aria-valuemax'));
+    for (let index = 0; index <= last; index += 1) {
+      await expect(wheel(name)).toHaveAttribute('aria-valuenow', String(index));
+      if ((await wheel(name).getAttribute('aria-valuetext')) === row) return true;
+      await wheel(name).press('ArrowUp');
+    }
+    return false;
+  }
+  const [hour, minute] = time.split(':');
+  await button(page, /^Start, in/).click();
+  for (const day of ['Home', 'End']) {
+    await wheel('Day').press(day);
+    if ((await turnTo('Hour', hour)) && (await turnTo('Minute', minute))) break;
+  }
+  await button(page, `Start at ${time}`).click();
+}
+
 /** As when the app goes to the background, or comes back. */
 export const setInForeground = (page: Page, inForeground: boolean) =>
   page.evaluate(

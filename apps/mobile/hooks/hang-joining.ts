@@ -7,6 +7,7 @@ import { describeRefusal } from '@/lib/hang-words';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toasts';
 import { useAccount } from './account';
+import { useHangWrite } from './hangs';
 import { requireMembership } from './membership';
 import { requireOnline } from './online';
 import { useWrite, type Write } from './write';
@@ -15,29 +16,22 @@ const ADVICE_SEEN = 'safetyAdviceSeen';
 const FIRST_JOIN = 'firstJoin';
 
 export function useWaitForSpot(id: string): Write<void, unknown> {
-  const { api, presence, queryClient } = useAccount();
-  return useWrite(() => api.waitForSpot({ params: { id }, airport: presence.currentAirport() }), {
-    onSuccess: (hang) => cacheHang(queryClient, hang),
-    refresh: HANG_VIEWS,
-  });
+  const { presence } = useAccount();
+  return useHangWrite((api) =>
+    api.waitForSpot({ params: { id }, airport: presence.currentAirport() }),
+  );
 }
+
+type ToastOptions = Parameters<typeof showToast>[1];
 
 interface Joining {
   join(): void;
   isJoining: boolean;
 }
 
-/** A toast's offer to hear of the next free spot. */
-function useOfferToWait(id: string, isWaiting: boolean): Parameters<typeof showToast>[1] {
-  const wait = useWaitForSpot(id);
-  const onPress = (): void => void (requireMembership() && wait.run());
-  return isWaiting ? {} : { action: { label: t('hangs.waiting.askShort'), onPress } };
-}
-
 /** One tap: it takes the seat, leads to Membership, or says what the server put in the way. */
-export function useJoinById(id: string, isWaiting = true): Joining {
+export function useJoinById(id: string, offerIfFull?: ToastOptions): Joining {
   const { api, presence, queryClient, storage } = useAccount();
-  const offerToWait = useOfferToWait(id, isWaiting);
   const seat = useWrite(
     () => api.joinHang({ params: { id }, airport: presence.currentAirport() }),
     {
@@ -49,7 +43,7 @@ export function useJoinById(id: string, isWaiting = true): Joining {
       onFailure({ detail }) {
         if (detail?.code === 'membership_required') router.push('/membership');
         else if (detail?.code === 'not_found') showToast(t('hangs.join.gone'));
-        else if (detail?.code === 'full') showToast(t('hangs.join.lostRace'), offerToWait);
+        else if (detail?.code === 'full') showToast(t('hangs.join.lostRace'), offerIfFull);
         else return false;
         return true;
       },
@@ -67,8 +61,12 @@ export function useJoinById(id: string, isWaiting = true): Joining {
 
 /** For a hang on screen, whose known refusal is said without asking the server. */
 export function useJoin(hang: HangCard): Joining {
-  const { join, isJoining } = useJoinById(hang.id, hang.waiting);
-  const offerToWait = useOfferToWait(hang.id, hang.waiting);
+  const wait = useWaitForSpot(hang.id);
+  const onPress = (): void => void (requireMembership() && wait.run());
+  const offerToWait = hang.waiting
+    ? {}
+    : { action: { label: t('hangs.waiting.askShort'), onPress } };
+  const { join, isJoining } = useJoinById(hang.id, offerToWait);
   const refusal = describeRefusal(hang);
   if (!refusal) return { join, isJoining };
   return { join: () => showToast(refusal, hang.refusal === 'full' ? offerToWait : {}), isJoining };

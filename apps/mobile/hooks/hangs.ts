@@ -1,13 +1,15 @@
-import type { Hang, HangCard, Page } from '@crew-meetup/shared';
+import type { Hang, HangCard, MyHang, Page } from '@crew-meetup/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { failureCode } from '@/lib/failure';
 import { cacheHang, HANG_VIEWS, listedHang } from '@/lib/hang-cache';
+import { hangAsOf } from '@/lib/hang-time';
 import { t } from '@/lib/i18n';
 import { keys } from '@/lib/query-keys';
+import type { Api } from '@/services/api';
 import { showToast } from '@/stores/toasts';
 import { useAccount } from './account';
-import { requireOnline } from './online';
 import { usePagedQuery, type PagedQuery } from './paged-query';
+import { usePlace } from './presence';
 import { useWrite, type Write } from './write';
 
 export function useHang(id: string | undefined): UseQueryResult<Hang> {
@@ -19,28 +21,55 @@ export function useHang(id: string | undefined): UseQueryResult<Hang> {
   });
 }
 
-export function useMyHangs(when: 'upcoming' | 'past'): PagedQuery<Page<HangCard>> {
-  const { api } = useAccount();
+/** The hang as of now, from a list until its detail has come. */
+export function useKnownHang(
+  id: string,
+  now: Date,
+): { hang: HangCard | undefined; query: UseQueryResult<Hang> } {
+  const { queryClient } = useAccount();
+  const { airport } = usePlace();
+  const query = useHang(id);
+  const isGone = failureCode(query.error) === 'not_found';
+  const known = query.data ?? (isGone ? undefined : listedHang(queryClient, id, airport));
+  return { hang: known && hangAsOf(known, now), query };
+}
+
+export function useMyHangs(when: 'upcoming' | 'waiting' | 'past'): PagedQuery<Page<MyHang>> {
+  const { api, presence } = useAccount();
   return usePagedQuery(keys.myHangs(when), (cursor) =>
-    api.listMyHangs({ query: { when, cursor } }),
+    api.listMyHangs({
+      query: { when, cursor },
+      // Only joining depends on where the member is.
+      airport: when === 'waiting' ? presence.currentAirport() : null,
+    }),
   );
 }
 
-export function useCancelHang(id: string): Write<void, Hang> {
+export const useHasUnreadMessages = (): boolean =>
+  useMyHangs('upcoming').items.some(({ unread }) => unread > 0);
+
+/** A write that answers with the hang. */
+export function useHangWrite<Input = void>(
+  send: (api: Api, input: Input) => Promise<Hang>,
+): Write<Input, Hang> {
   const { api, queryClient } = useAccount();
-  return useWrite(() => api.cancelHang({ params: { id } }), {
+  return useWrite((input: Input) => send(api, input), {
     onSuccess: (hang) => cacheHang(queryClient, hang),
     refresh: HANG_VIEWS,
   });
 }
 
-export function useRemoveGuest(id: string): Write<string, Hang> {
-  const { api, queryClient } = useAccount();
-  return useWrite((userId: string) => api.removeGuest({ params: { id, userId } }), {
-    onSuccess: (hang) => cacheHang(queryClient, hang),
-    refresh: HANG_VIEWS,
-  });
-}
+export const useCancelHang = (id: string): Write<void, Hang> =>
+  useHangWrite((api) => api.cancelHang({ params: { id } }));
+
+export const useRemoveGuest = (id: string): Write<string, Hang> =>
+  useHangWrite((api, userId) => api.removeGuest({ params: { id, userId } }));
+
+/** It takes the new start, not a span, so that sending it twice moves the hang once. */
+export const useMoveStart = (id: string): Write<Date, Hang> =>
+  useHangWrite((api, start) =>
+    api.changeHang({ params: { id }, body: { startAt: start.toISOString() } }),
+  );
 
 // These two answer without the hang, so they stay busy until it has been fetched again.
 
@@ -62,37 +91,3 @@ export function useStopWaiting(id: string): Write<void, unknown> {
     onSuccess: () => refresh(keys.hang(id)),
   });
 }
-
-/** A run of taps becomes one change, and so one line in the thread. */
-const SETTLE_MS = 400;
-
-/** The size follows the host's taps at once, and goes back if the server refuses it. */
-export function useResize({ id, maxSize }: HangCard): { size: number; resize(size: number): void } {
-  const { api, queryClient } = useAccount();
-  const [wanted, setWanted] = useState<number | null>(null);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const lastSent = useRef<Promise<unknown>>(Promise.resolve());
-  const change = useWrite(
-    (size: number) => api.changeHang({ params: { id }, body: { maxSize: size } }),
-    { onSuccess: (hang) => cacheHang(queryClient, hang), refresh: HANG_VIEWS },
-  );
-
-  async function send(size: number): Promise<void> {
-    await (lastSent.current = lastSent.current.then(() => change.run(size)));
-    setWanted((latest) => (latest === size ? null : latest));
-  }
-
-  return {
-    size: wanted ?? maxSize,
-    resize(size) {
-      if (!requireOnline()) return;
-      setWanted(size);
-      clearTimeout(timer.current);
-      // It outlives the screen, so that going back straight away loses nothing.
-      timer.current = setTimeout(() => void send(size), SETTLE_MS);
-    },
-  };
-}
-
-export const useListedHang = (id: string, airport: string | null): HangCard | undefined =>
-  listedHang(useAccount().queryClient, id, airport);

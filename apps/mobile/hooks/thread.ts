@@ -1,12 +1,14 @@
 import type { Message } from '@crew-meetup/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { describeFailure } from '@/lib/failure-words';
 import { keys } from '@/lib/query-keys';
 import type { CachedThread, Unsent } from '@/lib/thread';
 import { showToast } from '@/stores/toasts';
 import { useAccount } from './account';
+import { useOnline } from './online';
 
 interface Thread {
   query: UseQueryResult<CachedThread>;
@@ -34,28 +36,29 @@ export function useThread(hangId: string): Thread {
   return { query, messages: query.data?.messages ?? NO_MESSAGES, loadOlder };
 }
 
-export function useReadUpTo(hangId: string): number {
-  const { threads, storage } = useAccount();
-  return (
-    useStore(threads.readUpTo, (marks) => marks[hangId]) ??
-    storage.read<number>(`readUpTo/${hangId}`) ??
-    0
-  );
+/**
+ * The `seq` up to which the member has seen the thread, which the server is told. `newestInView`
+ * is undefined while the thread's end is scrolled out of sight.
+ */
+export function useSeenUpTo(hangId: string, newestInView: number | undefined): number {
+  const { api, device } = useAccount();
+  const isFocused = useIsFocused();
+  const isInForeground = useSyncExternalStore(device.onResume, device.isInForeground);
+  const isOnline = useOnline();
+  const [seq, setSeq] = useState(0);
+  if (isFocused && isInForeground && newestInView && newestInView > seq) setSeq(newestInView);
+  useEffect(() => {
+    if (seq === 0 || !isOnline) return;
+    // After a failure the messages stay unread, until the next message or visit.
+    api.markThreadRead({ params: { id: hangId }, body: { seq } }).catch(() => undefined);
+  }, [api, hangId, seq, isOnline]);
+  return seq;
 }
 
-export function useMarkRead(): (hangId: string, seq: number) => void {
-  const { threads, storage } = useAccount();
-  return useCallback(
-    (hangId, seq) => {
-      storage.write(`readUpTo/${hangId}`, seq);
-      threads.readUpTo.setState({ [hangId]: seq });
-    },
-    [threads, storage],
-  );
+export function useUnsent(hangId: string): Unsent[] {
+  const all = useStore(useAccount().outbox.state, ({ unsent }) => unsent);
+  return useMemo(() => all.filter((message) => message.hangId === hangId), [all, hangId]);
 }
-
-export const useUnsent = (): Unsent[] =>
-  useStore(useAccount().outbox.state, ({ unsent }) => unsent);
 
 export function useTypedMessage(hangId: string): {
   text: string;
@@ -66,6 +69,6 @@ export function useTypedMessage(hangId: string): {
   return {
     text: useStore(outbox.state, ({ typed }) => typed[hangId] ?? ''),
     setText: (text) => outbox.setTyped(hangId, text),
-    sendText: (body) => outbox.sendTyped(hangId, body),
+    sendText: (body) => outbox.send(hangId, body),
   };
 }

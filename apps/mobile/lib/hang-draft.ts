@@ -1,13 +1,9 @@
-import {
-  hangInput,
-  MINUTE_MS,
-  startProblem,
-  type Hang,
-  type HangCategory,
-  type HangInput,
-} from '@crew-meetup/shared';
+import { hangInput, type Hang, type HangCategory, type HangInput } from '@crew-meetup/shared';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import type { z } from 'zod';
+import { startFromNow, type StartChoice } from './hang-start';
 import { t } from './i18n';
+import { parseWholeNumber } from './whole-number';
 
 /** Create Hang's fields, as they are typed. */
 export interface HangDraft {
@@ -15,8 +11,8 @@ export interface HangDraft {
   title: string;
   areaText: string;
   note: string;
-  /** Minutes from the moment of publishing, or a picked instant. */
-  startAt: number | string;
+  /** Its minutes count from the moment of publishing. */
+  startAt: StartChoice;
   maxSize: number;
   sameAirline: boolean;
   womenOnly: boolean;
@@ -50,16 +46,11 @@ export function newDraft(airportIata: string, past?: Hang): HangDraft {
   };
 }
 
-export const startOf = (startAt: HangDraft['startAt'], now: Date): Date =>
-  new Date(typeof startAt === 'number' ? now.getTime() + startAt * MINUTE_MS : startAt);
-
-// NFKC turns the full-width digits of a Japanese keyboard into plain ones.
-const ageFrom = (typed: string): number | null =>
-  typed.trim() ? Number(typed.normalize('NFKC')) : null;
+const ageFrom = (typed: string): number | null => (typed.trim() ? parseWholeNumber(typed) : null);
 
 export const toHangInput = (draft: HangDraft, now: Date): HangInput => ({
   ...draft,
-  startAt: startOf(draft.startAt, now).toISOString(),
+  startAt: startFromNow(draft.startAt, now).toISOString(),
   ageMin: ageFrom(draft.ageMin),
   ageMax: ageFrom(draft.ageMax),
 });
@@ -69,8 +60,13 @@ export const hangRulesFor = (hostAge: number, now: Date): z.ZodType<HangInput, H
   hangInput.superRefine(({ startAt, ageMin, ageMax }, context) => {
     const refuse = (field: keyof HangDraft, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
-    const problem = startProblem(new Date(startAt), now);
-    if (problem) refuse('startAt', problem);
+    // The API takes a start that has only just passed, but nobody could join that hang.
+    if (new Date(startAt) <= now) refuse('startAt', 'start_in_past');
     if (hostAge < (ageMin ?? hostAge)) refuse('ageMin', t('hangs.form.ownAge'));
     if (hostAge > (ageMax ?? hostAge)) refuse('ageMax', t('hangs.form.ownAge'));
   });
+
+/** The fields in which a published hang isn't what the form says, with the form's values. */
+export function differencesFrom(hang: Hang, input: HangInput): Partial<HangInput> {
+  return pickBy(hangInput.parse(input), (value, field) => value !== hang[field]);
+}

@@ -1,4 +1,12 @@
-import { hangStateAt, isLive, wallTime, type HangCard } from '@crew-meetup/shared';
+import {
+  hangStateAt,
+  isLive,
+  utcOffsetAt,
+  wallTime,
+  type AirportClock,
+  type HangCard,
+  type WallTime,
+} from '@crew-meetup/shared';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { t } from './i18n';
@@ -12,27 +20,44 @@ export function hangAsOf<H extends HangCard>(hang: H, now: Date): H {
   return { ...hang, state, refusal: relation ? null : state, waiting: false };
 }
 
-/** "Today", "Tomorrow" or a date, by the airport's calendar. */
-export function describeDay(at: Date, utcOffsetMinutes: number, now: Date): string {
-  // Noon in the phone's own zone is that same date, with no time-zone data needed.
-  const noonOf = (moment: Date): Date =>
-    new Date(`${wallTime(moment, utcOffsetMinutes).date}T12:00:00`);
-  const daysAhead = differenceInCalendarDays(noonOf(at), noonOf(now));
-  const near = (['yesterday', 'today', 'tomorrow'] as const)[daysAhead + 1];
-  if (near) return t(`hangs.time.${near}`);
-  return noonOf(at).toLocaleDateString(undefined, {
+/** A card knows only the offset at its own start. */
+export const steadyClock = (utcOffsetMinutes: number): AirportClock => ({
+  utcOffsetMinutes,
+  change: null,
+});
+
+const readClock = (at: Date, clock: AirportClock): WallTime => wallTime(at, utcOffsetAt(clock, at));
+
+export const timeOnClock = (at: Date, clock: AirportClock): string => readClock(at, clock).time;
+
+/** The airport's date as noon in the phone's own zone, which needs no time-zone data to show. */
+export const calendarDayOf = (at: Date, clock: AirportClock): Date =>
+  new Date(`${readClock(at, clock).date}T12:00:00`);
+
+export const describeDate = (at: Date, clock: AirportClock): string =>
+  calendarDayOf(at, clock).toLocaleDateString(undefined, {
     weekday: 'short',
     day: 'numeric',
     month: 'short',
   });
+
+/** "Today", "Tomorrow" or a date, by the airport's calendar. */
+export function describeDay(at: Date, clock: AirportClock, now: Date): string {
+  const daysAhead = differenceInCalendarDays(calendarDayOf(at, clock), calendarDayOf(now, clock));
+  const near = (['yesterday', 'today', 'tomorrow'] as const)[daysAhead + 1];
+  return near ? t(`hangs.time.${near}`) : describeDate(at, clock);
 }
 
 /** "Today 19:00", on the airport's clocks. */
-export const describeMoment = (at: Date, utcOffsetMinutes: number, now: Date): string =>
-  t('hangs.time.at', {
-    day: describeDay(at, utcOffsetMinutes, now),
-    time: wallTime(at, utcOffsetMinutes).time,
-  });
+export const describeMoment = (at: Date, clock: AirportClock, now: Date): string =>
+  t('hangs.time.at', { day: describeDay(at, clock, now), time: timeOnClock(at, clock) });
+
+export const describeStart = ({ startAt, utcOffsetMinutes }: HangCard, now: Date): string =>
+  describeMoment(new Date(startAt), steadyClock(utcOffsetMinutes), now);
+
+/** "Today 19:00 LHR time", for where nothing else names the airport. */
+export const describeStartAtAirport = (hang: HangCard, now: Date): string =>
+  t('hangs.time.atAirport', { when: describeStart(hang, now), airport: hang.airportIata });
 
 export function describeSpan(totalMinutes: number): string {
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];

@@ -20,7 +20,7 @@ interface OutboxState {
 export interface Outbox {
   state: StoreApi<OutboxState>;
   setTyped(hangId: string, text: string): void;
-  sendTyped(hangId: string, body: string): void;
+  send(hangId: string, body: string): void;
   start(): Unsubscribe;
 }
 
@@ -37,10 +37,9 @@ export function createOutbox({ socket, storage, currentMe }: AccountServices): O
 
   const transmit = (message: Unsent): void => void socket.send({ type: 'message', ...message });
 
-  function sendTyped(hangId: string, body: string): void {
+  function send(hangId: string, body: string): void {
     const message = { hangId, body, clientId: newRequestKey() };
     keep(({ unsent }) => ({ unsent: [...unsent, message] }));
-    setTyped(hangId, '');
     transmit(message);
   }
 
@@ -82,5 +81,5 @@ export function createOutbox({ socket, storage, currentMe }: AccountServices): O
     );
   }
 
-  return { state, setTyped, sendTyped, start };
+  return { state, setTyped, send, start };
 }

@@ -1,6 +1,7 @@
 import { messageSchema, type Message, type ServerFrame } from '@crew-meetup/shared';
 import pLimit from 'p-limit';
 import { stopAll, type Unsubscribe } from '@/lib/emitter';
+import { cacheUnread } from '@/lib/hang-cache';
 import { keys } from '@/lib/query-keys';
 import { withMessages, type CachedThread } from '@/lib/thread';
 import type { AccountServices } from './account-services';
@@ -58,9 +59,17 @@ export function createThreads({ api, socket, queryClient, refresh }: AccountServ
     change(message.hangId, (thread) => withMessages(thread, [message]));
   }
 
+  function setUnread(hangId: string, unread: number): void {
+    cacheUnread(queryClient, hangId, unread);
+    // An answer on its way may carry an older count.
+    const counting = [keys.hang(hangId), keys.allMyHangs];
+    void refresh(...counting.filter((queryKey) => queryClient.isFetching({ queryKey })));
+  }
+
   function receive(frame: ServerFrame): void {
     if (frame.type === 'message') add(messageSchema.parse(frame));
     else if (frame.type === 'sent') add(frame.message);
+    else if (frame.type === 'unread') setUnread(frame.hangId, frame.unread);
     // The socket carries only what comes after `lastSeq`.
     else if (frame.type === 'subscribed' && frame.lastSeq > lastSeqOf(frame.hangId)) {
       void refresh(keys.messages(frame.hangId));

@@ -1,127 +1,129 @@
-import { isLive, isOver, type HangCard } from '@crew-meetup/shared';
+import { isOver, type HangCard, type MyHang } from '@crew-meetup/shared';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NewMessages } from '@/components/thread/new-messages';
+import { UnreadLink } from '@/components/thread/unread-link';
+import { AvatarGroup } from '@/components/ui/avatar';
+import { CalendarTile } from '@/components/ui/calendar-tile';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/flex';
-import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/flex';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { describeCountdown, describeMoment } from '@/lib/hang-time';
-import { describeFilters, describeRefusal } from '@/lib/hang-words';
+import {
+  calendarDayOf,
+  describeCountdown,
+  describeStart,
+  describeStartAtAirport,
+  steadyClock,
+} from '@/lib/hang-time';
+import { describeRefusal, describeSpots, headcountOf, namesIn } from '@/lib/hang-words';
 import { size, space } from '@/theme';
 import { HangTags, RelationTag } from './hang-tags';
 import { HostButton } from './host-button';
 import { JoinButton } from './join-button';
 import { Seats } from './seats';
 
-interface HangListCardProps {
-  hang: HangCard;
+interface ListedProps<Listed> {
+  hang: Listed;
   now: Date;
-  /** For a list that spans airports. */
-  namesAirport?: boolean;
 }
 
-/** The top opens the hang, and the bottom holds its one action. */
-export const HangListCard = memo(function HangListCard(props: HangListCardProps): ReactNode {
+/** A hang at the member's airport, under its category's colour. */
+export const HangListCard = memo(function HangListCard({
+  hang,
+  now,
+}: ListedProps<HangCard>): ReactNode {
+  const tile = <IconTile icon={hang.category} tone={hang.category} size={52} />;
+  return <CardLayout hang={hang} now={now} tile={tile} when={describeStart(hang, now)} />;
+});
+
+/** One of the member's own hangs, at any airport, under its date. */
+export function MyHangCard({ hang, now }: ListedProps<MyHang>): ReactNode {
+  const day = calendarDayOf(new Date(hang.startAt), steadyClock(hang.utcOffsetMinutes));
+  const tile = (
+    <CalendarTile
+      month={day.toLocaleDateString(undefined, { month: 'short' })}
+      day={day.getDate()}
+      variant={hang.relation && !isOver(hang.state) ? 'ink' : 'inset'}
+    />
+  );
+  return (
+    <CardLayout hang={hang} now={now} tile={tile} when={describeStartAtAirport(hang, now)}>
+      <UnreadLink hang={hang} />
+    </CardLayout>
+  );
+}
+
+interface CardLayoutProps extends ListedProps<HangCard> {
+  tile: ReactNode;
+  when: string;
+  children?: ReactNode;
+}
+
+/** The top opens the hang, and the bottom holds its people and its one action. */
+function CardLayout({ hang, now, tile, when, children }: CardLayoutProps): ReactNode {
   const { t } = useTranslation();
-  const { hang } = props;
-  const { id, state, maxSize, spotsLeft, relation } = hang;
-  const taken = maxSize - spotsLeft;
+  const { id, state, relation, host } = hang;
   const open = (): void => router.push(`/hangs/${id}`);
+  const where = hang.areaText ?? describeRefusal(hang);
+  const category = t(`hangs.categories.${hang.category}`);
   return (
     <Card role="group" aria-label={hang.title} style={styles.card}>
       <Tappable onPress={open} style={styles.top}>
-        <Summary {...props} />
+        <Row gap="md" style={styles.summary}>
+          {tile}
+          <View style={styles.words}>
+            <Text preset="heading" numberOfLines={3}>
+              {hang.title}
+            </Text>
+            <Text preset="caption">
+              {when}
+              {!isOver(state) && (
+                <Text preset="caption" color="accent">
+                  {` · ${describeCountdown(new Date(hang.startAt), now)}`}
+                </Text>
+              )}
+            </Text>
+            <Text preset="caption" color="muted" numberOfLines={2}>
+              {host && relation !== 'host'
+                ? t('hangs.withHost', { category, name: host.firstName })
+                : category}
+              {where ? ` · ${where}` : ''}
+            </Text>
+          </View>
+        </Row>
+        <HangTags hang={hang} />
       </Tappable>
       <Row wrap style={styles.bottom}>
-        <View style={styles.seats} onStartShouldSetResponder={() => true} onResponderRelease={open}>
-          <Seats taken={taken} size={maxSize} faded={isOver(state)} />
-          <Text
-            preset={state === 'full' ? 'tag' : 'caption'}
-            color={state === 'full' ? 'warning' : 'muted'}
-          >
-            {state === 'open' && t('hangs.seats.left', { count: spotsLeft })}
-            {state === 'full' && t('hangs.states.full')}
-            {state === 'started' && t('hangs.seats.going', { taken, size: maxSize })}
-            {isOver(state) && relation && t(`hangs.mine.was.${relation}`)}
-          </Text>
-        </View>
+        <Row style={styles.people} onStartShouldSetResponder={() => true} onResponderRelease={open}>
+          <AvatarGroup names={namesIn(hang)} most={3} />
+          <View style={styles.seats}>
+            <Seats taken={headcountOf(hang)} size={hang.maxSize} faded={isOver(state)} />
+            <Text preset="caption" color={state === 'full' ? 'warning' : 'muted'}>
+              {isOver(state) && relation ? t(`hangs.mine.was.${relation}`) : describeSpots(hang)}
+            </Text>
+          </View>
+        </Row>
         <RelationTag hang={hang} />
         {/* A list reuses its rows, and a join under way must not move to another hang. */}
-        {!relation && <JoinButton key={id} hang={hang} onCard />}
+        {!relation && <JoinButton key={id} hang={hang} compact />}
         {relation && isOver(state) && (
           <HostButton compact variant="secondary" again={id} label={t(`hangs.again.${relation}`)} />
         )}
       </Row>
-      <NewMessages hang={hang} style={styles.messages} />
+      {children}
     </Card>
-  );
-});
-
-function Summary({ hang, now, namesAirport }: HangListCardProps): ReactNode {
-  const { t } = useTranslation();
-  const { state, host, areaText } = hang;
-  const startAt = new Date(hang.startAt);
-  const when = describeMoment(startAt, hang.utcOffsetMinutes, now);
-  const time = namesAirport ? t('hangs.time.atAirport', { when, airport: hang.airportIata }) : when;
-  const category = t(`hangs.categories.${hang.category}`);
-  const where = areaText ?? describeRefusal(hang);
-  return (
-    <>
-      <Row gap="md" style={styles.heading}>
-        <IconTile icon={hang.category} size={48} tone={isOver(state) ? 'neutral' : 'accent'} />
-        <View style={styles.fill}>
-          <Text preset="caption" color="muted" numberOfLines={1}>
-            {host && hang.relation !== 'host'
-              ? t('hangs.hostedBy', { category, name: host.firstName })
-              : category}
-          </Text>
-          <Text preset="heading" numberOfLines={3} style={styles.title}>
-            {hang.title}
-          </Text>
-        </View>
-      </Row>
-      <Column gap="xs">
-        <Row>
-          <Icon name="clock" size={16} color="muted" />
-          <Text preset="detail" style={styles.fill}>
-            {time}
-            {!isOver(state) && (
-              <Text preset="label" color="accent">{` · ${describeCountdown(startAt, now)}`}</Text>
-            )}
-          </Text>
-        </Row>
-        {where !== null && (
-          <Row>
-            <Icon name={areaText ? 'mapMarker' : 'lock'} size={16} color="muted" />
-            <Text preset="detail" color="muted" numberOfLines={2} style={styles.fill}>
-              {where}
-            </Text>
-          </Row>
-        )}
-      </Column>
-      {(!isLive(state) ||
-        (state === 'full' && hang.waiting) ||
-        describeFilters(hang).length > 0) && (
-        <Row wrap gap="xs">
-          <HangTags hang={hang} />
-        </Row>
-      )}
-    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
-  top: { gap: space.sm, padding: space.lg, paddingBottom: space.sm },
-  heading: { paddingBottom: 2 },
-  title: { fontSize: 17, lineHeight: 23 },
-  fill: { flex: 1 },
-  bottom: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  messages: { marginHorizontal: space.lg, marginBottom: space.lg },
-  seats: { flexGrow: 1, flexBasis: 100, minHeight: size.touch, justifyContent: 'center', gap: 3 },
+  card: { gap: space.sm, padding: 14 },
+  top: { gap: space.sm },
+  summary: { alignItems: 'flex-start' },
+  words: { flex: 1, gap: 1 },
+  bottom: { justifyContent: 'flex-end' },
+  people: { flexGrow: 1, flexBasis: 150, minHeight: size.touch },
+  seats: { flex: 1, gap: 2 },
 });

@@ -7,7 +7,7 @@ import { requireMembership } from '@/hooks/membership';
 import { requireOnline, useOnline } from '@/hooks/online';
 
 function openForm(again?: string): void {
-  if (!requireOnline() || !requireMembership()) return;
+  if (!requireOnline() || !requireMembership({ then: 'host', again })) return;
   router.push(again ? `/hangs/new?again=${again}` : '/hangs/new');
 }
 

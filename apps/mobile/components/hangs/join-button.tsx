@@ -6,14 +6,15 @@ import { useOnline } from '@/hooks/online';
 import { describeRefusal } from '@/lib/hang-words';
 import { t } from '@/lib/i18n';
 
-export function JoinButton({ hang, onCard }: { hang: HangCard; onCard?: boolean }): ReactNode {
+export function JoinButton({ hang, compact }: { hang: HangCard; compact?: boolean }): ReactNode {
   const { join, isJoining } = useJoin(hang);
   const isOnline = useOnline();
   const refusal = describeRefusal(hang);
   const label = t(isJoining ? 'hangs.join.joining' : 'hangs.join.label');
   return (
     <Button
-      compact={onCard}
+      compact={compact}
+      decides={hang.id}
       label={label}
       aria-label={t('hangs.join.spoken', { label, title: hang.title })}
       accessibilityHint={refusal ?? undefined}

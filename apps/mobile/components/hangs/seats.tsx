@@ -20,7 +20,7 @@ interface SeatsProps {
 export function Seats({ taken, size, large, faded }: SeatsProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const side = large ? 24 : size > 8 ? 14 : 18;
+  const side = large ? 24 : size > 8 ? 11 : 15;
   return (
     <View
       accessible
@@ -29,11 +29,16 @@ export function Seats({ taken, size, large, faded }: SeatsProps): ReactNode {
       style={[styles.row, { gap: large ? 3 : 2 }]}
     >
       {Array.from({ length: size }, (_, index) => {
-        const stroke = index < taken && !faded ? colors.accent : colors.outline;
+        const isMarked = index < taken && !faded;
+        const stroke = isMarked ? colors.accent : colors.outline;
         const line = { stroke, strokeWidth: 1.6, strokeLinecap: 'round' } as const;
         return (
           <Svg key={index} width={side} height={side} viewBox="0 0 24 24">
-            <Path d={CUSHION} {...line} fill={index < taken ? stroke : 'none'} />
+            <Path
+              d={CUSHION}
+              {...line}
+              fill={isMarked ? colors.lime : index < taken ? colors.rim : 'none'}
+            />
             <Path d={ARMRESTS} {...line} fill="none" />
           </Svg>
         );

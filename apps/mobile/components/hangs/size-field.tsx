@@ -1,24 +1,26 @@
 import { limits, smallestSize } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field } from '@/components/ui/field';
-import { Row } from '@/components/ui/flex';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Column, Row } from '@/components/ui/flex';
 import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
 import { describeSize } from '@/lib/hang-words';
 import { showToast } from '@/stores/toasts';
-import { size as metrics } from '@/theme';
+import { space, useTheme } from '@/theme';
 import { Seats } from './seats';
 
 interface SizeFieldProps {
   size: number;
   taken: number;
+  isSaving?: boolean;
   onChange(size: number): void;
 }
 
-/** The host's stepper, with the seats that it makes. */
-export function SizeField({ size, taken, onChange }: SizeFieldProps): ReactNode {
+/** The host's stepper, with the seats that it makes. It goes inside a card. */
+export function SizeField({ size, taken, isSaving, onChange }: SizeFieldProps): ReactNode {
   const { t } = useTranslation();
-  const label = t('hangs.form.size');
+  const { colors } = useTheme();
   const explainLimit = (end: 'min' | 'max'): void =>
     void showToast(
       end === 'min' && taken > limits.hang.size.min
@@ -26,22 +28,32 @@ export function SizeField({ size, taken, onChange }: SizeFieldProps): ReactNode 
         : t('errors.problems.size_out_of_range'),
     );
   return (
-    <Field label={label} hint={describeSize(size, taken)}>
-      {/* Seats may wrap, and the stepper must stay under the thumb. */}
-      <Row gap="md" style={{ alignItems: 'flex-start' }}>
+    <Column gap="sm">
+      <View style={styles.stepper}>
         <Stepper
-          hideLabel
-          label={label}
+          label={t('hangs.form.size')}
           value={size}
           min={smallestSize(taken)}
           max={limits.hang.size.max}
           onChange={onChange}
           onLimit={explainLimit}
         />
-        <Row grow style={{ minHeight: metrics.control }}>
-          <Seats large taken={taken} size={size} />
-        </Row>
+      </View>
+      <Row style={styles.seats}>
+        <Seats large taken={taken} size={size} />
+        {isSaving && (
+          <ActivityIndicator aria-label={t('hangs.seats.saving')} color={colors.muted} />
+        )}
       </Row>
-    </Field>
+      <Text preset="caption" color="muted">
+        {describeSize(size, taken)}
+      </Text>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The stepper brings a card's padding of its own.
+  stepper: { marginHorizontal: -space.lg, marginVertical: -space.sm },
+  seats: { justifyContent: 'space-between' },
+});

@@ -1,21 +1,42 @@
-import { messageBodyInput } from '@crew-meetup/shared';
+import { HOUR_MS, messageBodyInput, type HangCard } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SendBox } from '@/components/forms/send-box';
 import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/flex';
 import { useSocketOpen } from '@/hooks/socket';
 import { useTypedMessage } from '@/hooks/thread';
 import { showToast } from '@/stores/toasts';
+import { space } from '@/theme';
 
-export function Composer({ hangId, onSent }: { hangId: string; onSent(): void }): ReactNode {
+const ONE_TAP_MESSAGES = ['onMyWay', 'here', 'late'] as const;
+const ONE_TAP_LEAD_MS = HOUR_MS;
+
+interface ComposerProps {
+  hang: HangCard;
+  now: Date;
+  /** The thread's last message, if it is the member's own. A second tap doesn't repeat it. */
+  justSaid: string | undefined;
+  onSent(): void;
+}
+
+export function Composer({ hang, now, justSaid, onSent }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const isConnected = useSocketOpen();
-  const { text, setText, sendText } = useTypedMessage(hangId);
+  const { text, setText, sendText } = useTypedMessage(hang.id);
+  const isMeetingSoon = Date.parse(hang.startAt) - now.getTime() <= ONE_TAP_LEAD_MS;
 
   function send(body: string): void {
-    if (!isConnected) return void showToast(t('thread.notConnected'), { tone: 'warning' });
     sendText(body);
     onSent();
+  }
+
+  function sendTyped(body: string): void {
+    if (!isConnected) return void showToast(t('thread.notConnected'), { tone: 'warning' });
+    setText('');
+    send(body);
   }
 
   return (
@@ -24,10 +45,26 @@ export function Composer({ hangId, onSent }: { hangId: string; onSent(): void })
         <Banner
           role="status"
           aria-live="polite"
-          tone="warning"
           icon="offline"
           message={t('thread.reconnecting')}
         />
+      )}
+      {isConnected && isMeetingSoon && text === '' && (
+        <Row wrap gap="xs">
+          {ONE_TAP_MESSAGES.map((name) => t(`thread.oneTap.${name}`)).map((body) => (
+            <Button
+              key={body}
+              compact
+              decides
+              variant="secondary"
+              label={body}
+              aria-label={t('thread.oneTap.spoken', { body })}
+              disabled={body === justSaid}
+              onPress={() => send(body)}
+              style={styles.oneTap}
+            />
+          ))}
+        </Row>
       )}
       <SendBox
         label={t('thread.message')}
@@ -37,8 +74,10 @@ export function Composer({ hangId, onSent }: { hangId: string; onSent(): void })
         value={text}
         unavailable={!isConnected}
         onChangeText={setText}
-        onSend={send}
+        onSend={sendTyped}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ oneTap: { flexGrow: 1, paddingHorizontal: space.sm } });

@@ -1,4 +1,4 @@
-import type { Hang } from '@crew-meetup/shared';
+import type { HangCard } from '@crew-meetup/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { makeStyles, radius, size, space } from '@/theme';
 
 /** Where to meet, kept above the thread. It leads to the hang. */
-export function PinnedArea({ hang: { id, areaText } }: { hang: Hang }): ReactNode {
+export function PinnedArea({ hang: { id, areaText } }: { hang: HangCard }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -32,10 +32,10 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginVertical: space.sm,
+    marginBottom: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.input,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.card,
   },
   area: { flex: 1 },
 }));

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/data/query-state';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useHang } from '@/hooks/hangs';
+import { useKnownHang } from '@/hooks/hangs';
 import { useNow } from '@/hooks/now';
-import { hangAsOf } from '@/lib/hang-time';
 import { Conversation } from './conversation';
 
 /** The thread closes as soon as the member is no longer in the hang. */
@@ -14,9 +13,8 @@ export function ThreadScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
-  const query = useHang(id);
-  if (query.data?.relation)
-    return <Conversation key={id} hang={hangAsOf(query.data, now)} now={now} />;
+  const { hang, query } = useKnownHang(id, now);
+  if (hang?.relation) return <Conversation key={id} hang={hang} detail={query.data} now={now} />;
   return (
     <Screen title={t('thread.title')}>
       <QueryState query={query}>

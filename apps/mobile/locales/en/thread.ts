@@ -1,7 +1,16 @@
 export const thread = {
   title: 'Thread',
-  empty: 'No messages yet',
-  emptyHint: 'Say hello, or how to spot you. Only people in this hang can read it.',
+  empty: {
+    new: {
+      title: 'No messages yet',
+      body: 'Say hello, or how to spot you. Only people in this hang can read it.',
+    },
+    silent: { title: 'No messages', body: 'Nobody wrote in this thread.' },
+    purged: {
+      title: 'This thread was deleted',
+      body: 'Messages are deleted {{days}} days after a hang ends.',
+    },
+  },
   unread_one: '{{count}} new message',
   unread_other: '{{count}} new messages',
   outsider: 'Only for people in this hang',
@@ -18,12 +27,32 @@ export const thread = {
     ended: 'This hang has ended, so its thread is read-only.',
   },
   lines: {
-    resized: 'The host changed the group size to {{size}}',
+    joined: '{{name}} joined',
+    left: '{{name}} left',
+    own: { joined: 'You joined', left: 'You left' },
+    moved: 'The host moved the start',
+    movedBetween: 'The host moved the start from {{from}} to {{to}}',
+    resized: 'The host changed the group size to {{body}}',
+    title_changed: 'The host changed the title',
     area_changed: 'The host changed the meeting area',
+    to: {
+      title_changed: 'The host changed the title to “{{body}}”',
+      area_changed: 'The host changed the meeting area to “{{body}}”',
+    },
     note_changed: 'The host changed the note',
     cancelled: 'The hang was cancelled',
   },
+  oneTap: {
+    onMyWay: 'On my way',
+    here: 'I’m here',
+    late: '10 minutes late',
+    spoken: 'Send “{{body}}”',
+  },
+  you: 'You',
   spoken: '{{name}}: {{body}}',
   profileOf: '{{name}}’s profile',
+  copy: 'Copy',
+  openLink: 'Open {{host}}',
+  linkFailed: 'This phone has no app that opens the link.',
   report: 'Report message',
 } as const;

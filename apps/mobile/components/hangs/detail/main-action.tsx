@@ -1,4 +1,4 @@
-import { isOver, type HangCard } from '@crew-meetup/shared';
+import { isOver, type Hang, type HangCard } from '@crew-meetup/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { HostButton } from '../host-button';
 import { JoinButton } from '../join-button';
 
 /** The detail's footer: the thread for those who are in, and the way in for everyone else. */
-export function MainAction({ hang, canWait }: { hang: HangCard; canWait: boolean }): ReactNode {
+export function MainAction({ hang, detail }: { hang: HangCard; detail?: Hang }): ReactNode {
   const { t } = useTranslation();
   const { id, state, relation, refusal, waiting } = hang;
   const { visible } = useVisibility();
@@ -21,7 +21,11 @@ export function MainAction({ hang, canWait }: { hang: HangCard; canWait: boolean
   if (relation) {
     const openThread = (): void => router.push(`/hangs/${id}/thread`);
     if (!isOver(state)) {
-      return <Button icon="comment" label={t('hangs.detail.thread')} onPress={openThread} />;
+      const count = detail?.unread ?? 0;
+      const label =
+        count > 0 ? t('hangs.detail.unreadThread', { count }) : t('hangs.detail.thread');
+      // It takes the place of Join, under a finger that may be tapping twice.
+      return <Button decides icon="comment" label={label} onPress={openThread} />;
     }
     return (
       <>
@@ -47,7 +51,7 @@ export function MainAction({ hang, canWait }: { hang: HangCard; canWait: boolean
         </Text>
       )}
       <JoinButton hang={hang} />
-      {(isWaiting || (state === 'full' && canWait)) && <WaitButton hang={hang} />}
+      {(isWaiting || (state === 'full' && detail?.canWait)) && <WaitButton hang={hang} />}
     </>
   );
 }
@@ -58,6 +62,7 @@ function WaitButton({ hang: { id, waiting } }: { hang: HangCard }): ReactNode {
   const [start, stop] = [useWaitForSpot(id), useStopWaiting(id)];
   return (
     <Button
+      decides={`${id}:${waiting}`}
       variant={waiting ? 'secondary' : 'primary'}
       icon={waiting ? undefined : 'bell'}
       label={t(waiting ? 'hangs.waiting.stop' : 'hangs.waiting.ask')}

@@ -8,13 +8,27 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { ItemRow } from '@/components/ui/item-row';
-import { SectionHeading } from '@/components/ui/section-heading';
 import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/account';
 import { useRemoveGuest } from '@/hooks/hangs';
 import { requireOnline, useOnline } from '@/hooks/online';
 import type { NamedPerson } from '@/hooks/people';
 import { useCrewFacts } from '@/hooks/profile';
+import { describeSpots, headcountOf } from '@/lib/hang-words';
+import { Seats } from '../seats';
+
+export function SeatCount({ hang }: { hang: HangCard }): ReactNode {
+  const { state, maxSize } = hang;
+  return (
+    <Row wrap style={{ justifyContent: 'space-between' }}>
+      <Seats large taken={headcountOf(hang)} size={maxSize} faded={isOver(state)} />
+      <Text preset="label" color={state === 'full' ? 'warning' : 'muted'} aria-live="polite">
+        {describeSpots(hang)}
+      </Text>
+    </Row>
+  );
+}
 
 interface ParticipantsProps {
   hang: HangCard;
@@ -38,9 +52,6 @@ export function Participants({
   const hostTag = <Tag tone="accent" label={t('hangs.detail.host')} />;
   return (
     <View>
-      <SectionHeading
-        title={t(isOver(state) ? 'hangs.detail.pastPeople' : 'hangs.detail.people')}
-      />
       {members.map((seat, index) =>
         seat.id === null ? (
           <ItemRow

@@ -1,0 +1,1 @@
+export { EditHangScreen as default } from '@/components/hangs/edit/edit-hang-screen';
