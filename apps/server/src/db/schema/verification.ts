@@ -53,8 +53,6 @@ export const verifications = pgTable(
       .$type<{ staffId: string; text: string; at: string }[]>()
       .notNull()
       .default([]),
-    /** It was in the queue when staff were last told that the queue is late. */
-    staffReminded: flag(),
     revoked: flag(),
     leasedBy: uuid(),
     leaseEndsAt: instant(),
@@ -93,6 +91,8 @@ export const decisions = pgTable(
     /** Of its row in the staff log. */
     seq: bigint({ mode: 'number' }).primaryKey(),
     verificationId: submissionReference(),
+    /** Follows from the request's Idempotency-Key. Null for what 0.1.0 decided. */
+    requestId: uuid(),
     state: text().$type<'approved' | 'rejected'>().notNull(),
     ...decisionDetails(),
   },
