@@ -5,11 +5,24 @@ import { json, text } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
 import { SMTPServer } from 'smtp-server';
 
-/** A mail server and a text gateway on loopback, which keep the codes that they are sent. */
+/** Enough for the service's own plain-text mail. */
+function readMail(raw: string) {
+  const [head, ...body] = raw.split('\r\n\r\n');
+  return {
+    subject: /^Subject: (.*)/m.exec(head.replace(/\r\n\s+/g, ' '))![1],
+    text: body.join('\n\n').replaceAll('=\r\n', '').replaceAll('\r\n', '\n').trim(),
+  };
+}
+
+/** A mail server and a text gateway on loopback, which keep what they are sent. */
 export async function startInbox() {
   const codes = new Map<string, string[]>();
-  const keep = (to: string, message: string) =>
-    codes.set(to, [...(codes.get(to) ?? []), /(\d{6}) is your/.exec(message)![1]]);
+  const others: { to: string; subject: string; text: string }[] = [];
+  function keep(to: string, message: { subject: string; text: string }) {
+    const code = /(\d{6}) is your/.exec(message.subject)?.[1];
+    if (code) codes.set(to, [...(codes.get(to) ?? []), code]);
+    else others.push({ to, ...message });
+  }
 
   const mail = new SMTPServer({
     authOptional: true,
@@ -18,7 +31,7 @@ export async function startInbox() {
     closeTimeout: 1,
     onData: (stream, { envelope }, done) =>
       void text(stream).then((message) => {
-        keep(envelope.rcptTo[0].address, message);
+        keep(envelope.rcptTo[0].address, readMail(message));
         done();
       }),
   });
@@ -26,7 +39,7 @@ export async function startInbox() {
   mail.on('error', () => undefined);
   const gateway = createServer(async (request, response) => {
     const message = (await json(request)) as { to: string; text: string };
-    keep(message.to, message.text);
+    keep(message.to, { subject: message.text, text: message.text });
     response.end();
   });
   const listeners = [mail.listen(0, '127.0.0.1'), gateway.listen(0, '127.0.0.1')];
@@ -43,6 +56,9 @@ export async function startInbox() {
       await expect.poll(() => codes.get(to)?.length ?? 0, `a code for ${to}`).toBeGreaterThan(0);
       return codes.get(to)!.shift()!;
     },
+    /** Every email or text so far but the codes. */
+    mailTo: (address: string) =>
+      others.filter(({ to }) => to === address).map(({ subject, text }) => ({ subject, text })),
     close() {
       mail.close();
       gateway.close();

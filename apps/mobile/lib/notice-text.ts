@@ -1,12 +1,33 @@
-import type { Notice } from '@crew-meetup/shared';
+import type { HangStart, Me, Notice } from '@crew-meetup/shared';
+import type { Href } from 'expo-router';
+import { describeMoment } from './hang-time';
 import { t } from './i18n';
 
-export const noticeText = ({ kind, hangTitle }: Notice): string =>
-  t(`notices.${kind}`, { title: hangTitle ?? t('notices.untitled') });
+export const noticeText = ({ kind, hangTitle, guest, areaText }: Notice): string =>
+  t(`notices.kinds.${areaText ? 'area_changed' : kind}`, {
+    title: hangTitle ?? '',
+    name: guest?.firstName ?? t('notices.aGuest'),
+  });
 
-export const isGoodNews = ({ kind }: Notice): boolean =>
-  kind === 'verification_approved' || kind === 'spot_open';
+/** The old and new time, the new area, or a reviewer's reason. */
+export function noticeDetail({ move, areaText, reason }: Notice, now: Date): string | null {
+  const describe = ({ startAt, utcOffsetMinutes }: HangStart): string =>
+    describeMoment(new Date(startAt), utcOffsetMinutes, now);
+  return move
+    ? t('notices.move', { from: describe(move.from), to: describe(move.to) })
+    : (areaText ?? reason);
+}
 
-/** Someone who was removed has nothing to do there, and a hang that staff hid has no title or page. */
-export const hangToOpen = ({ kind, hangId, hangTitle }: Notice): string | null =>
-  kind === 'hang_removed' || hangTitle === null ? null : hangId;
+const ASKS_FOR_PHOTOS: Notice['kind'][] = [
+  'verification_rejected',
+  'verification_expired',
+  'badge_expiring',
+];
+
+/** An applicant's one screen says all that their notices do, and a removed guest has no hang. */
+export function noticeDestination(notice: Notice, me: Me | undefined): Href | undefined {
+  const { kind, hangId, hangHidden } = notice;
+  if (me?.status !== 'verified' || hangHidden || kind === 'hang_removed') return undefined;
+  if (hangId) return `/hangs/${hangId}`;
+  return ASKS_FOR_PHOTOS.includes(kind) ? '/reverify' : undefined;
+}

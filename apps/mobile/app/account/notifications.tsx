@@ -1,1 +1,1 @@
-export { NoticesScreen as default } from '@/components/notices/notices-screen';
+export { NoticeSwitchesScreen as default } from '@/components/notices/switches-screen';

@@ -1,77 +1,74 @@
-import {
-  noticeSwitchesSchema,
-  noticeTopics,
-  type Notice,
-  type NoticeSwitches,
-} from '@crew-meetup/shared';
+import type { Notice } from '@crew-meetup/shared';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedScreen } from '@/components/data/paged-screen';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ItemRow } from '@/components/ui/item-row';
-import { SectionHeading } from '@/components/ui/section-heading';
+import { Row } from '@/components/ui/flex';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { EmptyState } from '@/components/ui/states';
-import { SwitchRow } from '@/components/ui/switch-row';
+import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/account';
-import { useNotices, useNoticeSwitch } from '@/hooks/notices';
+import { useNotices } from '@/hooks/notices';
 import { useNow } from '@/hooks/now';
 import { timeAgo } from '@/lib/dates';
-import { hangToOpen, isGoodNews, noticeText } from '@/lib/notice-text';
+import { noticeDestination } from '@/lib/notice-text';
+import { NoticeSummary } from './notice-summary';
 
-const TOPIC_ICONS = { review: 'badge', hangs: 'calendar', spots: 'users' } as const;
-
-function TopicSwitch({ topic }: { topic: keyof NoticeSwitches }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <SwitchRow
-      title={t(`notices.switches.${topic}.title`)}
-      subtitle={t(`notices.switches.${topic}.body`)}
-      {...useNoticeSwitch(topic)}
-    />
-  );
+interface NoticeCardProps {
+  notice: Notice;
+  now: Date;
+  openedAt: Date;
 }
 
-function NoticeRow({ notice, now }: { notice: Notice; now: Date }): ReactNode {
-  const { kind, reason, createdAt } = notice;
-  const hangId = hangToOpen(notice);
-  const canOpen = useMe().status === 'verified' && hangId !== null;
+function NoticeCard({ notice, now, openedAt }: NoticeCardProps): ReactNode {
+  const { t } = useTranslation();
+  const destination = noticeDestination(notice, useMe());
+  // It keeps its tag for this visit, though being seen has read it.
+  const isNew = notice.readAt === null || new Date(notice.readAt) > openedAt;
   return (
-    <ItemRow
-      leading={
-        <IconTile
-          icon={TOPIC_ICONS[noticeTopics[kind]]}
-          tone={isGoodNews(notice) ? 'good' : 'neutral'}
-        />
-      }
-      title={noticeText(notice)}
-      subtitle={[reason, timeAgo(createdAt, now)].filter(Boolean).join(' · ')}
-      onPress={canOpen ? () => router.push(`/hangs/${hangId}`) : undefined}
-    />
+    <Card onPress={destination && (() => router.navigate(destination))}>
+      <NoticeSummary
+        notice={notice}
+        now={now}
+        trailing={
+          destination && (
+            <Row style={{ alignSelf: 'center' }}>
+              <Icon name="chevronRight" color="faint" />
+            </Row>
+          )
+        }
+      >
+        <Row wrap>
+          {isNew && <Tag tone="lime" label={t('notices.new')} />}
+          <Text preset="overline" color="faint">
+            {timeAgo(notice.createdAt, now)}
+          </Text>
+        </Row>
+      </NoticeSummary>
+    </Card>
   );
 }
 
 export function NoticesScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const [openedAt] = useState(now);
   return (
     <PagedScreen
-      title={t('notices.title')}
-      header={
-        <>
-          <Text color="muted">{t('notices.intro')}</Text>
-          <Card rows>
-            {noticeSwitchesSchema.keyof().options.map((topic) => (
-              <TopicSwitch key={topic} topic={topic} />
-            ))}
-          </Card>
-          <SectionHeading title={t('notices.recent')} />
-        </>
+      spaced
+      title={t('notices.listTitle')}
+      action={
+        <IconButton
+          icon="settings"
+          label={t('notices.openSwitches')}
+          onPress={() => router.navigate('/account/notifications')}
+        />
       }
       list={useNotices()}
-      renderItem={({ item }) => <NoticeRow notice={item} now={now} />}
+      renderItem={({ item }) => <NoticeCard notice={item} now={now} openedAt={openedAt} />}
       empty={
         <EmptyState icon="bell" title={t('notices.emptyTitle')} message={t('notices.emptyBody')} />
       }

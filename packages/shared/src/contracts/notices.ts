@@ -7,11 +7,22 @@ import type { Route } from './route';
 export const noticeSwitchesSchema = z.object({
   review: z.boolean(),
   hangs: z.boolean(),
+  guests: z.boolean(),
   spots: z.boolean(),
+  messages: z.boolean(),
+  /** Off stops every email and text but the sign-in code. */
+  outsideApp: z.boolean(),
 });
 export type NoticeSwitches = z.output<typeof noticeSwitchesSchema>;
 
-export const defaultNoticeSwitches: NoticeSwitches = { review: true, hangs: true, spots: true };
+export const defaultNoticeSwitches: NoticeSwitches = {
+  review: true,
+  hangs: true,
+  guests: true,
+  spots: true,
+  messages: true,
+  outsideApp: true,
+};
 
 /** Each kind of notice, and the switch in Settings that governs its banner and its email. */
 export const noticeTopics = {
@@ -27,22 +38,23 @@ export const noticeTopics = {
   hang_removed: 'hangs',
   hang_moved: 'hangs',
   hang_changed: 'hangs',
-  guest_joined: 'hangs',
-  guest_left: 'hangs',
-  messages_unread: 'hangs',
+  guest_joined: 'guests',
+  guest_left: 'guests',
+  messages_unread: 'messages',
   spot_open: 'spots',
 } as const;
 export type NoticeKind = keyof typeof noticeTopics;
 
 export const noticeSchema = z.object({
   id: z.string(),
-  kind: z.enum(Object.keys(noticeTopics) as NoticeKind[]),
+  /** Unread messages are a notice by email alone. The app has each hang's `unread`. */
+  kind: z.enum(Object.keys(noticeTopics) as NoticeKind[]).exclude(['messages_unread']),
   hangId: z.string().nullable(),
   hangTitle: z.string().nullable(),
   /** Staff have hidden the hang, so it can't be opened. */
   hangHidden: z.boolean(),
-  /** For `spot_open`: where the member has to be to take it. */
-  airportIata: z.string().nullable(),
+  /** For `spot_open`: where the member has to be to take it, and by when. */
+  spot: z.object({ airportIata: z.string(), closesAt: instant }).nullable(),
   /** For `hang_moved`: from the start that the member last knew to the present one. */
   move: hangMoveSchema.nullable(),
   /** For `hang_changed`, when it is the area that changed. */

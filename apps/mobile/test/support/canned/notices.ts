@@ -6,7 +6,7 @@ export const aNotice = (changes = {}) => ({
   hangId: idOf(100),
   hangTitle: 'Flat whites in T5',
   hangHidden: false,
-  airportIata: null,
+  spot: null,
   move: null,
   areaText: null,
   guest: null,
@@ -17,8 +17,13 @@ export const aNotice = (changes = {}) => ({
   ...changes,
 });
 
+export const noticeList = (...items) => ({
+  ...pageOf(items),
+  unread: items.filter(({ readAt }) => !readAt).length,
+});
+
 export const noticesReplies = {
-  listNotices: { ...pageOf([]), unread: 0 },
+  listNotices: noticeList(),
   dismissNotices: done,
   readNotices: done,
 };

@@ -80,7 +80,7 @@ async function sendText(
 async function send(context: Context, userId: string, claimed: Claimed): Promise<void> {
   const [member] = await context.db.select().from(users).where(eq(users.id, userId));
   const switches = { ...defaultNoticeSwitches, ...member?.noticeSwitches };
-  if (!member || member.suspendedAt) return;
+  if (!member || member.suspendedAt || !switches.outsideApp) return;
   const hasEmail = member.identifier.includes('@');
   const tooOld = earlier(context.clock(), limits.noticeRetriedForMs);
   const news = claimed

@@ -1,5 +1,5 @@
 import { rejectionText, type Notice, type NoticeKind } from '@crew-meetup/shared';
-import { and, count, desc, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
 import { hangs, notices, users, verifications } from '../../db/schema';
 import { asAuthor, personShownTo } from '../../db/visibility';
@@ -19,8 +19,11 @@ const PINNED_KINDS: NoticeKind[] = [
 ];
 
 const isPinned = sql<boolean>`(${inArray(notices.kind, PINNED_KINDS)} and not ${notices.dismissed})`;
-const isOwn = eq(notices.userId, sql.placeholder('userId'));
-const isOnPage = and(isOwn, lt(notices.seq, sql.placeholder('before')));
+const isListed = and(
+  eq(notices.userId, sql.placeholder('userId')),
+  ne(notices.kind, 'messages_unread'),
+);
+const isOnPage = and(isListed, lt(notices.seq, sql.placeholder('before')));
 
 const selectNotices = (name: string, where?: SQL) =>
   prepare(name, (db) =>
@@ -53,7 +56,7 @@ const countUnread = prepare('unread_notices', (db) =>
   db
     .select({ unread: count() })
     .from(notices)
-    .where(and(isOwn, isNull(notices.readAt), stillTrue)),
+    .where(and(isListed, isNull(notices.readAt), stillTrue)),
 );
 
 type NoticeRow = Awaited<ReturnType<typeof selectOne>>[number];
@@ -61,10 +64,13 @@ type NoticeRow = Awaited<ReturnType<typeof selectOne>>[number];
 /** The new time and area are the hang's own, so a notice can't state an outdated one. */
 const toNotice = ({ notice, pinned, hang, guest, ...rejection }: NoticeRow): Notice => ({
   id: notice.id,
-  kind: notice.kind,
+  kind: notice.kind as Notice['kind'],
   hangId: notice.hangId,
   hangTitle: notice.hangTitle ?? hang?.title ?? null,
-  airportIata: hang && notice.kind === 'spot_open' ? hang.airportIata : null,
+  spot:
+    hang && notice.kind === 'spot_open'
+      ? { airportIata: hang.airportIata, closesAt: hang.startAt.toISOString() }
+      : null,
   move: hang &&
     notice.movedFrom && {
       from: notice.movedFrom,

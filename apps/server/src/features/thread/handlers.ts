@@ -1,1 +1,2 @@
-export { listMessages, markThreadRead } from './thread';
+export { markThreadRead } from './read-marks';
+export { listMessages } from './thread';

@@ -21,12 +21,10 @@ import { hangMembers, hangMessages, hangs, users } from '../../db/schema';
 import { asAuthor, personShownTo, writingShownTo } from '../../db/visibility';
 import { Failure, found } from '../../failure';
 import type { Context } from '../context';
-import { DONE, type Handler } from '../handler';
-import { assertNotOver, withLockedHang } from '../hangs/changes';
+import type { Handler } from '../handler';
+import { assertNotOver } from '../hangs/changes';
 import { findHang, isSeated } from '../hangs/records';
-import { unreadCounts } from '../hangs/unread';
 import { queueWrite } from '../hangs/write-queue';
-import { clearUnreadMessagesNotice, markHangNoticesRead } from '../notices/marking';
 import { firstSendTime } from '../notices/notices';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
 import { earlier } from '../time';
@@ -188,29 +186,6 @@ export async function postMessage(
   if (inserted) events.publish({ type: 'unread', hangId, userIds: inserted.readerIds });
   return toMessage({ message, author: personOf(viewer) });
 }
-
-export const markThreadRead: Handler<'markThreadRead'> = (context, { viewer, params, body }) =>
-  // Locked, or a message written meanwhile would rely on a notice that is about to go.
-  withLockedHang(context, params.id, async (work) => {
-    const { id: hangId } = params;
-    const lastSeq = await threadEndFor(work.tx, hangId, viewer.id);
-    const seq = Math.min(body.seq, lastSeq);
-    await work.tx
-      .update(hangMembers)
-      .set({ readSeq: seq })
-      .where(
-        and(
-          eq(hangMembers.hangId, hangId),
-          eq(hangMembers.userId, viewer.id),
-          lt(hangMembers.readSeq, seq),
-        ),
-      );
-    const [own] = await unreadCounts(work.tx, hangId, [viewer.id]);
-    if (own?.unread === 0) await clearUnreadMessagesNotice(work, viewer.id, hangId);
-    if (seq === lastSeq) await markHangNoticesRead(work, viewer.id, hangId);
-    work.emit({ type: 'unread', hangId, userIds: [viewer.id] });
-    return DONE;
-  });
 
 export const sweepThreads = (context: Context): Promise<void> =>
   transact(context, async ({ tx, now }) => {
