@@ -53,6 +53,8 @@ export const verifications = pgTable(
       .$type<{ staffId: string; text: string; at: string }[]>()
       .notNull()
       .default([]),
+    /** When staff were told that the queue, with this in it, was late. */
+    staffRemindedAt: instant(),
     revoked: flag(),
     leasedBy: uuid(),
     leaseEndsAt: instant(),

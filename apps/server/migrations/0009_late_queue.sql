@@ -1,0 +1,1 @@
+ALTER TABLE "verifications" ADD COLUMN "staff_reminded_at" timestamp (3) with time zone;
