@@ -13,7 +13,10 @@ function layoutFaults() {
     shown('div', top).filter((node) => getComputedStyle(node)[axis] === 'auto');
 
   const strips = scrollers('overflowX');
-  const controls = shown('[role=button], [role=radio], [role=switch], input, textarea', top);
+  const controls = shown(
+    '[role=button], [role=radio], [role=checkbox], [role=switch], input, textarea',
+    top,
+  );
   const texts = shown('[dir=auto]:not(input, textarea)', top);
   for (const node of [...controls, ...texts]) {
     const { left, right } = node.getBoundingClientRect();
@@ -29,6 +32,19 @@ function layoutFaults() {
   }
   for (const node of controls) {
     if (Math.min(node.offsetWidth, node.offsetHeight) < 44) report('too small to tap', node);
+  }
+
+  for (const toast of shown('[aria-live] [role=status]', top)) {
+    const box = toast.getBoundingClientRect();
+    const covered = new Set<HTMLElement>();
+    for (let x = box.left; x < box.right; x += 20) {
+      for (const y of [box.top + 1, (box.top + box.bottom) / 2, box.bottom - 1]) {
+        for (const node of document.elementsFromPoint(x, y)) covered.add(node as HTMLElement);
+      }
+    }
+    for (const node of [...controls, ...(top.role === 'main' ? shown('[role=tab]') : [])]) {
+      if (covered.has(node) && !toast.contains(node)) report('under a toast', node);
+    }
   }
 
   const [content] = scrollers('overflowY');

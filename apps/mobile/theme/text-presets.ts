@@ -12,7 +12,7 @@ export const textPresets = {
   display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 46, letterSpacing: -1.2 },
   hero: { fontFamily: fonts.bold, fontSize: 27, lineHeight: 32, letterSpacing: -0.7 },
   title: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 26, letterSpacing: -0.4 },
-  heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
+  heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   strong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
   smallLabel: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },

@@ -66,7 +66,7 @@ export function AvatarGroup({
 }: AvatarGroupProps): ReactNode {
   const { colors } = useTheme();
   const shown = names.length > most ? names.slice(0, most - 1) : names;
-  const overlap = size * 0.3;
+  const overlap = size / 4;
   const ring = [styles.ring, { backgroundColor: colors[on], marginLeft: -overlap }];
   return (
     <View aria-hidden style={{ flexDirection: 'row', paddingLeft: overlap - styles.ring.padding }}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space, textScales } from '@/theme';
@@ -23,11 +23,12 @@ export function ScreenTitleBar({
   onBack,
 }: ScreenTitleBarProps): ReactNode {
   const { t } = useTranslation();
+  const [actionWidth, setActionWidth] = useState<number>(size.touch);
   const line = { center: !large, numberOfLines: 2, maxFontSizeMultiplier: textScales.headline };
   return (
     <Row style={[styles.bar, large && styles.largeBar]}>
       {!large && (
-        <Row style={styles.side}>
+        <Row style={[styles.side, styles.start, { width: actionWidth }]}>
           {onBack && <IconButton icon="back" label={t('common.back')} onPress={() => onBack()} />}
         </Row>
       )}
@@ -41,7 +42,12 @@ export function ScreenTitleBar({
           </Text>
         )}
       </View>
-      <Row style={styles.side}>{action}</Row>
+      <Row
+        style={styles.side}
+        onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
+      >
+        {action}
+      </Row>
     </Row>
   );
 }
@@ -50,5 +56,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: size.row, paddingVertical: space.sm },
   largeBar: { minHeight: size.row + space.xs, paddingTop: space.md },
   side: { minWidth: size.touch },
-  words: { flex: 1 },
+  // As wide as the action, which centres the title, until the title needs the room.
+  start: { flexShrink: 10_000 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

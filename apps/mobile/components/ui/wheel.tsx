@@ -6,9 +6,10 @@ import {
   type KeyboardEvent,
   type ReactNode,
 } from 'react';
-import { Platform, Pressable, ScrollView, View, type ViewProps } from 'react-native';
+import { Platform, ScrollView, View, type ViewProps } from 'react-native';
 import { playHaptic } from '@/services/haptics';
 import { makeStyles, radius, size, textScales } from '@/theme';
+import { isWithin } from './is-nearestRow';
 import { Text } from './text';
 
 interface WheelColumnProps<T> extends Pick<ViewProps, 'style'> {
@@ -22,7 +23,7 @@ interface WheelColumnProps<T> extends Pick<ViewProps, 'style'> {
 const ROW = size.touch;
 const ROWS_EACH_SIDE = 2;
 /** Browsers don't all report the end of a scroll, so a pause this long counts as one. */
-const RESTED_MS = 150;
+const RESTED_MS = 120;
 const KEY_STEPS: Record<string, number> = {
   ArrowUp: 1,
   ArrowDown: -1,
@@ -43,14 +44,15 @@ export function Wheel<T extends string | number>({
 }: WheelColumnProps<T>): ReactNode {
   const styles = useStyles();
   const scroll = useRef<ScrollView>(null);
-  const within = (row: number): number => Math.min(options.length - 1, Math.max(0, row));
-  const chosen = within(options.findIndex((option) => option.value === value));
+  const scrolledAt = useRef(0);
+  const nearestRow = (row: number): number => Math.min(options.length - 1, Math.max(0, row));
+  const chosen = nearestRow(options.findIndex((option) => option.value === value));
   /** The row in the middle, while a scroll has taken that away from the chosen one. */
   const [passing, setPassing] = useState<number | null>(null);
   const [isTouched, setTouched] = useState(false);
 
   function choose(row: number): void {
-    const option = options[within(row)];
+    const option = options[nearestRow(row)];
     setPassing(null);
     if (option && option.value !== value) onChange(option.value);
   }
@@ -59,8 +61,11 @@ export function Wheel<T extends string | number>({
   useEffect(() => {
     if (isTouched) return;
     if (passing === null) return rest();
-    const timer = setTimeout(rest, RESTED_MS);
-    return () => clearTimeout(timer);
+    const timer = setInterval(
+      () => isWithin(RESTED_MS, scrolledAt.current) || rest(),
+      RESTED_MS / 2,
+    );
+    return () => clearInterval(timer);
   }, [chosen, passing, isTouched]);
 
   const spoken = { 'aria-label': label, 'aria-valuetext': options[chosen]?.label };
@@ -109,22 +114,21 @@ export function Wheel<T extends string | number>({
         onScrollBeginDrag={() => setTouched(true)}
         onScrollEndDrag={() => setTouched(false)}
         onScroll={({ nativeEvent }) => {
-          const row = within(Math.round(nativeEvent.contentOffset.y / ROW));
+          scrolledAt.current = performance.now();
+          const row = nearestRow(Math.round(nativeEvent.contentOffset.y / ROW));
           if (row === middle) return;
           playHaptic('choice');
           setPassing(row);
         }}
       >
         {options.map((option, row) => (
-          <Pressable
+          <View
             key={option.value}
             aria-hidden
-            tabIndex={-1}
-            style={[
-              styles.row,
-              IN_BROWSER && ({ scrollSnapAlign: 'center', outlineStyle: 'none' } as object),
-            ]}
-            onPress={() => choose(row)}
+            style={[styles.row, IN_BROWSER && ({ scrollSnapAlign: 'center' } as object)]}
+            // Not a Pressable, which would take the keyboard's focus from the wheel.
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => choose(row)}
           >
             <Text
               preset={row === middle ? 'heading' : 'input'}
@@ -134,7 +138,7 @@ export function Wheel<T extends string | number>({
             >
               {option.label}
             </Text>
-          </Pressable>
+          </View>
         ))}
       </ScrollView>
     </View>

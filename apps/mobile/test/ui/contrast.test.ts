@@ -1,4 +1,4 @@
-import { palettes, tones } from '@/theme/palette';
+import { inkPalettes, palettes, tones } from '@/theme/palette';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]
@@ -10,27 +10,31 @@ function luminance(hex) {
 const SURFACES = ['page', 'inset', 'card'];
 const pairs = (fronts, backs) => fronts.flatMap((front) => backs.map((back) => [front, back]));
 
-describe.each(['light', 'dark'])('the %s palette meets WCAG AA', (scheme) => {
+describe.each([
+  ['light', palettes.light, SURFACES],
+  ['dark', palettes.dark, SURFACES],
+  ['light page’s ink', inkPalettes.light, ['inset', 'card']],
+  ['dark page’s ink', inkPalettes.dark, ['inset', 'card']],
+])('the %s palette meets WCAG AA', (_, palette, surfaces) => {
   const below = (least, candidates) =>
     candidates.filter((names) => {
-      const both = names.map((name) => luminance(palettes[scheme][name]) + 0.05);
+      const both = names.map((name) => luminance(palette[name]) + 0.05);
       return !(Math.max(...both) / Math.min(...both) >= least);
     });
 
   test('for text on every surface', () => {
     const texts = ['ink', 'muted', 'faint', 'accent', 'good', 'warning', 'danger', 'verified'];
-    expect(below(4.5, pairs(texts, SURFACES))).toEqual([]);
+    expect(below(4.5, pairs(texts, surfaces))).toEqual([]);
   });
 
   test('for text on tints and fills', () => {
-    const tinted = Object.values(tones).flatMap(({ text, surface }) =>
-      pairs([text, 'ink', 'muted'], [surface]),
-    );
-    const filled = pairs(['onFill'], ['accent', 'accentDown', 'danger']);
-    expect(below(4.5, [...tinted, ...filled])).toEqual([]);
+    const toned = Object.values(tones).map(({ text, surface }) => [text, surface]);
+    const tints = Object.keys(palette).filter((name) => name.endsWith('Tint'));
+    const filled = [...pairs(['onFill'], ['ink', 'accent', 'danger']), ['onLime', 'limeDown']];
+    expect(below(4.5, [...toned, ...pairs(['ink', 'muted'], tints), ...filled])).toEqual([]);
   });
 
-  test('for the outlines of fields', () => {
-    expect(below(3, pairs(['outline'], SURFACES))).toEqual([]);
+  test('for outlines, and for a chosen pill beside the others', () => {
+    expect(below(3, pairs(['outline', 'ink'], surfaces))).toEqual([]);
   });
 });
