@@ -1,26 +1,19 @@
+import { reasonCodes, type Explanation } from '@crew-meetup/shared';
 import { t } from './i18n';
 
-/** In the order of their keys, 1 to 7. */
-export const presetReasons = [
-  'unreadable',
-  'faceHidden',
-  'mismatch',
-  'details',
-  'expired',
-  'notCrew',
-  'notOriginal',
-] as const;
-export type PresetReason = (typeof presetReasons)[number];
+interface RejectionWords {
+  /** The preset's title, then the reviewer's own words. */
+  lines: string[];
+  /** What to do differently. */
+  advice?: string;
+}
 
-export const presetTitle = (preset: PresetReason): string =>
-  t(`verification.reasons.${preset}.title`);
-
-/** The stored reason: the preset on the first line, and the reviewer's own words below it. */
-export const composeReason = (preset: PresetReason | undefined, words: string): string =>
-  [preset && presetTitle(preset), words.trim()].filter(Boolean).join('\n');
-
-/** What to do differently, where the reason starts with a preset. */
-export function adviceFor(reason: string): string | undefined {
-  const preset = presetReasons.find((name) => presetTitle(name) === reason.split('\n')[0]);
-  return preset && t(`verification.reasons.${preset}.advice`);
+/** The server's English stands in for a code that this version doesn't know. */
+export function describeRejection({ reason, reasonCode, message }: Explanation): RejectionWords {
+  const code = reasonCodes.find((known) => known === reasonCode);
+  if (!code) return { lines: reason ? [reason] : [] };
+  return {
+    lines: [t(`verification.reasons.${code}.title`), ...(message ? [message] : [])],
+    advice: t(`verification.reasons.${code}.advice`),
+  };
 }

@@ -4,6 +4,8 @@ import {
   type HttpRequest,
   type PhotoKind,
   type Profile,
+  type RouteOutput,
+  type Routes,
 } from '@crew-meetup/shared';
 import { Failure } from '@/lib/failure';
 import type { Api } from './api';
@@ -52,11 +54,11 @@ export async function uploadPhotos(
   api: Api,
   { photos, profile, idempotencyKey }: Submission,
   onProgress: OnProgress,
-): Promise<void> {
+): Promise<RouteOutput<Routes['submitPhotos']>> {
   const form = new FormData();
   if (profile) form.append('profile', JSON.stringify(profile));
   for (const kind of photoKinds) appendPhoto(form, kind, photos[kind]);
-  await api.exchange(routes.submitPhotos, { idempotencyKey }, (request) =>
+  return api.exchange(routes.submitPhotos, { idempotencyKey }, (request) =>
     sendForm(request, form, onProgress),
   );
 }

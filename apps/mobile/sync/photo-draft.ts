@@ -1,67 +1,87 @@
-import type { Me, PhotoKind, Profile } from '@crew-meetup/shared';
+import {
+  changedFields,
+  isRenewalOpen,
+  needsReview,
+  photoKinds,
+  type Me,
+  type PhotoKind,
+  type Profile,
+} from '@crew-meetup/shared';
+import { createStore, type StoreApi } from 'zustand';
 import type { Unsubscribe } from '@/lib/emitter';
 import { newRequestKey } from '@/lib/request-key';
+import { serverNow } from '@/services/clock';
 import type { AccountServices } from './account-services';
 
 /**
- * A submission that hasn't been sent. It lives in the account's storage, so it outlasts the app,
- * stays out of phone backups and is wiped with the session.
+ * A submission that hasn't been sent, with its photos as data URIs. It lives in the account's
+ * storage, so it outlasts the app, stays out of phone backups and is wiped with the session.
  */
-interface Parts extends Record<PhotoKind, string> {
-  /** A verified member's change. */
-  profile: Profile;
+export interface DraftParts extends Partial<Record<PhotoKind, string>> {
+  /** The fields that a verified member is changing. */
+  profile?: Partial<Profile>;
   /** The photo for which the camera is open. */
-  shooting: PhotoKind;
+  shooting?: PhotoKind;
   /** The same for every try with these photos, so that a retry makes no second submission. */
-  key: string;
+  key?: string;
   /** When the account's last submission before this one was made. */
-  follows: string | null;
+  follows?: string | null;
 }
 
-type Part = keyof Parts;
-
-const PARTS: Part[] = ['selfie', 'badge', 'profile', 'shooting', 'key', 'follows'];
+const PARTS = [...photoKinds, 'profile', 'shooting', 'key', 'follows'] as const;
 
 // An entry for each part, since Android can't read back one of over 2 MB.
-const entryFor = (part: Part): string => `photo-draft/${part}`;
+const entryFor = (part: keyof DraftParts): string => `photo-draft/${part}`;
 const lastSubmission = (me: Me | undefined): string | null => me?.verification?.submittedAt ?? null;
 
+/** The photos may have arrived although the answer didn't, or what they were for is over. */
+function isOutdated({ follows, profile }: DraftParts, me: Me): boolean {
+  if (follows !== lastSubmission(me)) return true;
+  if (me.status !== 'verified') return profile !== undefined;
+  return !profile && !isRenewalOpen(me.badgeExpires, serverNow());
+}
+
 export interface PhotoDraft {
-  read<Name extends Part>(part: Name): Parts[Name] | undefined;
-  write<Name extends Part>(part: Name, value: Parts[Name] | undefined): void;
+  parts: StoreApi<DraftParts>;
+  setPhoto(kind: PhotoKind, photo: string | undefined): void;
+  setShooting(kind: PhotoKind | undefined): void;
+  /** Photos that were taken for anything but this change are dropped. */
+  setChange(profile: Profile): void;
   discard(): void;
   start(): Unsubscribe;
 }
 
 export function createPhotoDraft({ storage, currentMe, onMeChange }: AccountServices): PhotoDraft {
-  const photoDraft = {
-    read: <Name extends Part>(part: Name): Parts[Name] | undefined => storage.read(entryFor(part)),
+  const parts = createStore<DraftParts>(() =>
+    Object.fromEntries(PARTS.map((part) => [part, storage.read(entryFor(part))])),
+  );
+  parts.subscribe((now, before) => {
+    for (const part of PARTS)
+      if (now[part] !== before[part]) storage.write(entryFor(part), now[part]);
+  });
+  const set = (change: DraftParts): void =>
+    parts.setState({ ...change, follows: lastSubmission(currentMe()) });
+  const discard = (): void => parts.setState({}, true);
 
-    write<Name extends Part>(part: Name, value: Parts[Name] | undefined): void {
-      storage.write(entryFor(part), value);
-      storage.write(entryFor('follows'), lastSubmission(currentMe()));
-      if (part !== 'shooting') storage.write(entryFor('key'), newRequestKey());
-    },
+  function discardIfOutdated(): void {
+    const [draft, me] = [parts.getState(), currentMe()];
+    if (me && draft.follows !== undefined && isOutdated(draft, me)) discard();
+  }
 
-    discard(): void {
-      for (const part of PARTS) storage.write(entryFor(part), undefined);
-    },
-
-    /** The photos may have arrived although the answer didn't, or an approval made them needless. */
-    discardIfOutdated(me: Me | undefined): void {
-      const follows = photoDraft.read('follows');
-      if (!me || follows === undefined) return;
-      const isNeedless = me.status === 'verified' && !photoDraft.read('profile');
-      if (isNeedless || follows !== lastSubmission(me)) photoDraft.discard();
-    },
-  };
-
-  const check = (): void => photoDraft.discardIfOutdated(currentMe());
   return {
-    ...photoDraft,
+    parts,
+    discard,
+    setPhoto: (kind, photo) => set({ [kind]: photo, key: newRequestKey() }),
+    setShooting: (shooting) => set({ shooting }),
+    setChange(profile) {
+      const approved = currentMe()?.profile ?? profile;
+      if (needsReview({ ...approved, ...parts.getState().profile }, profile)) discard();
+      const changed = changedFields(approved, profile).map((field) => [field, profile[field]]);
+      set({ profile: Object.fromEntries(changed), key: newRequestKey() });
+    },
     start() {
-      check();
-      return onMeChange(check);
+      discardIfOutdated();
+      return onMeChange(discardIfOutdated);
     },
   };
 }

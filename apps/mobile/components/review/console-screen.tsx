@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { LastUpdated } from '@/components/data/last-updated';
 import { QueryState } from '@/components/data/query-state';
 import { Card } from '@/components/ui/card';
-import { Divider } from '@/components/ui/flex';
 import { ItemRow } from '@/components/ui/item-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -12,6 +11,7 @@ import { Tag } from '@/components/ui/tag';
 import { useReportQueue } from '@/hooks/moderation';
 import { useReviewQueue } from '@/hooks/review';
 import { QueueSummary } from './queue-summary';
+import { UnsentDecisionsNote } from './recent-decisions';
 
 const SECTIONS = [
   [
@@ -40,22 +40,21 @@ export function ConsoleScreen(): ReactNode {
   ) : undefined;
   return (
     <Screen title={t('review.console.title')} banner={<LastUpdated query={query} />}>
+      <UnsentDecisionsNote />
       <QueryState query={query}>{firstPage && <QueueSummary {...firstPage} />}</QueryState>
       {SECTIONS.map(([section, pages]) => (
         <Fragment key={section}>
           <SectionHeading title={t(`review.console.${section}`)} />
           <Card rows>
-            {pages.map(([page, icon], index) => (
-              <Fragment key={page}>
-                {index > 0 && <Divider />}
-                <ItemRow
-                  icon={icon}
-                  title={t(`review.console.${page}`)}
-                  subtitle={t(`review.console.${page}Note`)}
-                  trailing={page === 'reports' ? openReports : undefined}
-                  onPress={() => router.push(`/staff/${page}`)}
-                />
-              </Fragment>
+            {pages.map(([page, icon]) => (
+              <ItemRow
+                key={page}
+                icon={icon}
+                title={t(`review.console.${page}`)}
+                subtitle={t(`review.console.${page}Note`)}
+                trailing={page === 'reports' ? openReports : undefined}
+                onPress={() => router.push(`/staff/${page}`)}
+              />
             ))}
           </Card>
         </Fragment>

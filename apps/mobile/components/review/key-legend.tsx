@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
+import { space } from '@/theme';
 import { KeyCap, useShowsKeys } from './key-cap';
 
 const LEGEND = [
   ['A', 'review.desk.approve'],
+  ['E', 'review.keys.expiry'],
   ['R', 'review.desk.reject'],
   ['S', 'review.desk.skip'],
+  ['N', 'review.skip.open'],
   ['U', 'common.undo'],
   ['+ −', 'review.keys.zoom'],
   ['← ↑ ↓ →', 'review.keys.pan'],
@@ -19,7 +22,13 @@ export function KeyLegend(): ReactNode {
   const { t } = useTranslation();
   if (!useShowsKeys()) return null;
   return (
-    <Row wrap gap="md" role="group" aria-label={t('review.keys.title')}>
+    <Row
+      wrap
+      gap="md"
+      style={{ rowGap: space.xs }}
+      role="group"
+      aria-label={t('review.keys.title')}
+    >
       {LEGEND.map(([key, words]) => (
         <Row key={key} gap="xs">
           <KeyCap label={key} />

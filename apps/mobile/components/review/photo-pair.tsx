@@ -2,27 +2,42 @@ import { photoKinds, type PhotoKind } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useWideWindow } from '@/components/ui/use-wide-window';
 import { useHotkeys } from '@/hooks/hotkeys';
 import { AT_REST, MOST_ZOOM, moved, turned, zoomed, type Pose } from '@/lib/photo-pose';
-import type { Leased } from '@/stores/review-line';
 import { makeStyles, radius, space } from '@/theme';
 import { useShowsKeys } from './key-cap';
 import { PhotoFrame } from './photo-frame';
+import type { PhotoViews } from './use-photos-seen';
 
 /** What the header, the applicant's name, the key legend and the buttons take of a wide window. */
-const ROOM_AROUND = 340;
+const ROOM_AROUND = 356;
 const STEP = 0.15;
 
 const zoomIn = (pose: Pose): Pose => zoomed(pose, 2);
 const zoomOut = (pose: Pose): Pose => zoomed(pose, 0.5);
 
+interface PhotoPairProps {
+  /** Whose they are. */
+  name: string;
+  /** As data URIs. */
+  photos: Partial<Record<PhotoKind, string>>;
+  isLoading?: boolean;
+  hotkeys?: boolean;
+  views?: PhotoViews;
+}
+
 /** Both photos. The keys act on the one that was touched last, which starts as the badge. */
-export function PhotoPair({ leased, hotkeys }: { leased: Leased; hotkeys: boolean }): ReactNode {
+export function PhotoPair({
+  name,
+  photos,
+  isLoading,
+  hotkeys = false,
+  views,
+}: PhotoPairProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useWideWindow();
@@ -59,7 +74,7 @@ export function PhotoPair({ leased, hotkeys }: { leased: Leased; hotkeys: boolea
     <View style={[styles.pair, isWide && styles.sideBySide]}>
       {photoKinds.map((kind) => {
         const photo = t(`review.photos.${kind}`);
-        const uri = leased[kind];
+        const uri = photos[kind];
         const tools = [
           ['zoomOut', zoomOut, poses[kind].zoom === 1],
           ['zoomIn', zoomIn, poses[kind].zoom === MOST_ZOOM],
@@ -70,36 +85,38 @@ export function PhotoPair({ leased, hotkeys }: { leased: Leased; hotkeys: boolea
             key={kind}
             style={[
               styles.pane,
-              isWide && styles.half,
+              isWide && styles.widePane,
               showsKeys && kind === active && styles.active,
             ]}
           >
-            <Row style={styles.bar}>
-              <Text preset="overline" color="muted" style={styles.half}>
-                {photo}
-              </Text>
+            <View ref={views?.[kind]} style={[styles.frame, !isWide && styles.fill, { height }]}>
+              {uri ? (
+                <PhotoFrame
+                  uri={uri}
+                  alt={t('review.photos.alt', { photo, name })}
+                  pose={poses[kind]}
+                  onPose={(change) => pose(kind, change)}
+                />
+              ) : (
+                isLoading && <LoadingState />
+              )}
+            </View>
+            <View style={isWide ? styles.toolsBelow : styles.toolsBeside}>
+              {isWide && (
+                <Text preset="overline" color="muted" style={styles.fill}>
+                  {photo}
+                </Text>
+              )}
               {tools.map(([tool, change, isAtLimit]) => (
                 <IconButton
                   key={tool}
                   icon={tool}
-                  color="muted"
+                  variant="plain"
                   label={t(`review.photos.${tool}`, { photo })}
                   unavailable={isAtLimit}
                   onPress={() => pose(kind, change)}
                 />
               ))}
-            </Row>
-            <View style={[styles.frame, { height }]}>
-              {uri ? (
-                <PhotoFrame
-                  uri={uri}
-                  alt={t('review.photos.alt', { photo, name: leased.item.profile.displayName })}
-                  pose={poses[kind]}
-                  onPose={(change) => pose(kind, change)}
-                />
-              ) : (
-                !leased.photoFailure && <LoadingState />
-              )}
             </View>
           </View>
         );
@@ -109,17 +126,24 @@ export function PhotoPair({ leased, hotkeys }: { leased: Leased; hotkeys: boolea
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  pair: { gap: space.md },
+  pair: { gap: space.sm },
   sideBySide: { flexDirection: 'row' },
-  half: { flex: 1 },
+  fill: { flex: 1 },
   pane: {
+    flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  active: { borderColor: colors.accent },
-  bar: { gap: 0, paddingLeft: space.lg, paddingRight: space.xs },
+  widePane: { flex: 1, flexDirection: 'column', borderWidth: 2, borderColor: colors.card },
+  active: { borderColor: colors.ink },
+  toolsBelow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  // On a phone, height is what keeps both photos in view.
+  toolsBeside: { justifyContent: 'center' },
   frame: { overflow: 'hidden', justifyContent: 'center', backgroundColor: colors.inset },
 }));

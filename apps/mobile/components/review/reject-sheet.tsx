@@ -1,102 +1,105 @@
-import { rejectionInput, type Decision, type ReviewItem } from '@crew-meetup/shared';
+import { reasonCodes, type Decision, type ReasonCode, type ReviewItem } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNote } from '@/components/data/draft-note';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Button } from '@/components/ui/button';
-import { Column, Divider } from '@/components/ui/flex';
+import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/flex';
 import { ItemRow } from '@/components/ui/item-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useHotkeys } from '@/hooks/hotkeys';
-import { requireOnline } from '@/hooks/online';
-import { useRejectionWords } from '@/hooks/review';
-import { composeReason, presetReasons, presetTitle, type PresetReason } from '@/lib/rejection';
-import { size } from '@/theme';
+import { useRejectionForm } from '@/hooks/review-forms';
+import { size, space } from '@/theme';
 import { KeyCap, useShowsKeys } from './key-cap';
 
-interface RejectSheetProps {
+export interface DecisionSheetProps {
   item: ReviewItem;
-  onReject(decision: Decision): void;
+  /** Says that the applicant needs no decision any more. */
+  lossNote?: ReactNode;
+  onDecide(decision: Decision): void;
   onClose(): void;
 }
 
 /** One tap on a reason sends it, with whatever was typed above. */
-export function RejectSheet({ item, onReject, onClose }: RejectSheetProps): ReactNode {
+export function RejectSheet({ item, lossNote, onDecide, onClose }: DecisionSheetProps): ReactNode {
   const { t } = useTranslation();
   const showsKeys = useShowsKeys();
-  const { form, draft } = useRejectionWords(item.id);
+  const { form, draft, submit } = useRejectionForm(item.id, onDecide);
   const [isWriting, setIsWriting] = useState(draft.kept !== null);
+  const deciding = { decides: isWriting, disabled: Boolean(lossNote) };
 
-  function send(preset?: PresetReason): void {
-    const { reason, note } = form.getValues();
-    const { data, error } = rejectionInput.safeParse({
-      reason: composeReason(preset, reason),
-      note: note.trim() || undefined,
-    });
-    form.clearErrors();
-    for (const { path, message } of error?.issues ?? []) {
-      form.setError(path[0] as 'reason' | 'note', { message }, { shouldFocus: true });
-    }
-    if (!data || !requireOnline()) return;
-    draft.discard();
-    onReject({ state: 'rejected', ...data });
+  function send(reasonCode?: ReasonCode): void {
+    form.setValue('reasonCode', reasonCode);
+    void submit();
   }
 
   useHotkeys(
-    Object.fromEntries(presetReasons.map((preset, index) => [index + 1, () => send(preset)])),
+    Object.fromEntries(reasonCodes.map((code, index) => [index + 1, () => send(code)])),
+    !lossNote,
   );
 
   return (
     <Sheet
       open
       onClose={onClose}
-      title={t('review.reject.title', { name: item.profile.firstName })}
+      header={lossNote}
+      title={t('review.reject.title', { name: item.profile.displayName })}
     >
+      <DraftNote draft={draft} />
       {isWriting ? (
         <>
           <FormTextField
             control={form.control}
             name="reason"
             label={t('review.reject.words')}
+            limit="reason"
             multiline
             autoFocus
-            style={{ minHeight: size.row }}
           />
           <FormTextField
             control={form.control}
             name="note"
             label={t('review.reject.note')}
             hint={t('review.reject.noteHint')}
+            limit="note"
           />
         </>
       ) : (
         <Button
           compact
-          variant="secondary"
+          variant="tinted"
           icon="edit"
           label={t('review.reject.addWords')}
           onPress={() => setIsWriting(true)}
         />
       )}
-      <Column style={{ gap: 0 }}>
-        <Text preset="detail" color="muted">
+      <Column gap="sm">
+        <Text preset="overline" color="muted">
           {t('review.reject.pick')}
         </Text>
-        {presetReasons.map((preset, index) => (
-          <Column key={preset} style={{ gap: 0 }}>
-            {index > 0 && <Divider />}
+        <Card rows>
+          {reasonCodes.map((code, index) => (
             <ItemRow
-              title={presetTitle(preset)}
-              aria-label={presetTitle(preset)}
+              key={code}
+              {...deciding}
+              title={t(`verification.reasons.${code}.title`)}
+              aria-label={t(`verification.reasons.${code}.title`)}
               trailing={showsKeys ? <KeyCap label={String(index + 1)} /> : undefined}
-              onPress={() => send(preset)}
-              style={{ minHeight: size.control }}
+              onPress={() => send(code)}
+              style={{ minHeight: size.touch + space.xs }}
             />
-          </Column>
-        ))}
+          ))}
+        </Card>
       </Column>
       {isWriting && (
-        <Button variant="secondary" label={t('review.reject.otherSend')} onPress={() => send()} />
+        <Button
+          {...deciding}
+          variant="secondary"
+          label={t('review.reject.otherSend')}
+          onPress={() => send()}
+        />
       )}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -6,23 +6,34 @@ import { OfflineNote } from '@/components/data/offline-note';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
-import { useReviewQueue } from '@/hooks/review';
+import { useBadgeWords, useReviewQueue } from '@/hooks/review';
 import { useReviewDesk, type DeskView } from '@/hooks/review-desk';
 import { describeFailure } from '@/lib/failure-words';
+import { describeLoss } from '@/lib/review-loss';
 import { DecisionBar } from './decision-bar';
+import { DeskSheet, type DeskSheetKind, type OpenSheet } from './desk-sheet';
 import { GestureRoot } from './photo-gestures';
-import { RejectSheet } from './reject-sheet';
+import { RecentDecisions, UnsentDecisionsNote } from './recent-decisions';
 import { SubmissionView } from './submission-view';
+import { usePhotosSeen } from './use-photos-seen';
 
-const centred = { marginVertical: 'auto' } as const;
-
-function EmptyDesk({ view, waiting }: { view: DeskView; waiting?: number }): ReactNode {
+function NothingToDecide({ view, waiting }: { view: DeskView; waiting?: number }): ReactNode {
   const { t } = useTranslation();
-  const { desk, isLoading, failure, skipped } = view;
-  if (isLoading) return <LoadingState style={centred} />;
-  if (failure) {
-    return <ErrorState message={describeFailure(failure)} onRetry={desk.refill} style={centred} />;
+  const { desk, current, isLoading, failure, skipped } = view;
+  if (current?.loss) {
+    const { id, profile } = current.item;
+    return (
+      <EmptyState
+        role="alert"
+        icon="info"
+        title={t('review.lost.title')}
+        message={describeLoss(current.loss, profile.displayName)}
+        action={{ label: t('review.lost.next'), decides: id, onPress: () => desk.skip(id) }}
+      />
+    );
   }
+  if (isLoading) return <LoadingState />;
+  if (failure) return <ErrorState message={describeFailure(failure)} onRetry={desk.refill} />;
   const again = {
     label: t('review.desk.showSkipped'),
     onPress: () => desk.refill({ again: true }),
@@ -30,68 +41,92 @@ function EmptyDesk({ view, waiting }: { view: DeskView; waiting?: number }): Rea
   return (
     <EmptyState
       icon={waiting ? 'inbox' : 'checkCircle'}
-      tone={waiting ? 'accent' : 'good'}
+      tone={waiting ? 'plain' : 'lime'}
       title={t(waiting ? 'review.desk.nothingFree' : 'review.queue.clear')}
       message={t(waiting ? 'review.desk.nothingFreeNote' : 'review.queue.clearNote')}
       action={waiting && skipped.length > 0 ? again : undefined}
-      style={centred}
     />
   );
 }
 
 export function ReviewScreen(): ReactNode {
+  const { id, airline } = useLocalSearchParams<{ id?: string; airline?: string }>();
+  return <Desk key={airline} wantedId={id} airline={airline} />;
+}
+
+function Desk({ wantedId, airline }: { wantedId?: string; airline?: string }): ReactNode {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ id?: string }>();
-  const view = useReviewDesk(params.id);
-  const { desk, current, next, last } = view;
-  const waiting = useReviewQueue().firstPage?.total;
-  const id = current?.item.id;
-  const [rejectingId, setRejectingId] = useState<string>();
-  const isRejecting = current !== undefined && rejectingId === id;
+  const { airlineName } = useBadgeWords();
+  const view = useReviewDesk(wantedId, airline);
+  const { desk, current, next, last, awaitedId } = view;
+  const waiting = useReviewQueue(airline).firstPage?.total;
+  const shown = current?.loss ? undefined : current;
+  const id = shown?.item.id;
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const open = (kind: DeskSheetKind): void =>
+    void (shown && !awaitedId && setSheet({ kind, item: shown.item }));
 
   const scroll = useRef<ScrollView>(null);
+  const photos = usePhotosSeen(shown, scroll);
   useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [id]);
-  // The address named only where to start: a reload shouldn't go back there once it is decided.
-  useEffect(
-    () => void (last && params.id && router.setParams({ id: undefined })),
-    [last, params.id],
-  );
 
+  const count = waiting !== undefined && t('review.queue.waiting', { count: waiting });
+  const recent = <RecentDecisions {...view} />;
   // The gestures' root is outside the scroll view, which on Android would otherwise take over a drag.
   return (
     <GestureRoot>
       <Screen
         wide
         title={t('review.desk.title')}
-        subtitle={waiting === undefined ? undefined : t('review.queue.waiting', { count: waiting })}
+        subtitle={[airline && airlineName(airline), count].filter(Boolean).join(' · ')}
         action={
-          current && (
-            <Button compact variant="ghost" label={t('review.desk.skip')} onPress={desk.skip} />
+          id && (
+            <Button
+              key={id}
+              compact
+              variant="tinted"
+              label={t('review.desk.skip')}
+              decides={id}
+              onPress={() => desk.skip(id)}
+            />
           )
         }
-        banner={current && <OfflineNote message={t('review.desk.offline')} />}
+        banner={
+          <>
+            {shown && <OfflineNote message={t('review.desk.offline')} />}
+            <UnsentDecisionsNote />
+          </>
+        }
         scrollRef={scroll}
         footer={
           (current ?? last) && (
-            <DecisionBar view={view} hotkeys={!isRejecting} onReject={() => setRejectingId(id)} />
+            <DecisionBar
+              view={view}
+              arePhotosSeen={photos.areSeen}
+              hotkeys={!sheet}
+              onOpen={open}
+            />
           )
         }
       >
-        {current ? (
-          <SubmissionView leased={current} next={next} desk={desk} hotkeys={!isRejecting} />
+        {shown ? (
+          <SubmissionView
+            leased={shown}
+            next={next}
+            photoViews={photos.views}
+            hotkeys={!sheet}
+            onRenew={desk.renew}
+            onOpen={open}
+          >
+            {recent}
+          </SubmissionView>
         ) : (
-          <EmptyDesk view={view} waiting={waiting} />
+          <>
+            <NothingToDecide view={view} waiting={waiting} />
+            {recent}
+          </>
         )}
-        {isRejecting && (
-          <RejectSheet
-            item={current.item}
-            onClose={() => setRejectingId(undefined)}
-            onReject={(decision) => {
-              setRejectingId(undefined);
-              desk.decide(decision);
-            }}
-          />
-        )}
+        {sheet && <DeskSheet {...sheet} view={view} onClose={() => setSheet(undefined)} />}
       </Screen>
     </GestureRoot>
   );

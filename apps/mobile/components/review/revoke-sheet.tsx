@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DraftNote } from '@/components/data/draft-note';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { useRevocationForm } from '@/hooks/review';
+import { useRevocationForm } from '@/hooks/review-forms';
 
 export interface Approval {
   id: string;
@@ -38,6 +38,7 @@ export function RevokeSheet({ id, name, onClose }: Approval & { onClose(): void 
         name="note"
         label={t('review.reject.note')}
         hint={t('review.reject.noteHint')}
+        limit="note"
       />
     </ConfirmSheet>
   );

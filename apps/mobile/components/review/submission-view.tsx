@@ -1,48 +1,68 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
-import type { ReviewDesk } from '@/stores/review-desk';
-import type { Leased } from '@/stores/review-line';
+import type { Leased } from '@/sync/review-leases';
+import { space } from '@/theme';
 import { ApplicantFacts } from './applicant-facts';
 import { ApplicantSummary } from './applicant-summary';
+import type { DeskSheetKind } from './desk-sheet';
 import { KeyLegend } from './key-legend';
 import { PhotoPair } from './photo-pair';
 import { ReviewWarnings } from './review-warnings';
+import { AirlineNote } from './staff-notes';
+import type { PhotoViews } from './use-photos-seen';
 
 /** From this width on, the facts fit beside both photos. */
-const DESK_WIDTH = 1024;
+const TWO_COLUMN_WIDTH = 1024;
 
 interface SubmissionViewProps {
   leased: Leased;
   /** Its photos are mounted out of sight, so that they show at once when its turn comes. */
   next?: Leased;
-  desk: ReviewDesk;
+  photoViews: PhotoViews;
   hotkeys: boolean;
+  onRenew(): void;
+  onOpen(sheet: DeskSheetKind): void;
+  /** At the end of the main column. */
+  children: ReactNode;
 }
 
-export function SubmissionView({ leased, next, desk, hotkeys }: SubmissionViewProps): ReactNode {
-  const isDesk = useWindowDimensions().width >= DESK_WIDTH;
-  const summary = (
-    <ApplicantSummary entry={leased.item} nameStyle={{ preset: 'title', level: 2 }} />
+export function SubmissionView(props: SubmissionViewProps): ReactNode {
+  const { leased, next, photoViews, hotkeys, onRenew, onOpen, children } = props;
+  const { item } = leased;
+  const hasAside = useWindowDimensions().width >= TWO_COLUMN_WIDTH;
+  const warnings = <ReviewWarnings leased={leased} onRenew={onRenew} />;
+  const facts = (
+    <>
+      <AirlineNote item={item} onEdit={() => onOpen('airlineNote')} />
+      <ApplicantFacts item={item} onSkipWithNote={() => onOpen('skip')} />
+    </>
   );
-  const warnings = <ReviewWarnings leased={leased} desk={desk} />;
-  const facts = <ApplicantFacts item={leased.item} />;
-  // On a desk the warnings go beside the photos, which then stay put from one applicant to the next.
+  // With an aside the warnings go beside the photos, which then stay put from one applicant to the next.
   return (
     <Row gap="xl" style={styles.columns}>
-      <Column grow>
-        {summary}
-        {!isDesk && warnings}
+      <Column grow gap="sm">
+        <Card variant="ink" aria-live="polite" style={styles.summary}>
+          <ApplicantSummary entry={item} nameStyle={{ preset: 'title', level: 2 }} />
+        </Card>
+        {!hasAside && warnings}
         {(next ? [leased, next] : [leased]).map((one) => (
           <View key={one.item.id} style={one === next && styles.hidden}>
-            <PhotoPair leased={one} hotkeys={hotkeys && one === leased} />
+            <PhotoPair
+              name={one.item.profile.displayName}
+              photos={one}
+              isLoading={one.photoFailure === undefined}
+              {...(one === leased && { hotkeys, views: photoViews })}
+            />
           </View>
         ))}
         <KeyLegend />
-        {!isDesk && facts}
+        {!hasAside && facts}
+        {children}
       </Column>
-      {isDesk && (
-        <Column style={styles.aside}>
+      {hasAside && (
+        <Column gap="sm" style={styles.aside}>
           {warnings}
           {facts}
         </Column>
@@ -53,6 +73,7 @@ export function SubmissionView({ leased, next, desk, hotkeys }: SubmissionViewPr
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start' },
-  aside: { width: 320 },
+  summary: { paddingVertical: space.md },
+  aside: { width: 340 },
   hidden: { display: 'none' },
 });

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
-import { Divider } from '@/components/ui/flex';
 import { ItemRow } from '@/components/ui/item-row';
 import { useMe } from '@/hooks/account';
 import { useProfileWords } from '@/hooks/profile';
@@ -21,21 +20,17 @@ export function ApplicantLinks(): ReactNode {
         subtitle={words ? [words.airlineCode, words.role].join(' · ') : undefined}
         onPress={() => router.push('/account/profile')}
       />
-      <Divider />
       <ItemRow
         icon="shieldCheck"
         title={t('verification.links.safety')}
         onPress={() => router.push('/safety')}
       />
       {isStaff && (
-        <>
-          <Divider />
-          <ItemRow
-            icon="inbox"
-            title={t('profile.setup.staffConsole')}
-            onPress={() => router.push('/staff')}
-          />
-        </>
+        <ItemRow
+          icon="inbox"
+          title={t('profile.setup.staffConsole')}
+          onPress={() => router.push('/staff')}
+        />
       )}
     </Card>
   );

@@ -33,7 +33,9 @@ export function CaptureTrouble({
     failure && (
       <Banner
         tone="danger"
-        title={t('verification.capture.failed')}
+        title={t(
+          failure.detail ? 'verification.capture.failed' : 'verification.capture.unconfirmed',
+        )}
         message={t('verification.capture.kept', { cause: describeFailure(failure) })}
       />
     )

@@ -1,18 +1,17 @@
-import { photoKinds, type Profile } from '@crew-meetup/shared';
+import { photoKinds } from '@crew-meetup/shared';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { FrameProps } from '@/components/ui/frame';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { usePhotoCapture, usePhotoSubmission } from '@/hooks/verification';
+import { usePhotoCapture, usePhotoSubmission, useSubmissionPause } from '@/hooks/verification';
 import { CaptureFooter, CaptureTrouble } from './capture-footer';
 import { PrivacyNote } from './privacy-note';
 import { ShotCard } from './shot-card';
+import { SubmissionLimit } from './submission-limit';
 
 interface CaptureStepsProps extends Omit<FrameProps, 'footer'> {
-  /** A verified member's change, which is sent with the photos. */
-  profile?: Profile;
   /** Above the two shots. */
   intro?: ReactNode;
   /** At the end. */
@@ -20,10 +19,11 @@ interface CaptureStepsProps extends Omit<FrameProps, 'footer'> {
 }
 
 /** Two guided shots, then a look at both before they are sent. */
-export function CaptureSteps({ profile, intro, children, ...frame }: CaptureStepsProps): ReactNode {
+export function CaptureSteps({ intro, children, ...frame }: CaptureStepsProps): ReactNode {
   const { t } = useTranslation();
   const capture = usePhotoCapture();
-  const submission = usePhotoSubmission(capture, profile);
+  const submission = usePhotoSubmission(capture.onUnreadable);
+  const isPaused = useSubmissionPause() !== undefined;
   const missing = photoKinds.find((kind) => !capture.photos[kind]);
 
   // The button is at the bottom, and what it brings about is at the top.
@@ -37,9 +37,10 @@ export function CaptureSteps({ profile, intro, children, ...frame }: CaptureStep
     <Screen
       {...frame}
       scrollRef={scroll}
-      footer={<CaptureFooter {...{ capture, submission, missing }} />}
+      footer={!isPaused && <CaptureFooter {...{ capture, submission, missing }} />}
     >
       <CaptureTrouble {...{ capture, submission }} />
+      <SubmissionLimit />
       {intro}
       {!missing && <Text color="muted">{t('verification.capture.check')}</Text>}
       {photoKinds.map((kind) => (
@@ -48,7 +49,7 @@ export function CaptureSteps({ profile, intro, children, ...frame }: CaptureStep
           kind={kind}
           photo={capture.photos[kind]}
           open={kind === (missing ?? kind)}
-          locked={capture.preparing !== undefined || submission.progress !== undefined}
+          locked={isPaused || capture.preparing !== undefined || submission.progress !== undefined}
           onRetake={() => capture.take(kind)}
         />
       ))}

@@ -1,44 +1,79 @@
+import type { Explanation, Me } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/banner';
 import { Bullet } from '@/components/ui/bullet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
-import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/online';
 import { useRestoreProfile } from '@/hooks/verification';
-import { adviceFor } from '@/lib/rejection';
-import { space } from '@/theme';
+import { describeRejection } from '@/lib/rejection';
+import { StatusHero } from './status-hero';
 
-export function RejectedStatus({ reason }: { reason: string }): ReactNode {
+type Verification = NonNullable<Me['verification']>;
+
+const ICONS = {
+  rejected: 'badge',
+  revoked: 'userMinus',
+  expired: 'clock',
+  lapsed: 'calendar',
+} as const;
+
+function causeOf({ state, revoked, isRenewal }: Verification): keyof typeof ICONS {
+  if (revoked) return 'revoked';
+  if (state === 'approved' || isRenewal) return 'lapsed';
+  return state === 'expired' ? 'expired' : 'rejected';
+}
+
+/** Why someone who isn't verified has to send new photos. */
+export function RejectedStatus(verification: Verification): ReactNode {
   const { t } = useTranslation();
-  const advice = adviceFor(reason);
-  const [headline, ...words] = reason.split('\n');
+  const cause = causeOf(verification);
+  const {
+    lines: [headline, message],
+    advice,
+  } = describeRejection(verification);
   return (
     <>
-      <EmptyState
-        icon="badge"
+      <StatusHero
+        icon={ICONS[cause]}
         tone="warning"
-        title={t('verification.rejected.title')}
-        message={t('verification.rejected.body')}
-        style={{ paddingVertical: space.sm }}
+        title={t(`verification.${cause}.title`)}
+        body={t(`verification.${cause}.body`)}
       />
-      <Card variant="inset">
-        <Column gap="xs">
-          <Text preset="overline" color="muted">
-            {t('verification.rejected.reason')}
-          </Text>
-          <Text preset="strong">{headline}</Text>
-          {words.length > 0 && <Text>{words.join('\n')}</Text>}
-        </Column>
-        {advice && (
-          <Bullet icon="tip" color="accent">
-            {advice}
-          </Bullet>
-        )}
-      </Card>
+      {headline && (
+        <Card>
+          <Column gap="xs">
+            <Text preset="overline" color="muted">
+              {t('verification.rejected.reason')}
+            </Text>
+            <Text preset="heading">{headline}</Text>
+            {message && <Text>{message}</Text>}
+          </Column>
+          {advice && (
+            <Bullet icon="tip" color="accent">
+              {advice}
+            </Bullet>
+          )}
+        </Card>
+      )}
     </>
+  );
+}
+
+/** Above the camera, so that the next photos do better. */
+export function LastReason(explanation: Explanation): ReactNode {
+  const { t } = useTranslation();
+  const { lines } = describeRejection(explanation);
+  if (lines.length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={t('verification.capture.lastReason')}
+      message={lines.join('\n')}
+    />
   );
 }
 

@@ -40,14 +40,14 @@ export function ShotCard({ kind, photo, open, locked, onRetake }: ShotCardProps)
             {photo ? (
               <Icon name="check" color="good" />
             ) : (
-              <Text preset="label" color="accent" maxFontSizeMultiplier={1}>
-                {photoKinds.indexOf(kind) + 1}
+              <Text preset="code" color="accent" maxFontSizeMultiplier={1}>
+                {`0${photoKinds.indexOf(kind) + 1}`}
               </Text>
             )}
           </View>
         )}
         <Text
-          preset="strong"
+          preset="heading"
           level={2}
           color={open || photo ? 'ink' : 'muted'}
           style={styles.title}
@@ -89,7 +89,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.accentTint,
   },
   done: { backgroundColor: colors.goodTint },
   retake: { paddingHorizontal: space.sm, marginVertical: -space.sm },

@@ -3,20 +3,22 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNote } from '@/components/data/offline-note';
+import { SupportLink } from '@/components/data/support-link';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState } from '@/components/ui/states';
 import { useMe } from '@/hooks/account';
 import { useBackButton } from '@/hooks/back-button';
 import { usePullRefresh } from '@/hooks/refresh';
-import { usePhotoDraft } from '@/hooks/verification';
+import { usePhotoDraft, useSubmissionPause } from '@/hooks/verification';
 import { keys } from '@/lib/query-keys';
 import { ApplicantLinks } from './applicant-links';
 import { CaptureSteps } from './capture-steps';
 import { PendingStatus } from './pending-status';
-import { RejectedStatus, RestoreProfileButton } from './rejected-status';
+import { LastReason, RejectedStatus, RestoreProfileButton } from './rejected-status';
+import { SubmissionLimit } from './submission-limit';
+import { UnsentPhotos } from './unsent-photos';
 
 export function VerificationScreen(): ReactNode {
   const me = useMe();
@@ -27,10 +29,12 @@ export function VerificationScreen(): ReactNode {
 function Application({ me: { verification, canRestoreProfile } }: { me: Me }): ReactNode {
   const { t } = useTranslation();
   const refresh = usePullRefresh(keys.me);
-  const photoDraft = usePhotoDraft();
-  const [isRetaking, setIsRetaking] = useState(
-    () => (photoDraft.read('selfie') ?? photoDraft.read('shooting')) !== undefined,
-  );
+  const { selfie, badge, shooting } = usePhotoDraft();
+  const isPaused = useSubmissionPause() !== undefined;
+  const isPending = verification?.state === 'pending';
+  const hasPhotos = Boolean(selfie ?? badge);
+  // Photos left unsent never stand in front of a submission that is waiting.
+  const [isRetaking, setIsRetaking] = useState(!isPending && (hasPhotos || shooting !== undefined));
   const leave = verification && isRetaking ? () => setIsRetaking(false) : undefined;
   useBackButton(leave);
   const settings = (
@@ -49,12 +53,10 @@ function Application({ me: { verification, canRestoreProfile } }: { me: Me }): R
         back={leave ?? false}
         action={settings}
         intro={
-          verification?.reason && (
-            <Banner
-              tone="warning"
-              title={t('verification.capture.lastReason')}
-              message={verification.reason}
-            />
+          isPending ? (
+            <Banner icon="hourglass" message={t('verification.pending.stillWaiting')} />
+          ) : (
+            verification && <LastReason {...verification} />
           )
         }
       >
@@ -63,8 +65,6 @@ function Application({ me: { verification, canRestoreProfile } }: { me: Me }): R
     );
   }
 
-  const { state, reason, submittedAt } = verification;
-  const needsPhotos = state === 'rejected' || state === 'expired';
   const retake = (): void => setIsRetaking(true);
   return (
     <Screen
@@ -74,25 +74,25 @@ function Application({ me: { verification, canRestoreProfile } }: { me: Me }): R
       banner={<OfflineNote message={t('verification.offline')} />}
       onRefresh={refresh}
       footer={
-        needsPhotos && (
-          <Button icon="camera" label={t('verification.rejected.resubmit')} onPress={retake} />
+        !isPending && (
+          <Button
+            icon="camera"
+            label={t('verification.rejected.resubmit')}
+            disabled={isPaused}
+            onPress={retake}
+          />
         )
       }
     >
-      {state === 'rejected' && <RejectedStatus reason={reason ?? ''} />}
-      {state === 'expired' && (
-        <EmptyState
-          icon="clock"
-          tone="warning"
-          title={t('verification.expired.title')}
-          message={t('verification.expired.body')}
-        />
-      )}
-      {!needsPhotos && <PendingStatus submittedAt={submittedAt} />}
+      {isPending ? <PendingStatus {...verification} /> : <RejectedStatus {...verification} />}
+      {isPending && (hasPhotos || shooting) && <UnsentPhotos onContinue={retake} />}
+      {!isPending && isPaused && <SubmissionLimit />}
       {canRestoreProfile && <RestoreProfileButton />}
       <ApplicantLinks />
-      {!needsPhotos && (
+      {isPending ? (
         <Button variant="ghost" label={t('verification.pending.replace')} onPress={retake} />
+      ) : (
+        <SupportLink />
       )}
     </Screen>
   );

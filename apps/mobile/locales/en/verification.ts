@@ -12,6 +12,7 @@ export const verification = {
     sending: 'Sending {{percent}}%',
     progress: 'Upload',
     failed: 'Your photos weren’t sent',
+    unconfirmed: 'Your photos may not have arrived',
     kept: 'They’re still on this phone. {{cause}}',
     lastReason: 'Why the last try was declined',
   },
@@ -51,17 +52,73 @@ export const verification = {
   },
   pending: {
     title: 'Pending review',
-    body: 'A person is checking your badge. You can close the app: Home opens once you’re approved.',
+    application: {
+      body: 'A person is checking your badge. You can close the app: Home opens once you’re approved.',
+      homeNote: 'Locked until you’re verified',
+    },
+    renewal: {
+      body: 'A person is checking your new badge. You stay verified while it waits.',
+      homeNote: 'Open as usual',
+    },
+    stillWaiting:
+      'The photos that you sent are pending review. New ones replace them and join the end of the queue.',
     sent: 'Photos sent',
     review: 'Staff review',
     reviewNote: 'In the order they arrive',
     home: 'Home, hangs and your base',
-    homeNote: 'Locked until you’re verified',
     replace: 'Send new photos instead',
+  },
+  wait: {
+    title: 'Usual wait',
+    short: 'A few minutes',
+    minutes: 'About {{minutes}} minutes',
+    hours_one: 'About {{count}} hour',
+    hours_other: 'About {{count}} hours',
+    days_one: 'About {{count}} day',
+    days_other: 'About {{count}} days',
+    late: 'Yours is taking longer than usual. You can write to',
+  },
+  limit: {
+    last: 'You can send photos {{most}} times a day. This is your last try for now.',
+    title: 'You can send photos {{most}} times a day',
+    body: 'You’ve used them all. Your next try opens on {{when}}.',
+  },
+  unsent: {
+    change: {
+      title: 'Your change hasn’t been sent',
+      body: 'Sending it locks Home until it is reviewed, and takes you out of your hangs.',
+    },
+    photos: { title: 'Your new photos haven’t been sent', body: 'They’re only on this phone.' },
+    continue: 'Take the photos',
+    discard: 'Discard',
+  },
+  renewal: {
+    title: 'Renew your badge',
+    send: 'Send new photos',
+    asked: {
+      title: 'Your badge expires soon',
+      body: 'Send photos of your new one by the end of {{month}}. You stay verified while they wait.',
+    },
+    declined: {
+      title: 'Your new badge wasn’t approved',
+      body: 'See why, and send new photos by the end of {{month}} to stay verified.',
+    },
+    pending: {
+      title: 'Your new badge is being reviewed',
+      body: 'You stay verified while it waits.',
+    },
+  },
+  revoked: {
+    title: 'Your approval was revoked',
+    body: 'Staff took it back, so Home is locked until new photos are approved.',
+  },
+  lapsed: {
+    title: 'Your badge has expired',
+    body: 'Send photos of your current one, and Home opens again once it is approved.',
   },
   rejected: {
     title: 'We couldn’t verify you yet',
-    body: 'Here is what the reviewer said. You can send new photos now.',
+    body: 'Here is what the reviewer said. You can send new photos.',
     reason: 'Reason',
     resubmit: 'Resubmit',
     restore: 'Go back to my approved profile',
@@ -81,24 +138,24 @@ export const verification = {
       title: 'Badge unreadable',
       advice: 'Lay it flat in good light, out of its holder, and tilt it until the glare is gone.',
     },
-    faceHidden: {
+    face_hidden: {
       title: 'Face or badge missing from the selfie',
       advice: 'Hold the badge beside your face, with both fully in the picture.',
     },
-    mismatch: {
+    face_mismatch: {
       title: 'Face doesn’t match the badge',
       advice: 'Use your own badge, and face the camera without a hat or sunglasses.',
     },
-    details: {
+    profile_mismatch: {
       title: 'Profile doesn’t match the badge',
       advice: 'Check the name, airline and role in your profile before you resubmit.',
     },
     expired: { title: 'Badge expired', advice: 'Use a badge that is valid today.' },
-    notCrew: {
+    not_crew: {
       title: 'Not a crew badge',
       advice: 'Use the ID from your airline that shows you are a pilot or cabin crew.',
     },
-    notOriginal: {
+    not_original: {
       title: 'Photo is a copy or edited',
       advice: 'Photograph the badge itself, not a screen or a printout.',
     },

@@ -214,6 +214,7 @@ export const reviewRoutes = {
     access: 'staff',
     params: idParams,
     body: decisionInput,
+    creates: true,
     output: receiptSchema,
     errors: ['already_decided', 'submission_replaced', 'own_submission'],
   },

@@ -27,14 +27,16 @@ export async function storeDecision(
   work: Work,
   { id, userId }: Submission,
   reviewerId: string,
-  decision: Decision & Partial<Outcome>,
+  decision: Decision & Partial<Outcome> & { requestId?: string },
   action: Decision['state'] | 'revoked' = decision.state,
 ): Promise<Outcome> {
   const { state, reasonCode = null, reason = null, note, badgeExpires = null } = decision;
   const outcome = { state, reasonCode, reason, note: note || null, badgeExpires };
   const entry = { staffId: reviewerId, action, memberId: userId, subjectId: id };
   const seq = await logStaffAction(work, entry);
-  await work.tx.insert(decisions).values({ ...outcome, seq, verificationId: id });
+  await work.tx
+    .insert(decisions)
+    .values({ ...outcome, seq, verificationId: id, requestId: decision.requestId });
   await updateSubmission(work, id, { ...NO_LEASE, reviewerId, decisionSeq: seq });
   return outcome;
 }
@@ -60,15 +62,23 @@ async function applyDecision(
   if (state === 'rejected') await lapseIfBadgeEnded(work, account);
 }
 
-export const decide: Handler<'decide'> = (context, { viewer, params: { id }, body }) =>
+export const decide: Handler<'decide'> = (context, { viewer, params: { id }, body, newId }) =>
   transact(context, async (work) => {
     const locked = await lockSubmission(work, id);
+    // A repeat that comes after an undo must not decide again.
+    const repeated = and(eq(decisions.verificationId, id), eq(decisions.requestId, newId));
+    if ((await work.tx.$count(decisions, repeated)) > 0) {
+      return { ...locked.submission, ...(await findHeldOutcome(work.tx, locked.submission)) };
+    }
     await assertReviewable(work.tx, locked.submission, viewer.id);
     const month = body.state === 'approved' && body.badgeExpires;
     const problem = month && expiryMonthProblem(month, work.now);
     if (problem) throw invalidField('badgeExpires', problem);
 
-    const outcome = await storeDecision(work, locked.submission, viewer.id, body);
+    const outcome = await storeDecision(work, locked.submission, viewer.id, {
+      ...body,
+      requestId: newId,
+    });
     const takesEffectAt = later(work.now, limits.review.holdMs);
     if (body.hold) await updateSubmission(work, id, { takesEffectAt });
     else await applyDecision(work, locked, outcome);

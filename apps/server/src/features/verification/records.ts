@@ -6,14 +6,14 @@ import {
   type NoticeKind,
   type Profile,
 } from '@crew-meetup/shared';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/database';
-import { photos, verifications } from '../../db/schema';
+import { notices, photos, verifications } from '../../db/schema';
 import { Failure, found } from '../../failure';
 import { lockAccount, type Account } from '../accounts/rows';
 import type { Context } from '../context';
-import { notify, withdrawReviewNotices } from '../notices/notices';
+import { notify } from '../notices/notices';
 import { later } from '../time';
 import { transact, type Work } from '../transaction';
 
@@ -116,13 +116,15 @@ export async function updateSubmission(
 export const markReplaced = (work: Work, id: string): Promise<void> =>
   updateSubmission(work, id, { state: 'replaced', ...NO_LEASE, ...NO_DECISION });
 
-/** Only the latest word on someone's verification is true, so it replaces the earlier ones. */
+/** It replaces the earlier notices, which a decision that is undone and made again would revive. */
 export async function tellApplicant(
   work: Work,
   { id, userId }: Submission,
   kind: NoticeKind,
 ): Promise<void> {
-  await withdrawReviewNotices(work, userId);
+  await work.tx
+    .delete(notices)
+    .where(and(eq(notices.userId, userId), isNotNull(notices.verificationId)));
   await notify(work, [userId], { kind, verificationId: id });
 }
 
@@ -159,8 +161,4 @@ export async function followProfileEdit(
     .set({ verificationId: id, deleteAt: photoDeadline(pending.submittedAt) })
     .where(eq(photos.verificationId, pending.id));
   return id;
-}
-
-export async function replaceSnapshot(work: Work, id: string, profile: Profile): Promise<string> {
-  return found(await followProfileEdit(work, (await lockSubmission(work, id)).account, profile));
 }

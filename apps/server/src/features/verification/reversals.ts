@@ -3,7 +3,6 @@ import { verifications } from '../../db/schema';
 import { Failure } from '../../failure';
 import { updateAccount } from '../accounts/rows';
 import type { Handler } from '../handler';
-import { withdrawReviewNotices } from '../notices/notices';
 import { logStaffAction } from '../staff-log/log';
 import { transact, type Work } from '../transaction';
 import { withdrawMember } from '../withdrawal/withdraw-member';
@@ -28,7 +27,6 @@ async function returnToWaiting(
   const { state, isRenewal, previousApprovalId } = submission;
   const approvalId = state === 'approved' ? previousApprovalId : account.approvalId;
   if (!isRenewal) await withdrawMember(work, account);
-  await withdrawReviewNotices(work, account.id);
   await updateAccount(work, account.id, { status: isRenewal ? 'verified' : 'pending', approvalId });
   // Its badge may have ended while the undone approval stood in its place.
   if (approvalId) await updateSubmission(work, approvalId, { badgeCheckAt: work.now });

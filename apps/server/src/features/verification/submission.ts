@@ -7,7 +7,6 @@ import { checkProfile } from '../accounts/check-profile';
 import { lockAccount, updateAccount } from '../accounts/rows';
 import { withdrawMember } from '../withdrawal/withdraw-member';
 import type { Handler } from '../handler';
-import { withdrawReviewNotices } from '../notices/notices';
 import { transact } from '../transaction';
 import { findPendingOf, findSubmission, markReplaced, photoDeadline, toAttempt } from './records';
 import { readVerificationStanding } from './standing';
@@ -81,7 +80,6 @@ export const submitPhotos: Handler<'submitPhotos'> = async (context, call) => {
       })),
     );
     if (!isRenewal) await withdrawMember(work, account);
-    await withdrawReviewNotices(work, account.id);
     const status = isRenewal ? 'verified' : 'pending';
     await updateAccount(work, account.id, { profile, status, verificationId: newId });
     work.emit({ type: 'queue' });

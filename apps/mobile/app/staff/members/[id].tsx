@@ -1,0 +1,1 @@
+export { MemberRecordScreen as default } from '@/components/review/member-record-screen';
