@@ -19,11 +19,14 @@ import { useWrite, type Write } from './write';
 export const isCurrent = ({ active, expiresAt }: Entitlement): boolean =>
   active && (expiresAt === null || new Date(expiresAt) > serverNow());
 
+/** Buying then goes on to Create Hang, which is given `again`. Otherwise it goes back. */
+export type AfterBuying = { then: 'host'; again?: string };
+
 /** True for a member who may host, join and post. Anyone else is taken to Membership. */
-export function requireMembership(): boolean {
+export function requireMembership(params?: AfterBuying): boolean {
   const me = currentMe();
   if (me && isCurrent(me.entitlement)) return true;
-  router.push('/membership');
+  router.push({ pathname: '/membership', params });
   return false;
 }
 

@@ -73,6 +73,7 @@ test('one phone is one account, however it is written', async () => {
     { phone: '0044 7400 123456', country: 'US' },
   ]) {
     ids.add((await world.signIn(spelling)).id);
+    world.wait(15 * MINUTE_MS);
   }
   expect(ids.size).toBe(1);
   expect(new Set(world.codes.map(({ to }) => to))).toEqual(new Set(['+447400123456']));

@@ -1,14 +1,16 @@
 import type { Plan } from '@crew-meetup/shared';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LastUpdated } from '@/components/data/last-updated';
 import { QueryState } from '@/components/data/query-state';
+import { PolicyLinks } from '@/components/policies/policy-links';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/flex';
 import { goBack } from '@/components/ui/frame';
 import { Screen } from '@/components/ui/screen';
 import { useMe } from '@/hooks/account';
-import { usePlanOffers, usePurchase, useRestore } from '@/hooks/membership';
+import { usePlanOffers, usePurchase, useRestore, type AfterBuying } from '@/hooks/membership';
 import { useOnline } from '@/hooks/online';
 import { LocalBillingNote } from './local-billing-note';
 import { MembershipSummary } from './membership-summary';
@@ -23,8 +25,13 @@ export function MembershipScreen(): ReactNode {
     entitlement.plan === 'none' ? 'monthly' : entitlement.plan,
   );
   const chosen = offers.data?.find((offer) => offer.plan === plan && offer.isOffered);
-  const purchase = usePurchase(goBack);
-  const restore = useRestore(goBack);
+  const { then, again } = useLocalSearchParams<Partial<AfterBuying>>();
+  const carryOn = (): void =>
+    then === 'host'
+      ? router.replace({ pathname: '/hangs/new', params: again ? { again } : {} })
+      : goBack();
+  const purchase = usePurchase(carryOn);
+  const restore = useRestore(carryOn);
 
   const actions = (
     <>
@@ -68,6 +75,7 @@ export function MembershipScreen(): ReactNode {
         )}
       </QueryState>
       <LocalBillingNote />
+      <PolicyLinks />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { useMe } from '@/hooks/account';
 import { useOnline } from '@/hooks/online';
 import { useProfileForm } from '@/hooks/profile';
-import { usePhotoDraft } from '@/hooks/verification';
+import { useStartReverification } from '@/hooks/verification';
 import { showToast } from '@/stores/toasts';
 import { ProfileChanges } from './profile-changes';
 import { ProfileFields } from './profile-fields';
@@ -29,7 +29,7 @@ function ProfileEditor({ profile, status }: { profile: Profile; status: Me['stat
   const { t } = useTranslation();
   const isOnline = useOnline();
   const isVerified = status === 'verified';
-  const photoDraft = usePhotoDraft();
+  const startReverification = useStartReverification();
   const [toReview, setToReview] = useState<Profile>();
   const { form, submit, isPending, draft } = useProfileForm({
     draftName: 'profile',
@@ -39,16 +39,13 @@ function ProfileEditor({ profile, status }: { profile: Profile; status: Me['stat
       if (isReviewed) setToReview(next);
       return !isReviewed;
     },
-    onSuccess() {
-      if (isVerified) photoDraft.discard();
-      showToast(t('profile.edit.saved'), { tone: 'good' });
-    },
+    onSuccess: () => showToast(t('profile.edit.saved'), { tone: 'good' }),
     onDone: goBack,
   });
 
-  function takePhotos(): void {
+  function takePhotos(changed: Profile): void {
     // From here on the change is kept with its photos, and goes when they are sent.
-    photoDraft.write('profile', toReview);
+    startReverification(changed);
     draft.discard();
     setToReview(undefined);
     router.push('/reverify');
@@ -77,7 +74,7 @@ function ProfileEditor({ profile, status }: { profile: Profile; status: Me['stat
         message={t('profile.edit.warning')}
         confirmLabel={t('profile.edit.takePhotos')}
         cancelLabel={t('profile.edit.keepEditing')}
-        onConfirm={takePhotos}
+        onConfirm={() => toReview && takePhotos(toReview)}
       >
         {toReview && <ProfileChanges before={profile} after={toReview} />}
       </ConfirmSheet>

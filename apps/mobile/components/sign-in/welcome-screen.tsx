@@ -2,6 +2,8 @@ import { DAY_MS, limits } from '@crew-meetup/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PolicyLinks } from '@/components/policies/policy-links';
 import { Banner } from '@/components/ui/banner';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
@@ -54,11 +56,14 @@ export function WelcomeScreen({ children }: { children?: ReactNode }): ReactNode
             onPress={() => router.navigate('/sign-in?method=phone')}
           />
         </Column>
-        <Text preset="caption" color="faint" center>
-          {t('signIn.welcome.adults')}
-          {'\n'}
-          {t('signIn.welcome.independent')}
-        </Text>
+        <View>
+          <Text preset="caption" color="faint" center>
+            {t('signIn.welcome.adults')}
+            {'\n'}
+            {t('signIn.welcome.independent')}
+          </Text>
+          <PolicyLinks />
+        </View>
       </Screen>
     </InkScreen>
   );
