@@ -6,12 +6,16 @@ import { QueryState } from '@/components/data/query-state';
 import { FirstJoinAdvice } from '@/components/hangs/first-join-advice';
 import { HangListCard } from '@/components/hangs/hang-list-card';
 import { HostAction, HostButton } from '@/components/hangs/host-button';
+import { NextHangCard } from '@/components/hangs/next-hang-card';
+import { NoticeBell } from '@/components/notices/notice-bell';
+import { PinnedNotices } from '@/components/notices/pinned-notices';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/flex';
 import { ListScreen } from '@/components/ui/list-screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useSteadyOrder } from '@/components/ui/use-steady-order';
+import { VerificationReminder } from '@/components/verification/verification-reminder';
 import { useMe } from '@/hooks/account';
 import { useAirportHangs, useHome } from '@/hooks/home';
 import { useNow } from '@/hooks/now';
@@ -19,7 +23,7 @@ import { requireOnline } from '@/hooks/online';
 import { usePlace } from '@/hooks/presence';
 import { space } from '@/theme';
 import { AirportPass } from './airport-pass';
-import { CrewPass } from './crew-pass';
+import { Approval } from './approval';
 import { CrewStrip } from './crew-strip';
 import { PlaceState } from './place-state';
 import { VisibilitySwitch } from './visibility-switch';
@@ -43,7 +47,7 @@ function HangsHeading({ hasHangs }: { hasHangs: boolean }): ReactNode {
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { profile, visibilityChosen } = useMe();
+  const { visibilityChosen } = useMe();
   const { airport, recheck } = usePlace();
   const { state, query } = useHome();
   const home = state === 'at_airport' ? query.data : undefined;
@@ -54,7 +58,10 @@ export function HomeScreen(): ReactNode {
 
   const header = (
     <>
-      {!visibilityChosen && profile && <CrewPass profile={profile} />}
+      <PinnedNotices />
+      <VerificationReminder />
+      <Approval />
+      <NextHangCard />
       {state === 'at_airport' ? (
         <AirportPass code={airport ?? ''} airport={home?.airport} now={now} stub={stub} />
       ) : (
@@ -80,7 +87,12 @@ export function HomeScreen(): ReactNode {
         tab
         spaced
         title={home?.airport.city || t('common.tabs.home')}
-        action={<Row>{home && <HostAction />}</Row>}
+        action={
+          <Row>
+            <NoticeBell />
+            {home && <HostAction />}
+          </Row>
+        }
         banner={home && <LastUpdated query={query} />}
         header={header}
         data={hangs}

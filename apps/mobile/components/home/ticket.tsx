@@ -6,7 +6,7 @@ import { makeStyles, radius, space } from '@/theme';
 import { DashedLine } from './dashed-line';
 
 const NOTCH = 18;
-const MARGIN = 20;
+export const PASS_MARGIN = 20;
 
 /** An ink card, with its `stub` below a perforation. */
 export function Ticket({ stub, children }: { stub?: ReactNode; children: ReactNode }): ReactNode {
@@ -30,8 +30,8 @@ export function Ticket({ stub, children }: { stub?: ReactNode; children: ReactNo
 
 const useStyles = makeStyles(({ colors }) => ({
   ticket: { gap: 0, padding: 0 },
-  face: { paddingHorizontal: MARGIN, paddingTop: MARGIN, paddingBottom: space.lg },
+  face: { paddingHorizontal: PASS_MARGIN, paddingTop: PASS_MARGIN, paddingBottom: space.lg },
   perforation: { margin: -NOTCH / 2 },
   notch: { width: NOTCH, height: NOTCH, borderRadius: radius.round, backgroundColor: colors.page },
-  stub: { paddingHorizontal: MARGIN, paddingVertical: 2 },
+  stub: { paddingHorizontal: PASS_MARGIN, paddingVertical: 2 },
 }));

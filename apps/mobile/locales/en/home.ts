@@ -43,6 +43,7 @@ export const home = {
     airline: 'Airline',
     role: 'Role',
     base: 'Base',
+    dismiss: 'Done',
     see: {
       title: 'Land, and see what’s on',
       body: 'A hang is a small plan: coffee, a run, dinner.',

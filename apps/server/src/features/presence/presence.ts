@@ -69,12 +69,6 @@ export async function leaveAirport(work: Work, account: Account): Promise<Accoun
   return revise(work, account, { visible: account.visible && account.visibleByDefault === true });
 }
 
-/** For when the way that others see a member has changed. */
-export async function announcePresence(work: Work, userId: string): Promise<void> {
-  const row = await findPresence(work, userId);
-  if (row) work.emit({ type: 'presence', airportIata: row.airportIata, userId });
-}
-
 /** Reads already ignore a lapsed row; this forgets it and tells the airport. */
 export async function sweepPresence(context: Context): Promise<void> {
   const BATCH = 200;
