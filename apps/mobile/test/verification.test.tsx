@@ -9,19 +9,19 @@ import {
   fakeServer,
   fakeSocket,
   fill,
-  idOf,
   openApp,
   passTime,
   press,
   reopenApp,
 } from './support/app';
+import { aSubmission } from './support/canned/review';
 import { fakeCamera } from './support/fake-camera';
 import { uploads } from './support/fake-upload';
 
-const withSubmission = (state, changes = {}, reason = null) =>
+const withSubmission = (state, changes = {}, explanation = {}) =>
   anApplicant({
     status: state === 'expired' ? 'unverified' : state,
-    verification: { id: idOf(50), state, reason, submittedAt: '2027-01-05T09:30:00.000Z' },
+    verification: aSubmission({ state, ...explanation }),
     ...changes,
   });
 
@@ -43,7 +43,7 @@ beforeEach(() => {
   fakeCamera.reset();
   fakeServer.reply('submitPhotos', () => {
     fakeServer.reply('getMe', withSubmission('pending'));
-    return { id: idOf(50), state: 'pending' };
+    return aSubmission();
   });
 });
 
@@ -178,7 +178,11 @@ test.each([
 
 test('a rejection shows its reason and advice, and leads to new photos', async () => {
   await openApp('/', {
-    me: withSubmission('rejected', {}, 'Badge unreadable\nThe name is cut off'),
+    me: withSubmission(
+      'rejected',
+      {},
+      { reason: 'In the server’s words', reasonCode: 'unreadable', message: 'The name is cut off' },
+    ),
   });
   await screen.findByText('Badge unreadable');
   screen.getByText('The name is cut off');
@@ -190,11 +194,41 @@ test('a rejection shows its reason and advice, and leads to new photos', async (
   await screen.findByRole('button', { name: 'Resubmit' });
 });
 
-test('expired photos ask for new ones', async () => {
-  await openApp('/', { me: withSubmission('expired') });
-  await screen.findByText('Your photos expired');
+test.each([
+  ['Your photos expired', withSubmission('expired')],
+  ['Your badge has expired', withSubmission('approved', { status: 'unverified' })],
+  [
+    'A newer reason',
+    withSubmission('rejected', {}, { reasonCode: 'newer', reason: 'A newer reason' }),
+  ],
+])('“%s” leads to new photos', async (words, me) => {
+  await openApp('/', { me });
+  await screen.findByText(words);
   await press('Resubmit');
   await screen.findByRole('button', { name: 'Take selfie' });
+});
+
+test('an abandoned retake doesn’t hide Pending review, or its usual wait', async () => {
+  await openApp('/', { me: withSubmission('pending', { usualWaitSeconds: 3 * 3600 }) });
+  await press('Send new photos instead');
+  await press('Take selfie');
+  await reopenApp();
+  await screen.findByText('Pending review');
+  screen.getByText('About 3 hours');
+  screen.getByText('Your new photos haven’t been sent');
+  await press('Discard');
+  expect(await diskContents()).not.toContain('data:image/jpeg');
+});
+
+test('the daily limit is told before the camera opens, which it does once the time has come', async () => {
+  const nextSubmissionAt = new Date(Date.now() + 60_000).toISOString();
+  await openApp('/', { me: withSubmission('pending', { submissionsLeft: 0, nextSubmissionAt }) });
+  await press('Send new photos instead');
+  screen.getByText('You can send photos 3 times a day');
+  expect(screen.queryByText('Take selfie')).toBeNull();
+  await passTime(80_000);
+  await press('Take selfie');
+  expect(fakeCamera.launches).toEqual(['front']);
 });
 
 test('a new name is saved at once, but a new birth date waits for photos', async () => {

@@ -189,7 +189,7 @@ test('revoking an approval rejects the member with the reason, and leaves no way
   expect(await ann.getMe()).toMatchObject({
     status: 'rejected',
     canRestoreProfile: false,
-    verification: { reason: 'Badge was borrowed' },
+    verification: { reason: 'Badge was borrowed', revoked: true },
   });
   expect(await world.crewSeenBy(bea)).toEqual([]);
   expect(await revocable()).toEqual(['Bea']);

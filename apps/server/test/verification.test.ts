@@ -1,4 +1,4 @@
-import { DAY_MS } from '@crew-meetup/shared';
+import { DAY_MS, HOUR_MS } from '@crew-meetup/shared';
 import { describe, expect, test } from 'vitest';
 import { on, outcomeOf } from './support/caller';
 import { twoPhotos } from './support/pictures';
@@ -71,14 +71,45 @@ test('a profile edit while pending keeps the photos and the place, and voids wha
   expect(photo.length).toBeGreaterThan(0);
 });
 
-test('three submissions a day', async () => {
+test('three submissions a day, which the account says beforehand', async () => {
   const ann = await world.applicant();
+  const nextSubmissionAt = new Date(Date.now() + DAY_MS).toISOString();
   await ann.putProfile({ body: profileWith({ role: 'pilot' }) });
+  expect(await ann.getMe()).toMatchObject({ submissionsLeft: 2, nextSubmissionAt: null });
+  world.wait(HOUR_MS);
   await resubmit(ann);
   await resubmit(ann);
+  expect(await ann.getMe()).toMatchObject({ submissionsLeft: 0, nextSubmissionAt });
   expect(await outcomeOf(resubmit(ann))).toBe('submission_limit');
-  world.wait(DAY_MS);
+  world.goTo(nextSubmissionAt);
   expect(await outcomeOf(resubmit(ann))).toBe('ok');
+});
+
+test('the usual wait is the median of recent decisions', async () => {
+  const [ann, ...others] = await Promise.all([1, 2, 3, 4].map(() => world.applicant()));
+  expect((await ann.getMe()).usualWaitSeconds).toBeNull();
+  for (const hours of [1, 1, 40]) {
+    world.wait(hours * HOUR_MS);
+    await world.decide(others.pop().submission);
+  }
+  expect((await ann.getMe()).usualWaitSeconds).toBe(2 * 3600);
+});
+
+test('a preset reason is stored as its code, beside a message of full length', async () => {
+  const ann = await world.applicant();
+  const reject = async (why) =>
+    (await world.staff()).decide(on(ann.submission, { body: { state: 'rejected', ...why } }));
+  await expect(reject({})).rejects.toMatchObject({ problems: { reason: 'reason_too_short' } });
+  const message = 'x'.repeat(300);
+  await reject({ reasonCode: 'unreadable', reason: message });
+  const reason = `Badge unreadable\n${message}`;
+  expect((await ann.getMe()).verification).toMatchObject({
+    reasonCode: 'unreadable',
+    message,
+    reason,
+  });
+  expect((await ann.listNotices()).items).toMatchObject([{ reason }]);
+  expect(await world.dump()).not.toContain('Badge unreadable');
 });
 
 describe('a verified member', () => {
