@@ -19,6 +19,10 @@ export const asPerson = sql<Person>`json_build_object(
   'role', ${users.profile} -> 'role',
   'homeBaseIata', ${users.profile} -> 'homeBaseIata')`;
 
+/** A left-joined `users` row as an earlier copy of it has it: null for a former member. */
+export const asPersonShown = (copy: SQLWrapper): SQL<Person | null> =>
+  sql`case when ${users.id} is not null then ${asPerson}::jsonb || coalesce(${copy}, '{}') end`;
+
 /** From a left-joined `users` row: null for a former member. */
 export const asAuthor = sql<Author>`case when ${users.id} is not null
   then json_build_object('id', ${users.id}, 'firstName', ${firstName}) end`;

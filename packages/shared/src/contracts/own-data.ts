@@ -1,6 +1,9 @@
 import { z } from 'zod';
-import { done, problem } from './fields';
+import { done, instant, problem } from './fields';
 import type { Route } from './route';
+import { moderationRoutes } from './moderation';
+import { ownSubmissionSchema } from './verification';
+export * from './moderation';
 
 export const deletionInput = z.object({
   confirm: z
@@ -10,11 +13,45 @@ export const deletionInput = z.object({
     .pipe(z.literal('DELETE', problem('confirm_delete'))),
 });
 
+/** Open-ended, so that a new column is part of it without being named here. */
+const storedRow = z.record(z.string(), z.unknown());
+const storedRows = z.array(storedRow);
+
+const dataExportSchema = z.object({
+  exportedAt: instant,
+  account: storedRow,
+  sessions: storedRows,
+  presence: storedRows,
+  verifications: z.array(ownSubmissionSchema),
+  purchases: storedRows,
+  hostedHangs: storedRows,
+  seats: storedRows,
+  leftHangs: storedRows,
+  messages: storedRows,
+  posts: storedRows,
+  comments: storedRows,
+  notices: storedRows,
+  blocks: storedRows,
+  reports: storedRows,
+  staffActions: storedRows,
+});
+
 export const ownDataRoutes = {
+  ...moderationRoutes,
+  exportData: {
+    method: 'GET',
+    path: '/me/export',
+    summary:
+      'What is stored about you. Others’ words and names, their reports and blocks of you, staff’s notes and the badge photos themselves are left out.',
+    access: 'account',
+    rate: 'exports',
+    output: dataExportSchema,
+  },
   deleteAccount: {
     method: 'DELETE',
     path: '/me',
-    summary: 'Delete the account. Posts, comments and messages stay, with no author.',
+    summary:
+      'Delete the account. Posts, comments and messages stay, with no author. A suspension, open reports and others’ blocks stay with the mailbox or number.',
     access: 'account',
     body: deletionInput,
     output: done,

@@ -1,15 +1,12 @@
 import { z } from 'zod';
 import { done, id, idParams, instant, pageOf, pageQuery, paragraphs, problem } from './fields';
-import { personSchema } from './profile';
-import type { Route } from './route';
+import { authorSchema, personSchema } from './profile';
+import { keysetQuery, type Route } from './route';
 
 export const reportTargets = ['user', 'hang', 'message', 'post', 'comment'] as const;
 export const reportReasons = ['harassment', 'fake', 'unsafe', 'spam', 'other'] as const;
 export type ReportTarget = (typeof reportTargets)[number];
 export type ReportReason = (typeof reportReasons)[number];
-
-export const reportStates = ['open', 'actioned', 'dismissed'] as const;
-export type ReportState = (typeof reportStates)[number];
 
 /** Enough to recognise a hang by. Never its area or note. */
 const hangHeadingSchema = z.object({
@@ -27,35 +24,31 @@ export const reportInput = z.object({
   note: paragraphs('note').optional(),
 });
 
-const snapshotSchema = z.object({ title: z.string().nullable(), body: z.string().nullable() });
-export type ReportSnapshot = z.output<typeof snapshotSchema>;
-
-/** The open reports on one target. Reporters are never named. */
-const reportGroupSchema = z.object({
-  /** The oldest report's. Resolving any report resolves its group. */
+const shownHangSchema = hangHeadingSchema.extend({
   id: z.string(),
-  targetType: z.enum(reportTargets),
-  targetId: z.string(),
-  /** The target as first reported. Null once its author deleted their account. */
-  snapshot: snapshotSchema.nullable(),
-  author: z.object({ id: z.string(), displayName: z.string(), suspended: z.boolean() }).nullable(),
-  count: z.number(),
-  /** The oldest 20. */
-  reports: z.array(
-    z.object({ reason: z.enum(reportReasons), note: z.string().nullable(), createdAt: instant }),
+  /** It is no longer among your hangs. Nothing says why. */
+  parted: z.boolean(),
+});
+export type ShownHang = z.output<typeof shownHangSchema>;
+
+const shownHangDetailSchema = hangHeadingSchema.extend({
+  id: z.string(),
+  /** By first name, each as you last saw them. */
+  people: z.array(personSchema),
+  /** Others' messages, oldest first. */
+  messages: z.array(
+    z.object({ id: z.string(), body: z.string(), author: authorSchema, sentAt: instant }),
   ),
 });
-export type ReportGroup = z.output<typeof reportGroupSchema>;
+export type ShownHangDetail = z.output<typeof shownHangDetailSchema>;
 
-const suspensionSchema = z.object({
-  id: z.string(),
-  displayName: z.string().nullable(),
-  suspendedAt: instant,
+/** As they were at the block. Of a deleted account only the id is left, with an empty first name. */
+const blockedPersonSchema = personSchema.partial({
+  airlineCode: true,
+  role: true,
+  homeBaseIata: true,
 });
-export type Suspension = z.output<typeof suspensionSchema>;
-
-const resolutionInput = z.object({ action: z.enum(['hide', 'dismiss', 'suspend']) });
-export type ReportAction = z.output<typeof resolutionInput>['action'];
+export type BlockedPerson = z.output<typeof blockedPersonSchema>;
 
 const sharedContextQuery = z.object({
   via: z.enum(['airport', 'hang', 'post', 'comment']),
@@ -64,7 +57,7 @@ const sharedContextQuery = z.object({
 });
 export type SharedContext = z.output<typeof sharedContextQuery>;
 
-const userParams = z.object({ userId: id });
+export const userParams = z.object({ userId: id });
 
 export const safetyRoutes = {
   getPerson: {
@@ -80,10 +73,11 @@ export const safetyRoutes = {
   listBlocks: {
     method: 'GET',
     path: '/blocks',
-    summary: 'The people you blocked, latest first.',
+    summary:
+      'The people you blocked, as they were then, latest first. A deleted account has an empty first name.',
     access: 'active',
     query: pageQuery,
-    output: pageOf(personSchema.pick({ id: true, firstName: true })),
+    output: pageOf(blockedPersonSchema),
   },
   block: {
     method: 'PUT',
@@ -113,38 +107,21 @@ export const safetyRoutes = {
     rate: 'reports',
     output: z.object({ id: z.string() }),
   },
-  listReports: {
+  listShownHangs: {
     method: 'GET',
-    path: '/staff/reports',
-    summary: 'Open reports by target: `unsafe` first, then oldest first.',
-    access: 'staff',
-    query: pageQuery,
-    output: pageOf(reportGroupSchema).extend({ total: z.number() }),
+    path: '/me/shown-hangs',
+    summary:
+      'The hangs that you have been in, until 30 days after each ends, whoever has since blocked, left, removed or cancelled.',
+    access: 'member',
+    query: keysetQuery,
+    output: pageOf(shownHangSchema),
   },
-  resolveReport: {
-    method: 'POST',
-    path: '/staff/reports/:id/resolution',
-    summary: 'Hide the target (not a person), dismiss its reports, or suspend its author.',
-    access: 'staff',
+  getShownHang: {
+    method: 'GET',
+    path: '/me/shown-hangs/:id',
+    summary: 'The people and messages that you were shown in such a hang, to report or block.',
+    access: 'member',
     params: idParams,
-    body: resolutionInput,
-    output: done,
-    errors: ['already_resolved', 'not_applicable', 'own_account'],
-  },
-  listSuspensions: {
-    method: 'GET',
-    path: '/staff/suspensions',
-    summary: 'Suspended accounts, latest first.',
-    access: 'staff',
-    query: pageQuery,
-    output: pageOf(suspensionSchema),
-  },
-  liftSuspension: {
-    method: 'DELETE',
-    path: '/staff/suspensions/:userId',
-    summary: 'Lift a suspension.',
-    access: 'staff',
-    params: userParams,
-    output: done,
+    output: shownHangDetailSchema,
   },
 } as const satisfies Record<string, Route>;

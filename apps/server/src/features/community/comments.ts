@@ -1,7 +1,7 @@
 import type { PostComment } from '@crew-meetup/shared';
 import { and, asc, eq, gt, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { comments, users } from '../../db/schema';
+import { comments, posts, users } from '../../db/schema';
 import { asAuthor, writingShownTo } from '../../db/visibility';
 import { found } from '../../failure';
 import type { Member } from '../viewer';
@@ -43,10 +43,24 @@ export const listComments: Handler<'listComments'> = async ({ db }, { viewer, pa
 export const createComment: Handler<'createComment'> = async ({ db, clock }, call) => {
   const { viewer, params, body, newId } = call;
   await readPost(db, viewer, params.id);
-  await db
-    .insert(comments)
-    .values({ ...body, id: newId, postId: params.id, authorId: viewer.id, createdAt: clock() })
-    .onConflictDoNothing();
+  await db.transaction(async (tx) => {
+    // Its author may be deleting the post.
+    const [post] = await tx
+      .select({ id: posts.id })
+      .from(posts)
+      .where(eq(posts.id, params.id))
+      .for('key share');
+    await tx
+      .insert(comments)
+      .values({
+        ...body,
+        id: newId,
+        postId: found(post).id,
+        authorId: viewer.id,
+        createdAt: clock(),
+      })
+      .onConflictDoNothing();
+  });
   return readComment(db, viewer, newId);
 };
 

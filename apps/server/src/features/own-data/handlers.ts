@@ -1,1 +1,2 @@
 export { deleteAccount } from './deletion';
+export { exportData } from './export';

@@ -1,44 +1,107 @@
-import { asc, desc, isNotNull } from 'drizzle-orm';
-import { users } from '../../db/schema';
+import { and, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Suspension } from '@crew-meetup/shared';
+import type { Db } from '../../db/database';
+import { formerAccounts, users } from '../../db/schema';
 import { found } from '../../failure';
-import { lockAccount, updateAccount } from '../accounts/rows';
-import { withdrawMember } from '../withdrawal/withdraw-member';
+import { updateAccount, type Account } from '../accounts/rows';
 import { DONE, type Handler } from '../handler';
-import { byOffset, PAGE_AND_ONE, toPage } from '../paging';
+import { bySortKey, keyset, PAGE_AND_ONE, toPage } from '../paging';
 import { logStaffAction } from '../staff-log/log';
 import { transact, type Work } from '../transaction';
+import { withdrawMember } from '../withdrawal/withdraw-member';
+import { assertNotOwn, lockMailbox, type Mailbox } from './mailboxes';
 
-export async function suspend(work: Work, userId: string): Promise<void> {
-  const account = await lockAccount(work, userId);
-  await updateAccount(work, userId, { suspendedAt: account.suspendedAt ?? work.now });
-  await withdrawMember(work, account);
+type SuspensionColumns = Pick<Account, 'suspendedAt' | 'suspensionReason'>;
+
+export const suspensionOf = ({ accounts, former }: Mailbox): SuspensionColumns | undefined =>
+  [...accounts, ...former].find(({ suspendedAt }) => suspendedAt);
+
+/** Returns whether that changed anything. */
+async function setSuspension(
+  work: Work,
+  { ids, accounts, former }: Mailbox,
+  wanted: SuspensionColumns,
+): Promise<boolean> {
+  const differs = ({ suspendedAt, suspensionReason }: SuspensionColumns): boolean =>
+    !suspendedAt !== !wanted.suspendedAt || suspensionReason !== wanted.suspensionReason;
+  if (![...accounts, ...former].some(differs)) return false;
+  for (const account of accounts.filter(differs)) {
+    if (wanted.suspendedAt) await withdrawMember(work, account);
+    await updateAccount(work, account.id, wanted);
+  }
+  await work.tx.update(formerAccounts).set(wanted).where(inArray(formerAccounts.id, ids));
+  work.emit({ type: 'queue' });
+  return true;
 }
 
-export const listSuspensions: Handler<'listSuspensions'> = async ({ db }, { query }) => {
-  const offset = query.cursor ?? 0;
-  const rows = await db
-    .select({ id: users.id, profile: users.profile, suspendedAt: users.suspendedAt })
-    .from(users)
-    .where(isNotNull(users.suspendedAt))
-    .orderBy(desc(users.suspendedAt), asc(users.id))
-    .offset(offset)
-    .limit(PAGE_AND_ONE);
-  return toPage(rows, byOffset(offset), ({ id, profile, suspendedAt }) => ({
-    id,
-    displayName: profile?.displayName ?? null,
-    suspendedAt: found(suspendedAt).toISOString(),
-  }));
-};
+/** A suspension that is already there keeps its time, and its reason unless there is a new one. */
+export function suspend(work: Work, mailbox: Mailbox, reason?: string): Promise<boolean> {
+  const current = suspensionOf(mailbox);
+  return setSuspension(work, mailbox, {
+    suspendedAt: current?.suspendedAt ?? work.now,
+    suspensionReason: reason ?? current?.suspensionReason ?? null,
+  });
+}
 
-export const liftSuspension: Handler<'liftSuspension'> = (
-  context,
-  { viewer, params: { userId } },
-) =>
+export const suspendMember: Handler<'suspendMember'> = (context, { viewer, params, body }) =>
   transact(context, async (work) => {
-    if ((await lockAccount(work, userId)).suspendedAt) {
-      await updateAccount(work, userId, { suspendedAt: null });
-      await logStaffAction(work, { staffId: viewer.id, action: 'lifted', memberId: userId });
-      work.emit({ type: 'queue' });
+    const mailbox = await lockMailbox(work, params.userId);
+    found(mailbox.ids[0]);
+    assertNotOwn(mailbox.ids, viewer.id);
+    if (await suspend(work, mailbox, body.reason)) {
+      await logStaffAction(work, {
+        staffId: viewer.id,
+        action: 'suspended',
+        memberId: params.userId,
+      });
     }
     return DONE;
   });
+
+export const liftSuspension: Handler<'liftSuspension'> = (context, { viewer, params }) =>
+  transact(context, async (work) => {
+    const mailbox = await lockMailbox(work, params.userId);
+    if (await setSuspension(work, mailbox, { suspendedAt: null, suspensionReason: null })) {
+      await logStaffAction(work, { staffId: viewer.id, action: 'lifted', memberId: params.userId });
+    }
+    return DONE;
+  });
+
+/** A deleted account is listed only until its mailbox has a new one. */
+export async function selectSuspensions(
+  db: Db,
+  { ids, cursor }: { ids?: string[]; cursor?: string },
+): Promise<(Suspension & { sortKey: string })[]> {
+  const columnsOf = (table: typeof users | typeof formerAccounts, name: SQL) => ({
+    id: table.id,
+    suspendedAt: table.suspendedAt,
+    reason: table.suspensionReason,
+    displayName: sql<string | null>`${name}`.as('display_name'),
+    deleted: sql<boolean>`${table === formerAccounts}::boolean`.as('deleted'),
+  });
+  const suspended = db
+    .select(columnsOf(users, sql`${users.profile} ->> 'displayName'`))
+    .from(users)
+    .where(isNotNull(users.suspendedAt))
+    .unionAll(
+      db
+        .select(columnsOf(formerAccounts, sql`null`))
+        .from(formerAccounts)
+        .where(
+          sql`${formerAccounts.suspendedAt} is not null and ${formerAccounts.successorId} is null`,
+        ),
+    )
+    .as('suspended');
+  const { id, suspendedAt, reason, displayName, deleted } = suspended;
+  const order = keyset([suspendedAt, 'desc', 'time'], [id, 'asc', 'id']);
+  const rows = await db
+    .select({ id, suspendedAt, reason, displayName, deleted, sortKey: order.sortKey })
+    .from(suspended)
+    .where(and(ids && inArray(id, ids), order.after(cursor)))
+    .orderBy(...order.orderBy)
+    .limit(PAGE_AND_ONE);
+  return rows.map((row) => ({ ...row, suspendedAt: found(row.suspendedAt).toISOString() }));
+}
+
+export const listSuspensions: Handler<'listSuspensions'> = async ({ db }, { query }) =>
+  toPage(await selectSuspensions(db, query), bySortKey, (suspension) => suspension);

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
-import { barredIdentifiers, sessions, users } from '../../db/schema';
+import { sessions, users } from '../../db/schema';
 import { found } from '../../failure';
 import type { Context } from '../context';
 import { DONE, type Handler } from '../handler';
@@ -8,23 +8,22 @@ import { leaveAirport } from '../presence/presence';
 import { transact, type Work } from '../transaction';
 import { lockAccount } from '../accounts/rows';
 import { hashToken } from '../viewer';
+import { inheritFromMailbox } from '../safety/former-accounts';
 
-/** Signs in, creating the account if it is new. One that was deleted while suspended stays so. */
+/** Signs in, creating the account if it is new. */
 export async function openSession(
   { keys }: Context,
-  { tx, now }: Work,
+  work: Work,
   identifier: string,
 ): Promise<{ token: string; userId: string }> {
-  const [bar] = await tx
-    .delete(barredIdentifiers)
-    .where(eq(barredIdentifiers.identifierHash, keys.hash('identifier', identifier)))
-    .returning();
+  const { tx, now } = work;
   const [account] = await tx
     .insert(users)
-    .values({ identifier, suspendedAt: bar?.suspendedAt, createdAt: now })
+    .values({ identifier, createdAt: now })
     .onConflictDoUpdate({ target: users.identifier, set: { identifier } })
     .returning({ id: users.id });
   const userId = found(account).id;
+  await inheritFromMailbox(keys, work, { id: userId, identifier });
   // Hex, because a browser sends the token as a subprotocol, which allows few signs.
   const token = randomBytes(32).toString('hex');
   await tx.insert(sessions).values({ tokenHash: hashToken(token), userId, lastUsedAt: now });

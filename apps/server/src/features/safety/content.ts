@@ -1,0 +1,27 @@
+import { limits, type ContentType } from '@crew-meetup/shared';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { rowsOf } from '../../db/rows';
+
+/** Anything that staff can hide. */
+interface Content {
+  id: string;
+  targetType: ContentType;
+  authorId: string | null;
+  /** Its title, or its words where it has none. */
+  text: string;
+  hidden: boolean;
+}
+
+/** The latest page. `where` may use `id`, `author_id` and `hidden`. */
+export const selectContent = (db: Db, where: SQL): Promise<Content[]> =>
+  rowsOf<Content>(
+    db,
+    sql`select id, type as "targetType", author_id as "authorId", text, hidden from (
+        select id, 'post' as type, author_id, title as text, hidden, created_at from posts
+        union all select id, 'comment', author_id, body, hidden, created_at from comments
+        union all select id, 'hang', host_id, title, hidden, created_at from hangs
+        union all select id, 'message', user_id, body, hidden, sent_at from hang_messages
+          where kind = 'text') content
+      where ${where} order by created_at desc, id limit ${limits.page.size}`,
+  );
