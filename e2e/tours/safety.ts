@@ -2,10 +2,12 @@ import { tap, type Tour } from './stops';
 
 export const tour: Tour = {
   stops: [
-    ['suspended', 'suspended', '/suspended', 'Check again'],
+    ['suspended', 'suspended', '/suspended', 'Your account is suspended'],
     ['profile', 'guest', '/crew', 'Heathrow', tap(/^Maximiliana/)],
     ['block', 'guest', '/crew', 'they aren’t told', tap(/^Maximiliana/), tap('Block')],
     ['report', 'guest', '/hangs/:full', 'Send report', tap('Report')],
+    ['met', 'host', '/met', 'Ramen'],
+    ['met-in-hang', 'host', '/met/:full', '今から'],
     ['blocked', 'host', '/account/blocked', 'Unblock'],
     ['delete', 'host', '/account/delete', 'Delete my account'],
   ],

@@ -1,12 +1,15 @@
 import {
   reportInput,
+  type BlockedPerson,
   type Page,
   type Person,
   type ReportTarget,
   type SharedContext,
+  type ShownHang,
+  type ShownHangDetail,
 } from '@crew-meetup/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { t } from '@/lib/i18n';
 import { keys } from '@/lib/query-keys';
@@ -14,21 +17,39 @@ import { showToast } from '@/stores/toasts';
 import { useAccount } from './account';
 import { useFormWrite, type FormWrite } from './form-write';
 import { usePagedQuery, type PagedQuery } from './paged-query';
+import { useRefreshOnFocus } from './refresh';
 import { useWrite, type Write } from './write';
 
 export type NamedPerson = Pick<Person, 'id' | 'firstName'>;
 
-export function usePerson(id: string, context: SharedContext): UseQueryResult<Person> {
+/** Without a context nothing is asked. An answer stays in memory, for when the signal goes. */
+export function usePerson(id: string, context?: SharedContext): UseQueryResult<Person> {
   const { api, presence } = useAccount();
   return useQuery({
-    queryKey: keys.person(id, context),
-    queryFn: () =>
-      api.getPerson({ params: { id }, query: context, airport: presence.currentAirport() }),
-    gcTime: 0,
+    queryKey: [...keys.content, 'person', id, context],
+    queryFn: context
+      ? () => api.getPerson({ params: { id }, query: context, airport: presence.currentAirport() })
+      : skipToken,
   });
 }
 
-export function useBlockedPeople(): PagedQuery<Page<NamedPerson>> {
+const SHOWN_HANGS = [...keys.content, 'shownHangs'];
+
+export function useShownHangs(): PagedQuery<Page<ShownHang>> {
+  const { api } = useAccount();
+  useRefreshOnFocus(SHOWN_HANGS);
+  return usePagedQuery(SHOWN_HANGS, (cursor) => api.listShownHangs({ query: { cursor } }));
+}
+
+export function useShownHang(id: string): UseQueryResult<ShownHangDetail> {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: [...keys.content, 'shownHang', id],
+    queryFn: () => api.getShownHang({ params: { id } }),
+  });
+}
+
+export function useBlockedPeople(): PagedQuery<Page<BlockedPerson>> {
   const { api } = useAccount();
   return usePagedQuery(keys.blocks, (cursor) => api.listBlocks({ query: { cursor } }));
 }

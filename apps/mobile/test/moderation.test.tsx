@@ -1,7 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import {
   aMember,
   fakeServer,
+  fakeSocket,
   fill,
   idOf,
   openApp,
@@ -12,35 +13,64 @@ import {
 
 const me = aMember({ isStaff: true });
 
-function queueHolds(changes = {}) {
-  const group = {
-    id: idOf(500),
+function aGroup(changes = {}) {
+  const snapshot = changes.snapshot ?? { title: 'Cheap watches', body: 'Message me' };
+  const id = changes.id ?? idOf(500);
+  return {
+    id,
     targetType: 'post',
     targetId: idOf(300),
-    snapshot: { title: 'Cheap watches', body: 'Message me' },
+    targetState: 'shown',
+    snapshot,
     author: { id: idOf(2), displayName: 'Ben Ode', suspended: false },
+    authorId: idOf(2),
     count: 1,
-    reports: [{ reason: 'spam', note: null, createdAt: new Date().toISOString() }],
+    unsafe: false,
+    reports: [{ id, reason: 'spam', note: null, snapshot, createdAt: new Date().toISOString() }],
+    laterReports: 0,
     ...changes,
   };
-  fakeServer.reply('listReports', { ...pageOf([group]), total: 1 });
 }
+
+const queueHolds = (...groups) =>
+  fakeServer.reply('listReports', { ...pageOf(groups.map(aGroup)), total: groups.length });
 
 test.each([
   ['a post', {}, ['Dismiss', 'Hide', 'Suspend']],
   ['a person', { targetType: 'user' }, ['Dismiss', 'Suspend']],
-  ['a former member’s post', { author: null, snapshot: null }, ['Dismiss', 'Hide']],
-  ['your own post', { author: { id: me.id, displayName: 'Ana', suspended: false } }, []],
+  ['a deleted account’s post', { author: null }, ['Dismiss', 'Hide', 'Suspend']],
+  ['a post of unknown authorship', { author: null, authorId: null }, ['Dismiss', 'Hide']],
+  ['a deleted post', { targetState: 'deleted' }, ['Dismiss', 'Suspend']],
 ])('a report on %s offers only what applies', async (_, changes, expected) => {
   queueHolds(changes);
   await openApp('/staff/reports', { me });
-  await screen.findByText('1 report');
+  await screen.findByText('1 reporter');
   const offered = (name) => screen.queryByRole('button', { name });
   expect(['Dismiss', 'Hide', 'Suspend'].filter(offered)).toEqual(expected);
 });
 
+test('the queue keeps its order on screen, and offers to bring a new unsafe report to the top', async () => {
+  const titles = () =>
+    screen.getAllByText(/^(Cheap watches|Room 412)$/).map(({ props }) => props.children);
+  queueHolds({});
+  await openApp('/staff/reports', { me });
+  await screen.findByText('Cheap watches');
+  const unsafe = {
+    id: idOf(502),
+    targetId: idOf(301),
+    unsafe: true,
+    snapshot: { title: 'Room 412', body: '' },
+  };
+  queueHolds(unsafe, { id: idOf(501) });
+  await act(async () => fakeSocket.emit({ type: 'queue_changed' }));
+  await screen.findByText('Room 412');
+  expect(titles()).toEqual(['Cheap watches', 'Room 412']);
+  await press('New unsafe report: show it first');
+  expect(screen.queryByText(/^New unsafe report/)).toBeNull();
+});
+
 test('a report that another moderator handled first says so and leaves the queue', async () => {
-  queueHolds();
+  queueHolds({});
   await openApp('/staff/reports', { me });
   await press('Hide');
   fakeServer.fail('resolveReport', 'already_resolved');

@@ -1,38 +1,30 @@
-import type { ReportAction, ReportGroup } from '@crew-meetup/shared';
-import type { ReactNode } from 'react';
+import type { ReportAction, ReportGroup, StaffReport } from '@crew-meetup/shared';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
+import { OnlineButton } from '@/components/people/online-button';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/flex';
+import { Column, Divider, Row } from '@/components/ui/flex';
+import { ItemRow } from '@/components/ui/item-row';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/account';
-import { requireOnline, useOnline } from '@/hooks/online';
-import { timeAgo } from '@/lib/dates';
+import { canHide } from '@/hooks/moderation';
 import { space } from '@/theme';
+import { Complaint, Snapshot } from './evidence';
+import { openRecord } from './open-record';
 
-/** A person can't be hidden, and a former member can't be suspended. */
-const actionsFor = ({ targetType, author }: ReportGroup): ReportAction[] =>
+const actionsFor = (group: ReportGroup): ReportAction[] =>
   (['dismiss', 'hide', 'suspend'] as const).filter(
-    (action) => (action !== 'hide' || targetType !== 'user') && (action !== 'suspend' || author),
+    (action) => (action !== 'hide' || canHide(group)) && (action !== 'suspend' || group.authorId),
   );
 
-function Target({ snapshot, author, targetType }: ReportGroup): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Card variant="inset" style={{ gap: space.xs, padding: space.md }}>
-      {snapshot?.title ? <Text preset="strong">{snapshot.title}</Text> : null}
-      <Text preset="detail" selectable color={snapshot ? 'ink' : 'muted'}>
-        {snapshot ? snapshot.body : t('moderation.reports.deleted')}
-      </Text>
-      {author && targetType !== 'user' && (
-        <Text preset="caption" color="muted">
-          {t('moderation.reports.by', { name: author.displayName })}
-        </Text>
-      )}
-    </Card>
-  );
+/** The reports, by what the target said when each was made. */
+function byVersion(reports: StaffReport[]): StaffReport[][] {
+  const versions = new Map<string, StaffReport[]>();
+  for (const report of reports) {
+    const text = JSON.stringify(report.snapshot);
+    versions.set(text, [...(versions.get(text) ?? []), report]);
+  }
+  return [...versions.values()];
 }
 
 interface ReportCardProps {
@@ -42,59 +34,69 @@ interface ReportCardProps {
 }
 
 export function ReportCard({ group, now, onAction }: ReportCardProps): ReactNode {
-  const { targetType, author, count, reports } = group;
+  const { targetType, targetState, author, authorId, count, reports, laterReports } = group;
   const { t } = useTranslation();
-  const isOnline = useOnline();
-  const isOwn = useMe().id === author?.id;
+  const versions = byVersion(reports);
+  const byline = author && t('moderation.reports.by', { name: author.displayName });
+  const target = t(`moderation.reports.targets.${targetType}`);
   return (
-    <Card>
+    <Card role="group" aria-label={target}>
       <Row wrap>
         <Text preset="heading" level={2} style={{ flexGrow: 1 }}>
-          {t(`moderation.reports.targets.${targetType}`)}
+          {target}
         </Text>
+        {group.unsafe && <Tag tone="danger" label={t('moderation.reports.unsafe')} />}
+        {targetState !== 'shown' && (
+          <Tag label={t(`moderation.reports.targetStates.${targetState}`)} />
+        )}
         {author?.suspended && <Tag icon="ban" label={t('moderation.reports.suspended')} />}
-        <Tag
-          icon="flag"
-          tone={reports.some(({ reason }) => reason === 'unsafe') ? 'danger' : 'warning'}
-          label={t('moderation.reports.count', { count })}
-        />
+        <Tag icon="flag" label={t('moderation.reports.count', { count })} />
       </Row>
-      <Target {...group} />
-      {reports.map(({ reason, note, createdAt }, index) => (
-        <Column key={index} gap="xs">
-          <Text preset="label" color={reason === 'unsafe' ? 'danger' : 'ink'}>
-            {t(`safety.report.reasons.${reason}`)}
-            <Text preset="detail" color="faint">{` · ${timeAgo(createdAt, now)}`}</Text>
-          </Text>
-          {note ? (
-            <Text preset="detail" color="muted" selectable>
-              {note}
+      {versions.map((ofVersion, place) => (
+        <Fragment key={place}>
+          {versions.length > 1 && (
+            <Text preset="overline" color="muted">
+              {t('moderation.reports.version', { number: place + 1, total: versions.length })}
             </Text>
-          ) : null}
-        </Column>
+          )}
+          <Snapshot snapshot={ofVersion[0]?.snapshot ?? null} />
+          {ofVersion.map((report) => (
+            <Complaint key={report.id} report={report} now={now} />
+          ))}
+        </Fragment>
       ))}
-      {count > reports.length && (
+      {laterReports > 0 && (
         <Text preset="detail" color="muted">
-          {t('moderation.reports.more', { count: count - reports.length })}
+          {t('moderation.reports.later', { count: laterReports })}
         </Text>
       )}
-      {isOwn ? (
-        <Banner message={t('moderation.reports.own')} />
-      ) : (
-        <Row wrap>
-          {actionsFor(group).map((action) => (
-            <Button
-              key={action}
-              compact
-              variant={action === 'suspend' ? 'destructive' : 'secondary'}
-              label={t(`moderation.reports.actions.${action}`)}
-              unavailable={!isOnline}
-              onPress={() => requireOnline() && onAction(action)}
-              style={{ flexGrow: 1, paddingHorizontal: space.md }}
-            />
-          ))}
-        </Row>
+      {authorId !== null && (
+        <Column gap="xs">
+          <Divider />
+          <ItemRow
+            icon="document"
+            title={t('moderation.reports.record')}
+            subtitle={
+              targetType === 'user' && author
+                ? undefined
+                : (byline ?? t('moderation.deletedAccount'))
+            }
+            onPress={() => openRecord(authorId)}
+          />
+        </Column>
       )}
+      <Row wrap>
+        {actionsFor(group).map((action) => (
+          <OnlineButton
+            key={action}
+            variant={action === 'suspend' ? 'destructive' : 'secondary'}
+            label={t(`moderation.reports.actions.${action}`)}
+            decides={`${reports.at(-1)?.id}:${action}`}
+            onPress={() => onAction(action)}
+            style={{ flexGrow: 1, paddingHorizontal: space.md }}
+          />
+        ))}
+      </Row>
     </Card>
   );
 }

@@ -1,24 +1,26 @@
-import type { SharedContext } from '@crew-meetup/shared';
+import { personSchema, type Person, type SharedContext } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/data/query-state';
 import { ReportingSheet } from '@/components/safety/reporting-sheet';
 import { Avatar } from '@/components/ui/avatar';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Column, Row } from '@/components/ui/flex';
 import { Sheet } from '@/components/ui/sheet';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/account';
-import { requireOnline, useOnline } from '@/hooks/online';
 import { useBlock, usePerson, type NamedPerson } from '@/hooks/people';
 import { failureCode } from '@/lib/failure';
+import { OnlineButton } from './online-button';
 import { PersonFacts } from './person-facts';
 
-/** Someone, and the airport list, hang, post or comment in which they were tapped. */
-export type PersonInContext = NamedPerson & SharedContext;
+/**
+ * Someone with all that was shown of them, and the airport list, hang, post or comment in which they
+ * were tapped. Without that context, nothing newer is fetched.
+ */
+export type PersonInContext = NamedPerson & Partial<Person & SharedContext>;
 
 interface MiniProfileProps {
   /** Null while the sheet is closed. */
@@ -33,14 +35,15 @@ export function MiniProfile({ person, ...rest }: MiniProfileProps): ReactNode {
 }
 
 function OpenProfile({
-  person: { id, firstName, via, viaId },
+  person,
   onClose,
   onBlocked,
 }: MiniProfileProps & { person: PersonInContext }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useOnline();
+  const { id, firstName, via, viaId } = person;
   const isMe = useMe().id === id;
-  const query = usePerson(id, { via, viaId });
+  const query = usePerson(id, via && { via, viaId });
+  const facts = query.data ?? personSchema.safeParse(person).data;
   const [step, setStep] = useState<'report' | 'block'>();
   const block = useBlock(() => {
     onClose();
@@ -51,13 +54,12 @@ function OpenProfile({
   const actions = (
     <Row wrap>
       {(['report', 'block'] as const).map((action) => (
-        <Button
+        <OnlineButton
           key={action}
-          variant="secondary"
+          compact={false}
           icon={action === 'report' ? 'flag' : 'ban'}
           label={t(action === 'report' ? 'people.report' : 'people.block.action')}
-          unavailable={!isOnline}
-          onPress={() => requireOnline() && setStep(action)}
+          onPress={() => setStep(action)}
           style={{ flexGrow: 1, minWidth: '45%' }}
         />
       ))}
@@ -99,7 +101,9 @@ function OpenProfile({
       {failureCode(query.error) === 'not_found' ? (
         <Banner message={t('people.gone')} />
       ) : (
-        <QueryState query={query}>{(found) => <PersonFacts {...found} />}</QueryState>
+        <QueryState query={{ ...query, data: facts }}>
+          {(known) => <PersonFacts {...known} />}
+        </QueryState>
       )}
       {isMe && <Banner tone="accent" icon="lock" message={t('people.you')} />}
     </Sheet>

@@ -11,7 +11,7 @@ export function PersonFacts({ airlineCode, role, homeBaseIata }: Person): ReactN
   const airline = useReference('airlines')?.airlineByCode(airlineCode);
   const base = useReference('airports')?.airportByCode(homeBaseIata);
   return (
-    <Card variant="inset" rows>
+    <Card rows>
       <ItemRow
         icon="plane"
         title={airline?.name ?? airlineCode}

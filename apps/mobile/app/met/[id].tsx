@@ -1,0 +1,1 @@
+export { ShownHangScreen as default } from '@/components/people/shown-hang-screen';

@@ -1,0 +1,1 @@
+export { ShownHangsScreen as default } from '@/components/people/shown-hangs-screen';
