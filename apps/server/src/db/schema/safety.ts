@@ -21,12 +21,6 @@ import { author, owner } from './accounts';
 import { instant, sequence } from './columns';
 import { hangReference } from './hangs';
 
-/** Suspended accounts that were deleted, so that deleting doesn't shed a suspension. */
-export const barredIdentifiers = pgTable('barred_identifiers', {
-  identifierHash: text().primaryKey(),
-  suspendedAt: instant().notNull(),
-});
-
 /** A deleted account, for as long as a suspension, an open report or a block still applies to it. */
 export const formerAccounts = pgTable(
   'former_accounts',
