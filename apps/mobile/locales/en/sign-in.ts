@@ -51,11 +51,4 @@ export const signIn = {
     confirm: 'Sign them out',
     done: 'Your other devices are signed out.',
   },
-  suspended: {
-    title: 'Your account is suspended',
-    body: 'Our moderators suspended it after a report. You can’t see crew, hangs or posts, and your upcoming hangs were cancelled. If the suspension is lifted, the app opens again.',
-    check: 'Check again',
-    still: 'Your account is still suspended.',
-    delete: 'Delete account',
-  },
 } as const;

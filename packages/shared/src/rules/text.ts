@@ -8,8 +8,6 @@ export function firstCharacterOf(text: string): string {
   return first;
 }
 
-export const firstNameOf = (displayName: string): string => displayName.split(' ')[0] ?? '';
-
 // These flip the direction of the text after them, or take no room at all.
 const INVISIBLE_MARKS = /[\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
 // Unicode counts these as letters and signs, and fonts draw them as a gap.
