@@ -15,7 +15,11 @@ const isZodLocales = (importer, name) =>
 
 /** Only the resolver learns that a bundle is a phone's release, whichever command builds it. */
 function requireServerAddress({ dev }, platform) {
-  if (dev || platform === 'web' || process.env.EXPO_PUBLIC_API_URL?.trim().startsWith('https://'))
+  if (
+    dev ||
+    !['ios', 'android'].includes(platform) ||
+    process.env.EXPO_PUBLIC_API_URL?.trim().startsWith('https://')
+  )
     return;
   throw new Error('Set EXPO_PUBLIC_API_URL to your server’s https:// address for a release build.');
 }

@@ -26,6 +26,7 @@ const withoutCrew = (home: Home): CachedHome => ({
 /** The allow-list. Who is at an airport must never be on it. */
 const savers: [prefix: QueryKey, save: (data: never) => unknown][] = [
   [keys.me, whole],
+  [[...keys.notices, 'current'], whole],
   [keys.homes, withoutCrew],
   [keys.hangs, (hang: Hang) => (hang.relation ? hang : undefined)],
   [keys.messages('').slice(0, -1), savedThread],
@@ -44,5 +45,5 @@ export function savedPartOf(queryKey: QueryKey, data: unknown): unknown {
 /** An airport's hangs have all started within a day. After that they would only say who was where. */
 export function savedLifetimeOf(queryKey: QueryKey): number {
   if (partialMatchKey(queryKey, keys.airport)) return limits.hang.latestStartMs;
-  return partialMatchKey(queryKey, keys.content) ? SAVED_QUERIES_LIFETIME_MS : Infinity;
+  return partialMatchKey(queryKey, keys.me) ? Infinity : SAVED_QUERIES_LIFETIME_MS;
 }

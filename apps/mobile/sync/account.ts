@@ -18,6 +18,7 @@ import { createOutbox, type Outbox } from './outbox';
 import { createPhotoDraft, type PhotoDraft } from './photo-draft';
 import { createPresence, type Presence } from './presence';
 import type { UnsentHides } from './presence/unsent-hides';
+import { createUnsentDecisions, type UnsentDecisions } from './review-unsent';
 import { mirrorCacheToDisk } from './saved-cache';
 import { upgradeStoredData } from './stored-data-upgrade';
 import { createThreads, type Threads } from './threads';
@@ -33,6 +34,7 @@ export interface RunningAccount extends AccountServices, Pick<CachedMe, 'isUnrea
   photoDraft: PhotoDraft;
   presence: Presence;
   threads: Threads;
+  unsentDecisions: UnsentDecisions;
   stop(): void;
 }
 
@@ -88,10 +90,11 @@ export async function startAccount(options: AccountOptions): Promise<RunningAcco
   const services = { accountId, api, socket, storage, device, unsentHides, ...cache, ...me };
 
   const liveUpdates = createLiveUpdates(services);
-  const notices = createNotices(services);
   const outbox = createOutbox(services);
   const photoDraft = createPhotoDraft(services);
   const presence = createPresence(services);
+  const notices = createNotices(services, presence.currentAirport);
+  const unsentDecisions = createUnsentDecisions(services);
   const threads = createThreads(services);
   const forget = (queryKey: readonly string[]) => (): void =>
     queryClient.removeQueries({ queryKey });
@@ -114,7 +117,7 @@ export async function startAccount(options: AccountOptions): Promise<RunningAcco
     runWhile(
       services,
       ({ isStaff }) => isStaff,
-      () => forget(keys.staff),
+      () => stopAll(unsentDecisions.start(), forget(keys.staff)),
     ),
     () => queryClient.unmount(),
     // `me` stays for the guards, until this account has been replaced.
@@ -131,6 +134,7 @@ export async function startAccount(options: AccountOptions): Promise<RunningAcco
     photoDraft,
     presence,
     threads,
+    unsentDecisions,
     stop,
   };
 }

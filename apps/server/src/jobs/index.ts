@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../features/context';
 import { deliverDueNotices } from '../features/notices/delivery';
 import { applyDueDecisions } from '../features/verification/decisions';
+import { remindStaffOfLateQueue } from '../features/verification/late-queue';
 import { sweep } from './sweep';
 
 /** The signal is aborted when the server stops, for a job that can end early. */
@@ -12,6 +13,7 @@ type Job = (context: Context, stopping: AbortSignal) => Promise<unknown>;
 const jobs: Record<string, [job: Job, pauseMs: number]> = {
   heldDecisions: [applyDueDecisions, 1_000],
   noticeDelivery: [deliverDueNotices, 2_000],
+  lateQueue: [remindStaffOfLateQueue, MINUTE_MS],
   sweep: [sweep, MINUTE_MS],
 };
 
