@@ -44,7 +44,7 @@ test('signing out offline warns a visible member, and still works', async () => 
 test('deletion needs the word, in any case, and works for a suspended account', async () => {
   fakeServer.reply('deleteAccount', { ok: true });
   await openApp('/account/delete', { me: aMember({ status: 'suspended' }) });
-  await screen.findByText('The suspension stays');
+  await screen.findByText('Kept for others’ safety');
   await fill('Type DELETE to confirm', 'del');
   await press('Delete my account');
   expect(fakeServer.calls('deleteAccount')).toEqual([]);

@@ -6,6 +6,7 @@ export * from './contracts/fields';
 export * from './contracts/hangs';
 export * from './contracts/home';
 export * from './contracts/membership';
+export * from './contracts/moderation';
 export * from './contracts/notices';
 export * from './contracts/own-data';
 export * from './contracts/presence';

@@ -6,10 +6,12 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ItemRow } from '@/components/ui/item-row';
 import { signOut, useMe } from '@/hooks/account';
 import { useOnline } from '@/hooks/online';
+import { useVisibility } from '@/hooks/presence';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
-  const { identifier, visible } = useMe();
+  const { identifier } = useMe();
+  const { visible, status } = useVisibility();
   const isOnline = useOnline();
   const [asking, setAsking] = useState(false);
   return (
@@ -32,6 +34,9 @@ export function SignOutRow(): ReactNode {
         }}
         onClose={() => setAsking(false)}
       >
+        {status === 'hiding' && (
+          <Banner tone="warning" icon="eye" message={t('settings.signOut.hiding')} />
+        )}
         {visible && !isOnline && (
           <Banner
             tone="warning"

@@ -15,15 +15,12 @@ export const settings = {
     app: 'The app',
     data: 'Your data and devices',
   },
-  visibleByDefault: {
-    title: 'Visible by default',
-    on: 'While you’re visible, you stay visible at the next airport.',
-    off: 'Each new airport starts invisible.',
-  },
   staff: { title: 'Staff console', body: 'Verifications, reports and the Founding cap' },
   signOut: {
     title: 'Sign out?',
     body: 'Drafts and saved lists are removed from this phone. You’ll need a new code to sign in.',
+    hiding:
+      'Crew may still see you. Keep the app open with a signal: it hides you even after you sign out.',
     offline:
       'You’re offline, so crew may see you at the airport for up to {{minutes}} minutes more.',
   },
@@ -55,28 +52,5 @@ export const settings = {
       fonts: 'Typefaces',
     },
     licence: 'Read the CC BY 4.0 licence',
-  },
-  deletion: {
-    title: 'Delete account',
-    headline: 'This can’t be undone',
-    removed: {
-      title: 'Removed at once',
-      body: 'Your profile, sign-in address, badge photos and presence. Hangs that you host are cancelled, and your seats are freed.',
-    },
-    kept: {
-      title: 'Kept without your name',
-      body: 'Your posts, comments and messages stay, under “Former member”.',
-    },
-    billing: {
-      title: 'Store billing continues',
-      body: 'Deleting the account doesn’t cancel a subscription. Cancel it in your app store first.',
-    },
-    suspended: {
-      title: 'The suspension stays',
-      body: 'We keep a scrambled form of your sign-in address, so that it can’t start a new account.',
-    },
-    confirm: 'Type DELETE to confirm',
-    submit: 'Delete my account',
-    done: 'Your account is deleted.',
   },
 } as const;

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@crew-meetup/shared';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../features/context';
 import { deliverDueNotices } from '../features/notices/delivery';
+import { remindStaffOfUnsafeReports } from '../features/safety/staff-reminder';
 import { applyDueDecisions } from '../features/verification/decisions';
 import { remindStaffOfLateQueue } from '../features/verification/late-queue';
 import { sweep } from './sweep';
@@ -14,6 +15,7 @@ const jobs: Record<string, [job: Job, pauseMs: number]> = {
   heldDecisions: [applyDueDecisions, 1_000],
   noticeDelivery: [deliverDueNotices, 2_000],
   lateQueue: [remindStaffOfLateQueue, MINUTE_MS],
+  unsafeReports: [remindStaffOfUnsafeReports, MINUTE_MS],
   sweep: [sweep, MINUTE_MS],
 };
 

@@ -1,6 +1,7 @@
 import type { Context } from '../features/context';
 import { sweepNotices } from '../features/notices/notices';
 import { sweepPresence } from '../features/presence/presence';
+import { sweepFormerAccounts } from '../features/safety/former-accounts';
 import { sweepSignIns } from '../features/sessions/sweep';
 import { sweepShown } from '../features/shown/record';
 import { sweepThreads } from '../features/thread/thread';
@@ -9,6 +10,7 @@ import { sweepVerifications } from '../features/verification/sweep';
 const sweeps = {
   sweepVerifications,
   sweepShown,
+  sweepFormerAccounts,
   sweepPresence,
   sweepThreads,
   sweepNotices,

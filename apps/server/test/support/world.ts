@@ -2,6 +2,8 @@ import { DAY_MS, MINUTE_MS } from '@crew-meetup/shared';
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { createLog } from '../../src/commands/log';
+import { remindStaffOfUnsafeReports } from '../../src/features/safety/staff-reminder';
+import { remindStaffOfLateQueue } from '../../src/features/verification/late-queue';
 import { sweep } from '../../src/jobs/sweep';
 import { buildServer } from '../../src/server';
 import { callerFor, on } from './caller';
@@ -89,7 +91,11 @@ export function useWorld() {
     },
     wait: (ms) => vi.setSystemTime(Date.now() + ms),
     goTo: (time) => vi.setSystemTime(new Date(time)),
-    sweep: () => sweep(server.context),
+    /** What the server does once a minute. */
+    async sweep() {
+      for (const job of [sweep, remindStaffOfLateQueue, remindStaffOfUnsafeReports])
+        await job(server.context);
+    },
     async restart(options) {
       await server.close();
       await start(options);

@@ -1,15 +1,16 @@
 import { accountRoutes } from './account';
 import { communityRoutes } from './community';
 import { hangRoutes } from './hangs';
+import { homeRoutes } from './home';
 import { membershipRoutes } from './membership';
+import { moderationRoutes } from './moderation';
 import { noticeRoutes } from './notices';
+import { ownDataRoutes } from './own-data';
 import { presenceRoutes } from './presence';
 import { safetyRoutes } from './safety';
-import { verificationRoutes } from './verification';
-import { threadRoutes } from './thread';
-import { homeRoutes } from './home';
 import { serviceRoutes } from './service';
-import { ownDataRoutes } from './own-data';
+import { threadRoutes } from './thread';
+import { verificationRoutes } from './verification';
 
 export const routes = {
   ...accountRoutes,
@@ -19,6 +20,7 @@ export const routes = {
   ...hangRoutes,
   ...communityRoutes,
   ...safetyRoutes,
+  ...moderationRoutes,
   ...membershipRoutes,
   ...ownDataRoutes,
   ...serviceRoutes,
