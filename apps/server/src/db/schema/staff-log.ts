@@ -19,6 +19,7 @@ export const staffLog = pgTable(
     subjectId: uuid(),
   },
   (t) => [
+    index().on(t.memberId),
     index('staff_log_views').on(t.seq).where(isPhotoView),
     index('staff_log_decisions')
       .on(t.seq)

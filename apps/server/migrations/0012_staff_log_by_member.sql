@@ -1,0 +1,1 @@
+CREATE INDEX "staff_log_member_id_index" ON "staff_log" USING btree ("member_id");
