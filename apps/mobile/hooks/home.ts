@@ -9,9 +9,6 @@ import type { CachedHome } from '@/lib/saved-queries';
 import { addNextPage, dropFurtherCrew, homeQuery, nextCursorOf, type HomeList } from '@/sync/home';
 import { useAccount } from './account';
 import { usePlace } from './presence';
-import { usePagedQuery, type PagedQuery } from './paged-query';
-import type { Page, Person } from '@crew-meetup/shared';
-import { keys } from '@/lib/query-keys';
 
 /** The member's airport. They are at one only while the device and the server agree on it. */
 export function useHome(): { state: Place['state']; query: UseQueryResult<CachedHome> } {
@@ -62,13 +59,4 @@ export function useMoreCrew(home: Home | undefined): MorePages {
   const airport = home?.airport.iata;
   useEffect(() => () => void (airport && dropFurtherCrew(account, airport)), [account, airport]);
   return useMorePages(home, 'crew');
-}
-
-export function useCrewList(airport: string | null, enabled: boolean): PagedQuery<Page<Person>> {
-  const { api } = useAccount();
-  return usePagedQuery(
-    [...keys.airport, 'crew', airport],
-    (cursor) => api.listCrew({ airport, query: { cursor } }),
-    { enabled },
-  );
 }
