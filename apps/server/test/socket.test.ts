@@ -215,6 +215,17 @@ describe('events', () => {
     }
   });
 
+  test('unread follows others’ messages and reading, on a socket that follows no thread', async () => {
+    const [hang, ann, bea] = await table('Ann', 'Bea');
+    const socket = await world.socketOf(bea);
+    const unread = () => socket.of('unread').at(-1)?.unread;
+    await ann.socket.say(hang, 'One');
+    const { seq } = await ann.socket.say(hang, 'Two');
+    await expect.poll(unread).toBe(2);
+    await bea.readThread(on(hang, { body: { seq } }));
+    await expect.poll(unread).toBe(0);
+  });
+
   test('an applicant hears the decision, and may follow nothing before it', async () => {
     const ann = await world.applicant();
     const socket = await world.socketOf(ann);
