@@ -9,7 +9,7 @@ import {
 import { Platform, ScrollView, View, type ViewProps } from 'react-native';
 import { playHaptic } from '@/services/haptics';
 import { makeStyles, radius, size, textScales } from '@/theme';
-import { isWithin } from './is-nearestRow';
+import { isWithin } from './is-within';
 import { Text } from './text';
 
 interface WheelColumnProps<T> extends Pick<ViewProps, 'style'> {
