@@ -37,6 +37,7 @@ setVisibility     401 ok  ok  ok  sus ok  ok  ok  ok
 setNoticeSwitches 401 ok  ok  ok  sus ok  ok  ok  ok
 listNotices       401 ok  ok  ok  sus ok  ok  ok  ok
 readNotices       401 ok  ok  ok  sus ok  ok  ok  ok
+dismissNotices    401 ok  ok  ok  sus ok  ok  ok  ok
 reportPresence    401 ver ver ver sus ok  ok  ok  ver
 getHome           401 ver ver ver sus ok  ok  ok  ver
 listCrew          401 ver ver ver sus ok  ok  ok  ver
@@ -45,6 +46,9 @@ getPerson         401 ver ver ver sus ok  ok  404 ver
 createHang        401 ver ver ver sus 402 ok  ok  ver
 getHang           401 ver ver ver sus ok  ok  404 ver
 listMessages      401 ver ver ver sus 404 404 404 ver
+markThreadRead    401 ver ver ver sus 404 404 404 ver
+getShownHang      401 ver ver ver sus 404 404 404 ver
+listShownHangs    401 ver ver ver sus ok  ok  ok  ver
 waitForSpot       401 ver ver ver sus 402 ok  404 ver
 stopWaiting       401 ver ver ver sus ok  ok  ok  ver
 joinHang          401 ver ver ver sus 402 ok  404 ver
@@ -58,6 +62,8 @@ createPost        401 ver ver ver sus 402 ok  ok  ver
 getPost           401 ver ver ver sus ok  ok  404 ver
 listComments      401 ver ver ver sus ok  ok  404 ver
 createComment     401 ver ver ver sus 402 ok  404 ver
+deleteComment     401 ver ver ver sus 404 404 404 ver
+deletePost        401 ver ver ver sus 404 404 404 ver
 createReport      401 ver ver ver sus ok  ok  ok  ver
 block             401 ver ver ver sus ok  ok  ok  ver
 listBlocks        401 ok  ok  ok  sus ok  ok  ok  ok
@@ -68,18 +74,30 @@ clearPresence     401 ok  ok  ok  sus ok  ok  ok  ok
 listQueue         401 stf stf stf sus stf stf stf ok
 leaseNext         401 stf stf stf sus stf stf stf ok
 leaseSubmission   401 stf stf stf sus stf stf stf ok
+getSubmission     401 stf stf stf sus stf stf stf ok
+skipSubmission    401 stf stf stf sus stf stf stf ok
+putAirlineNote    401 stf stf stf sus stf stf stf ok
 releaseLeases     401 stf stf stf sus stf stf stf ok
 getPhoto          401 stf stf stf sus stf stf stf ok
 decide            401 stf stf stf sus stf stf stf ok
 undoDecision      401 stf stf stf sus stf stf stf ok
 revokeApproval    401 stf stf stf sus stf stf stf ok
 listHistory       401 stf stf stf sus stf stf stf ok
+listOwnDecisions  401 stf stf stf sus stf stf stf ok
+listReviewers     401 stf stf stf sus stf stf stf ok
+getMemberRecord   401 stf stf stf sus stf stf stf ok
+getSafetyRecord   401 stf stf stf sus stf stf stf ok
 listReports       401 stf stf stf sus stf stf stf ok
 resolveReport     401 stf stf stf sus stf stf stf ok
+hideContent       401 stf stf stf sus stf stf stf ok
+unhideContent     401 stf stf stf sus stf stf stf ok
+suspendMember     401 stf stf stf sus stf stf stf ok
 listSuspensions   401 stf stf stf sus stf stf stf ok
 liftSuspension    401 stf stf stf sus stf stf stf ok
 getFounding       401 stf stf stf sus stf stf stf ok
 setFoundingCap    401 stf stf stf sus stf stf stf ok
+exportData        401 ok  ok  ok  ok  ok  ok  ok  ok
+endOtherSessions  401 ok  ok  ok  ok  ok  ok  ok  ok
 signOut           401 ok  ok  ok  ok  ok  ok  ok  ok
 deleteAccount     401 ok  ok  ok  ok  ok  ok  ok  ok`;
 
@@ -133,6 +151,18 @@ async function inputsAbout(owner) {
         (name) => [name, on(hang)],
       ),
     ),
+    markThreadRead: on(hang, { body: { seq: 1 } }),
+    getShownHang: on(hang),
+    deleteComment: on(await owner.createComment(on(post, { body: { body: 'Mine' } }))),
+    deletePost: on(post),
+    getSubmission: on(submission),
+    skipSubmission: on(submission),
+    putAirlineNote: { params: { airlineCode: 'BAW' }, body: { note: 'Blue lanyard' } },
+    getMemberRecord: on(guest),
+    getSafetyRecord: about(guest),
+    hideContent: { params: { targetType: 'post', id: post.id } },
+    unhideContent: { params: { targetType: 'post', id: post.id } },
+    suspendMember: { ...about(guest), body: { reason: 'Threats' } },
     waitForSpot: on(full),
     stopWaiting: on(full),
     removeGuest: { params: { id: hang.id, userId: guest.id } },
@@ -177,7 +207,20 @@ test.each(kinds)('a caller who is %s may do what the table says', async (kind) =
 test('no route takes a search, and none sends a message to a person', () => {
   const queryNames = Object.values(routes).flatMap(({ query }) => Object.keys(query?.shape ?? {}));
   expect(new Set(queryNames)).toEqual(
-    new Set(['cursor', 'after', 'only', 'type', 'via', 'viaId', 'when']),
+    new Set([
+      'cursor',
+      'after',
+      'only',
+      'type',
+      'via',
+      'viaId',
+      'when',
+      'airline',
+      'action',
+      'reviewer',
+      'since',
+      'before',
+    ]),
   );
   const aboutPeople = Object.values(routes).filter(({ path }) => path.startsWith('/people'));
   expect(aboutPeople.map(({ method }) => method)).toEqual(['GET']);
