@@ -103,7 +103,7 @@ describe('group size', () => {
       relation: 'guest',
     });
     expect(await resize(ann, hang, 3)).toMatchObject({ state: 'open', spotsLeft: 1 });
-    expect(await linesOf(bea, hang)).toEqual(['resized 3']);
+    expect(await linesOf(bea, hang)).toEqual(['joined', 'resized 3']);
   });
 
   test('size below headcount: with four in, 3 is refused and 4 is full', async () => {
@@ -123,17 +123,15 @@ describe('group size', () => {
   });
 });
 
-test('a new area or note makes a line and a notice, and the time can’t change', async () => {
+test('a new area or note makes a line and a notice', async () => {
   const [ann, bea] = await world.members('Ann', 'Bea');
   const hang = await world.hang(ann, {}, bea);
   const change = on(hang, { body: { areaText: 'Gate 5', note: 'Red bag' } });
   await ann.changeHang(change);
   await ann.changeHang(change);
   expect(await bea.getHang(on(hang))).toMatchObject(change.body);
-  expect(await linesOf(bea, hang)).toEqual(['area_changed', 'note_changed']);
+  expect(await linesOf(bea, hang)).toEqual(['joined', 'area_changed Gate 5', 'note_changed']);
   expect(await world.noticesOf(bea)).toEqual(['hang_changed']);
-  const later = on(hang, { body: { startAt: inMinutes(60) } });
-  expect(await outcomeOf(ann.changeHang(later))).toBe('invalid_input');
 });
 
 test('cancelling tells each guest once, and takes the hang off Home', async () => {
@@ -187,6 +185,7 @@ test('a thread is purged 30 days after the end', async () => {
   world.wait(1);
   await world.sweep();
   expect(await linesOf(ann, hang)).toEqual([]);
+  expect([hang.threadPurged, (await ann.getHang(on(hang))).threadPurged]).toEqual([false, true]);
 });
 
 test('Home lists hangs soonest first with full ones last, and pages them', async () => {

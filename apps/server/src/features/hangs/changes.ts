@@ -1,20 +1,16 @@
-import { hangStateAt, isLive, isOver } from '@crew-meetup/shared';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
-import { chunk, xor } from 'es-toolkit';
+import { hangStateAt, isOver } from '@crew-meetup/shared';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { prepare } from '../../db/prepared';
-import { hangMembers, hangs, users, type SeatStatus } from '../../db/schema';
-import { hasBlocked } from '../../db/visibility';
+import { hangMembers, hangs, type SeatStatus } from '../../db/schema';
 import { Failure, found } from '../../failure';
 import type { Context } from '../context';
-import { notify, notifyUnlessUnread } from '../notices/notices';
+import { notify } from '../notices/notices';
 import { recordWhatWasShown } from '../shown/record';
 import { transact, type Work } from '../transaction';
 import { findHang, guestIds, isSeated, type HangRecord } from './records';
 import { addThreadLines } from './thread-lines';
+import { tellThoseWaiting } from './waiting';
 import { queueWrite } from './write-queue';
-
-/** An event has to fit in one PostgreSQL notification. */
-const IDS_PER_EVENT = 100;
 
 /** The lock is a statement of its own, or the seats would be read as they were before the wait. */
 async function lockHangIfAny({ tx }: Work, id: string): Promise<HangRecord | undefined> {
@@ -61,43 +57,6 @@ export async function setSeatStatuses(
   members: [hangId: string, userId: string, standing: SeatStatus][],
 ): Promise<void> {
   if (members.length > 0) await upsertMembers(tx, { members: JSON.stringify(members), now });
-}
-
-/** Leaves out anyone for whom the hang doesn't exist, since someone in it has blocked them. */
-async function waitingIdsToTell({ tx }: Work, hang: HangRecord): Promise<string[]> {
-  if (hang.waitingIds.length === 0) return [];
-  const blockedBySomeoneIn = sql`exists (
-    select from hang_members seat
-    where seat.hang_id = ${hang.id} and seat.standing = 'seated'
-      and ${hasBlocked(sql`seat.user_id`, users.id)})`;
-  const waiting = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.id, hang.waitingIds), not(blockedBySomeoneIn)));
-  return waiting.map(({ id }) => id);
-}
-
-async function tellThoseWaiting(work: Work, before: HangRecord, after: HangRecord): Promise<void> {
-  const [was, is] = [hangStateAt(before, work.now), hangStateAt(after, work.now)];
-  if (!isLive(was)) return;
-  const hangId = after.id;
-  if (was === 'full' && is === 'open') {
-    await notifyUnlessUnread(work, await waitingIdsToTell(work, after), {
-      kind: 'spot_open',
-      hangId,
-    });
-  } else if (is === 'cancelled') {
-    await notify(work, await waitingIdsToTell(work, after), { kind: 'hang_cancelled', hangId });
-  }
-  // One member's starting or ending a wait changes nothing that the others see.
-  const startedOrEnded = xor(before.waitingIds, after.waitingIds);
-  const onlyWaitsChanged = startedOrEnded.length > 0 && before.headcount === after.headcount;
-  for (const userIds of chunk(
-    onlyWaitsChanged ? startedOrEnded : before.waitingIds,
-    IDS_PER_EVENT,
-  )) {
-    work.emit({ type: 'waiting', userIds });
-  }
 }
 
 /** Every change to a locked hang ends here. Returns the hang as it is now. */

@@ -1,9 +1,9 @@
-/** What happens to hangs when a member is withdrawn, changed, blocked or deleted. */
+/** What happens to hangs when a member is withdrawn, blocked or deleted. */
 import { and, asc, eq, inArray, ne } from 'drizzle-orm';
 import { endedIfStartedBy, notOver } from '../../db/hang-conditions';
 import { hangMembers, hangMessages, hangs } from '../../db/schema';
 import type { Work } from '../transaction';
-import { announce, cancel, releaseSeat, lockHang, remove } from './changes';
+import { cancel, releaseSeat, lockHang, remove } from './changes';
 import { isSeated, type HangRecord } from './records';
 
 /** The hangs that someone sits in or waits for, locked in one order. */
@@ -32,13 +32,9 @@ export async function leaveAllHangs(work: Work, userId: string): Promise<void> {
   }
 }
 
-/** For when the way that others see a member has changed. */
-export async function announceHangsOf(work: Work, userId: string): Promise<void> {
-  for await (const hang of currentHangsOf(work, userId)) await announce(work, hang, hang);
-}
-
 /** A host who blocks a guest removes them, and a guest who blocks the host leaves. */
 export async function separate(work: Work, blockerId: string, blockedId: string): Promise<void> {
+  work.emit({ type: 'notices', userIds: [blockerId] });
   for await (const hang of currentHangsOf(work, blockerId)) {
     if (hang.hostId === blockedId) await releaseSeat(work, hang, blockerId);
     else if (hang.hostId === blockerId && isSeated(hang, blockedId))

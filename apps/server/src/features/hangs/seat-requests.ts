@@ -147,7 +147,12 @@ async function answerBatch(
   const unanswered = requests.filter((request) => !answers.has(request));
   const laterAnswers = mapValues(
     groupBy(unanswered, ({ hangId }) => hangId),
-    (group, hangId) => queueWrite(context, hangId, () => answerInOrder(context, group, 'wait')),
+    (group, hangId) =>
+      queueWrite(context, hangId, async () => {
+        // First with no other lock held, so that these members can still go invisible meanwhile.
+        await locks.wait.hangs(context.db, { ids: [hangId] });
+        return answerInOrder(context, group, 'wait');
+      }),
   );
   return requests.map(
     async (request) =>

@@ -9,7 +9,6 @@ import { earlier, later } from '../time';
 import type { Work } from '../transaction';
 import { outgoingWording } from './outgoing-message';
 import { stillTrue, stillTrueValues } from './still-true';
-import { findNotice as find } from './reading';
 
 type NoticeSubject = Pick<
   typeof notices.$inferInsert,
@@ -126,20 +125,7 @@ export async function notifyUnlessUnread(
   await notify(work, difference(userIds, toldIds), subject);
 }
 
-export async function withdrawReviewNotices(
-  { tx }: Work,
-  userId: string,
-  verificationId: string,
-): Promise<void> {
-  await tx
-    .delete(notices)
-    .where(and(eq(notices.userId, userId), eq(notices.verificationId, verificationId)));
-}
-
 export async function sweepNotices({ db, clock }: Context): Promise<void> {
   await db.delete(notices).where(lte(notices.createdAt, earlier(clock(), limits.noticeKeptMs)));
   await db.delete(staffEmails).where(lte(staffEmails.nextAt, clock()));
 }
-
-export const findNotice = (db: Db, id: string): ReturnType<typeof find> =>
-  find({ db, clock: () => new Date() } as Context, id);
