@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedScreen } from '@/components/data/paged-screen';
+import { PartedHangs } from '@/components/people/parted-hangs';
 import { Column } from '@/components/ui/flex';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SegmentedChoice } from '@/components/ui/segmented-choice';
@@ -45,13 +46,16 @@ export function MyHangsScreen(): ReactNode {
         title={t('common.tabs.myHangs')}
         action={<HostAction />}
         header={
-          <SegmentedChoice
-            hideLabel
-            label={t('hangs.mine.show')}
-            options={PERIODS.map((value) => ({ value, label: t(`hangs.mine.${value}`) }))}
-            value={period}
-            onChange={setPeriod}
-          />
+          <>
+            <SegmentedChoice
+              hideLabel
+              label={t('hangs.mine.show')}
+              options={PERIODS.map((value) => ({ value, label: t(`hangs.mine.${value}`) }))}
+              value={period}
+              onChange={setPeriod}
+            />
+            {period === 'past' && <PartedHangs />}
+          </>
         }
         list={lists[period]}
         renderItem={({ item }) => <MyHangCard hang={hangAsOf(item, now)} now={now} />}

@@ -1,1 +1,0 @@
-export { UnreadLink as NewMessages } from './unread-link';
