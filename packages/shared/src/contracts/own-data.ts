@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { done, instant, problem } from './fields';
 import type { Route } from './route';
-import { moderationRoutes } from './moderation';
 import { ownSubmissionSchema } from './verification';
-export * from './moderation';
 
 export const deletionInput = z.object({
   confirm: z
@@ -37,7 +35,6 @@ const dataExportSchema = z.object({
 });
 
 export const ownDataRoutes = {
-  ...moderationRoutes,
   exportData: {
     method: 'GET',
     path: '/me/export',

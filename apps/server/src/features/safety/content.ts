@@ -1,7 +1,8 @@
 import { limits, type ContentType } from '@crew-meetup/shared';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { rowsOf } from '../../db/rows';
+import { reports } from '../../db/schema';
 
 /** Anything that staff can hide. */
 interface Content {
@@ -25,3 +26,17 @@ export const selectContent = (db: Db, where: SQL): Promise<Content[]> =>
           where kind = 'text') content
       where ${where} order by created_at desc, id limit ${limits.page.size}`,
   );
+
+/** A deleted account's words have no author, but a report of them may know whose they were. */
+export async function formerAuthorOf(
+  db: Db,
+  targetId: string,
+  among?: SQL,
+): Promise<string | null> {
+  const [report] = await db
+    .select({ authorId: reports.authorId })
+    .from(reports)
+    .where(and(eq(reports.targetId, targetId), isNotNull(reports.authorId), among))
+    .limit(1);
+  return report?.authorId ?? null;
+}

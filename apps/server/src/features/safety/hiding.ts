@@ -7,7 +7,7 @@ import { announce, cancel, lockHang } from '../hangs/changes';
 import { notify } from '../notices/notices';
 import { logStaffAction } from '../staff-log/log';
 import { transact, type Work } from '../transaction';
-import { selectContent } from './content';
+import { formerAuthorOf, selectContent } from './content';
 import { assertNotOwn, idsSharingMailbox } from './mailboxes';
 import { recordWhatWasShown } from '../shown/record';
 
@@ -62,7 +62,8 @@ const changeHidden =
   (context, { viewer, params: { targetType, id } }) =>
     transact(context, async (work) => {
       const matches = await selectContent(work.tx, sql`id = ${id}`);
-      const { authorId } = found(matches.find((content) => content.targetType === targetType));
+      const content = found(matches.find((match) => match.targetType === targetType));
+      const authorId = content.authorId ?? (await formerAuthorOf(work.tx, id));
       if (authorId) assertNotOwn(await idsSharingMailbox(work.tx, authorId), viewer.id);
       if (await setHidden[targetType](work, id, hidden)) {
         const entry = { staffId: viewer.id, memberId: authorId, subjectId: id };

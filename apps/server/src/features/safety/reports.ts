@@ -10,6 +10,7 @@ import type { Handler } from '../handler';
 import { findHang, isSeated } from '../hangs/records';
 import { lockAccount } from '../accounts/rows';
 import { transact } from '../transaction';
+import { formerAuthorOf } from './content';
 import { isOpen } from './report-queue';
 
 type Target = ReportSnapshot & { authorId: string | null };
@@ -91,16 +92,6 @@ const findTarget: Record<ReportTarget, FindTarget> = {
   },
 };
 
-/** A deleted account's words have no author, but an earlier report of them may know whose they were. */
-async function formerAuthorOf(db: Db, targetId: string): Promise<string | null> {
-  const [earlier] = await db
-    .select({ authorId: reports.authorId })
-    .from(reports)
-    .where(and(isOpen, eq(reports.targetId, targetId)))
-    .limit(1);
-  return earlier?.authorId ?? null;
-}
-
 export const createReport: Handler<'createReport'> = (context, { viewer, body: report, newId }) =>
   transact(context, async (work) => {
     const { tx } = work;
@@ -111,7 +102,7 @@ export const createReport: Handler<'createReport'> = (context, { viewer, body: r
     const { title, body, conversation } = target;
     // So that a deletion under way sees this report.
     if (target.authorId) await lockAccount(work, target.authorId);
-    const authorId = target.authorId ?? (await formerAuthorOf(tx, targetId));
+    const authorId = target.authorId ?? (await formerAuthorOf(tx, targetId, isOpen));
     const snapshot = { title, body, conversation };
     const note = report.note || null;
 

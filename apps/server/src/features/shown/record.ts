@@ -32,7 +32,7 @@ async function recordSeats({ tx, now }: Work, chosen: SQL): Promise<void> {
       on conflict (user_id, hang_id) do update set
         heading = excluded.heading,
         message_seqs = array(select distinct unnest(shown_hangs.message_seqs || excluded.message_seqs))
-      returning user_id, hang_id, message_seqs)
+      returning user_id, hang_id)
     insert into shown_people (user_id, hang_id, person_id, person)
     select recorded.user_id, recorded.hang_id, ${users.id}, ${asPerson}::jsonb
     from recorded
@@ -40,7 +40,7 @@ async function recordSeats({ tx, now }: Work, chosen: SQL): Promise<void> {
         select user_id from hang_members where hang_id = recorded.hang_id and standing = 'seated'
         union
         select user_id from hang_messages
-        where hang_id = recorded.hang_id and seq = any(recorded.message_seqs)) other
+        where hang_id = recorded.hang_id and kind = 'text' and not hidden) other
       join users on ${users.id} = other.user_id
     where other.user_id <> recorded.user_id and ${personShownTo(sql`recorded.user_id`)}
     on conflict (user_id, hang_id, person_id) do update set person = excluded.person`);
@@ -63,5 +63,7 @@ export const recordHangsShowing = (work: Work, userIds: string[]): Promise<void>
 
 export async function sweepShown({ db, clock }: Context): Promise<void> {
   const isTooOld = and(eq(hangs.id, shownHangs.hangId), not(reportableAt(clock())));
-  await db.delete(shownHangs).where(exists(db.select({ id: hangs.id }).from(hangs).where(isTooOld)));
+  await db
+    .delete(shownHangs)
+    .where(exists(db.select({ id: hangs.id }).from(hangs).where(isTooOld)));
 }
