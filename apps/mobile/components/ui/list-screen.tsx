@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { space } from '@/theme';
 import { guardMovedControls } from './deciding-controls';
@@ -7,6 +7,7 @@ import { Column } from './flex';
 import { Frame, useFrameScroll, type FrameProps } from './frame';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 import { LoadingState } from './states';
+import { useKeptListPlace } from './use-kept-list-place';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface ListScreenProps<T> extends FrameProps, Omit<FlashListProps<T>, 'onRefresh'> {
@@ -30,11 +31,18 @@ export function ListScreen<T>(props: ListScreenProps<T>): ReactNode {
   const frame = { title, subtitle, action, back, tab, wide, banner, footer };
   const scroll = useFrameScroll(frame);
   const refreshControl = usePullToRefresh(onRefresh);
+  const ref = useRef<FlashListRef<T>>(null);
+  useImperativeHandle(listRef, () => ref.current as FlashListRef<T>);
+  const keepPlace = useKeptListPlace(ref);
   return (
     <Frame {...frame}>
       <FlashList
-        ref={listRef}
+        ref={ref}
         {...scroll}
+        onScroll={(event) => {
+          scroll.onScroll?.(event);
+          keepPlace(event.nativeEvent.contentOffset.y);
+        }}
         {...KEYBOARD_SCROLLABLE}
         refreshControl={refreshControl}
         onCommitLayoutEffect={guardMovedControls}
