@@ -5,7 +5,7 @@ const badge = (page) => page.getByRole('img', { name: /^Badge of/ }).first();
 export const tour: Tour = {
   wide: true,
   async prepare({ people: { staff, host }, ids, accounts }) {
-    const { verificationId: id } = await accounts.applicant({ displayName: 'ИВАНОВ Сергей' });
+    const { verificationId: id } = await accounts.applicant({ displayName: 'ИВАНОВ, Сергей' });
     await staff.api.skipSubmission({ params: { id }, body: { note: 'Can anyone read Cyrillic?' } });
     await staff.api.putAirlineNote({
       params: { airlineCode: 'BAW' },

@@ -47,7 +47,7 @@ test.each([
     Promise.all([
       ann.getMe(),
       ann.listNotices(),
-      ann.exportOwnData().then(({ verifications }) => verifications),
+      ann.exportData().then((data) => ({ ...data, exportedAt: null })),
     ]);
   const before = await known();
   const heard = [];

@@ -62,9 +62,7 @@ describe('unfamiliar badges', () => {
     await ann.putProfile({ body: profileWith({ role: 'pilot' }) });
     const sent = await ann.submitPhotos({ files: await twoPhotos() });
     expect((await raj.leaseNext()).item).toMatchObject({ id: sent.id, skipNotes });
-    expect(JSON.stringify([sent, await ann.getMe(), await ann.exportOwnData()])).not.toContain(
-      'Thai',
-    );
+    expect(JSON.stringify([sent, await ann.getMe(), await ann.exportData()])).not.toContain('Thai');
   });
 });
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LastUpdated } from '@/components/data/last-updated';
 import { QueryState } from '@/components/data/query-state';
+import { MemberSafetyRecord } from '@/components/moderation/member-safety-record';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/flex';
 import { Screen } from '@/components/ui/screen';
@@ -71,6 +72,7 @@ export function MemberRecordScreen(): ReactNode {
         ) : (
           <QueryState query={query}>{(record) => <VerificationRecord {...record} />}</QueryState>
         )}
+        <MemberSafetyRecord userId={id} />
       </Screen>
     </GestureRoot>
   );
