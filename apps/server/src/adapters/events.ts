@@ -24,8 +24,6 @@ export type DomainEvent =
   | { type: 'notices'; userIds: string[] }
   | { type: 'account'; userId: string }
   | { type: 'notice'; userId: string; noticeId: string }
-  /** Made or lifted. Neither side's socket hears of it. */
-  | { type: 'block'; userIds: string[] }
   | { type: 'queue' }
   /** Other processes' events may have been missed. */
   | { type: 'resync' };

@@ -76,6 +76,3 @@ export function keyset(...keys: SortKey[]): Keyset {
 
 export const bySortKey = (row: { sortKey: string }): string =>
   Buffer.from(row.sortKey).toString('base64url');
-
-/** For lists whose order has no single rising key. */
-export const byOffset = (offset: number) => (): number => offset + limits.page.size;
