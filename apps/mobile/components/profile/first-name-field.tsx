@@ -16,6 +16,7 @@ export function FirstNameField({ control }: { control: ProfileControl }): ReactN
       {...field}
       label={t('profile.seenAs')}
       hint={t(isAsked ? 'profile.hints.firstNameAsked' : 'profile.hints.firstName')}
+      placeholder={t('profile.fields.firstName')}
       value={shownFirstName(value, displayName)}
       onChangeText={onChange}
       autoComplete="given-name"

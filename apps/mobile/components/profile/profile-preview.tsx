@@ -30,7 +30,7 @@ export function ProfilePreview({ control }: { control: ProfileControl }): ReactN
         <Column grow gap="xs">
           <Text preset="title">{name}</Text>
           <Text preset="detail" color="muted">
-            {factsOf({ airlineCode, role, homeBaseIata }).join(' · ')}
+            {factsOf({ airlineCode, role, homeBaseIata }).join('\n')}
           </Text>
         </Column>
       </Row>

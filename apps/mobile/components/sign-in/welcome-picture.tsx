@@ -10,34 +10,40 @@ import { makeStyles, radius, space, useTheme } from '@/theme';
 type Point = [x: number, y: number];
 
 // Far wider than a phone, so that the picture fills any height and loses only its sides.
-const [WIDTH, HEIGHT] = [1400, 340];
-const GLOBE = { radius: 340, top: 130, tilt: 0.9 };
-const AIRPORT: Point = [0, 190];
+const [WIDTH, HEIGHT] = [800, 220];
+const GLOBE = { radius: 230, top: 74, lean: 0.35 };
+const AIRPORT: Point = [0, 128];
 const BANDS = 10;
 
 /** Each curves from its origin to the airport, with a plane part of the way along. */
 const FLIGHTS: { from: Point; via: Point; flown: number }[] = [
-  { from: [-250, 250], via: [-170, 20], flown: 0.42 },
-  { from: [-120, 290], via: [-100, 180], flown: 0.5 },
-  { from: [260, 260], via: [190, 70], flown: 0.52 },
-  { from: [100, 300], via: [95, 215], flown: 0.4 },
+  { from: [-146, 166], via: [-120, 40], flown: 0.42 },
+  { from: [-66, 200], via: [-62, 150], flown: 0.45 },
+  { from: [140, 184], via: [110, 70], flown: 0.4 },
 ];
 
 /** With round caps, a line of no length is a dot. */
 const dot = ([x, y]: Point): string => `M${x.toFixed(1)} ${y.toFixed(1)}h.01`;
 
-/** A grid of latitude and longitude on the near side of a tilted globe, in bands that fade out. */
+const anglesOf = (count: number, span: number): number[] =>
+  Array.from({ length: count }, (_, step) => (step * span) / count);
+
+/** A leaning globe's outline and its grid of latitude and longitude, in bands that fade out. */
 function globeBands(): { outline: string; opacity: number }[] {
-  const [sin, cos] = [Math.sin(GLOBE.tilt), Math.cos(GLOBE.tilt)];
-  const angles = Array.from({ length: 63 }, (_, step) => ((step - 31) * Math.PI) / 64);
-  const dots = angles.flatMap((along) =>
-    angles.flatMap((across): Point[] => {
-      const [up, out] = [Math.cos(across) * Math.sin(along), Math.cos(across) * Math.cos(along)];
-      const y = GLOBE.top + GLOBE.radius * (1 - up * cos - out * sin);
-      const isSeen = out * cos - up * sin > 0.15 && y < HEIGHT;
-      return isSeen ? [[GLOBE.radius * Math.sin(across), y]] : [];
+  const [sin, cos] = [Math.sin(GLOBE.lean), Math.cos(GLOBE.lean)];
+  const rim = anglesOf(480, Math.PI).map((angle): Point => [Math.cos(angle), Math.sin(angle)]);
+  const grid = anglesOf(26, Math.PI / 2).flatMap((latitude) =>
+    anglesOf(Math.ceil(130 * Math.cos(latitude)), 2 * Math.PI).flatMap((longitude): Point[] => {
+      const [ring, up] = [Math.cos(latitude), Math.sin(latitude)];
+      const near = ring * Math.cos(longitude);
+      const isSeen = near * cos + up * sin > 0.1;
+      return isSeen ? [[ring * Math.sin(longitude), up * cos - near * sin]] : [];
     }),
   );
+  const dots = [...rim, ...grid].map(([x, y]): Point => [
+    GLOBE.radius * x,
+    GLOBE.top + GLOBE.radius * (1 - y),
+  ]);
   const bandOf = ([, y]: Point): number =>
     Math.floor((BANDS * (y - GLOBE.top)) / (HEIGHT - GLOBE.top));
   return Array.from({ length: BANDS }, (_, band) => ({
@@ -67,7 +73,7 @@ function Flight({ from, via, flown }: (typeof FLIGHTS)[number]): ReactNode {
       <Path
         d={brand.plane}
         fill={colors.ink}
-        transform={`translate(${plane}) rotate(${heading}) scale(.7) translate(-58 -48)`}
+        transform={`translate(${plane}) rotate(${heading}) scale(.6) translate(-58 -48)`}
       />
     </>
   );
@@ -94,7 +100,7 @@ export function WelcomePicture(): ReactNode {
               key={opacity}
               d={outline}
               stroke={colors.outline}
-              strokeWidth={3}
+              strokeWidth={2.2}
               opacity={opacity}
             />
           ))}
@@ -125,11 +131,17 @@ export function WelcomePicture(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  picture: { flexGrow: 1, minHeight: 170, maxHeight: 420, marginHorizontal: -space.lg },
+  picture: {
+    flexGrow: 1,
+    minHeight: 200,
+    maxHeight: 270,
+    marginTop: 'auto',
+    marginHorizontal: -space.lg,
+  },
   drawing: { position: 'absolute', inset: 0 },
   sign: {
     position: 'absolute',
-    top: '12%',
+    top: 0,
     bottom: `${100 - (100 * AIRPORT[1]) / HEIGHT}%`,
     width: '100%',
     alignItems: 'center',

@@ -14,7 +14,7 @@ export const membership = {
   plans: { monthly: 'Monthly', annual: 'Annual', founding: 'Founding Member' },
   about: {
     monthly: 'A month at a time.',
-    annual: 'A whole year, for less than twelve months cost.',
+    annual: 'A year at a time, for less.',
     founding:
       'A yearly plan at a lower price, for the first crew to join. While you stay a member you keep the title, and can renew even when it’s sold out.',
   },

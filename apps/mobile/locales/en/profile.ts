@@ -1,7 +1,7 @@
 export const profile = {
   setup: {
     title: 'Your crew profile',
-    step: 'Step 1 of 2 · Badge photos come next',
+    step: 'Step 1 of 2',
     accepting: 'By continuing you accept the house rules.',
     rules: 'House rules',
     rulesHint: 'What we ask of everyone here',

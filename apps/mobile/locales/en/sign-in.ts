@@ -3,7 +3,7 @@ export const signIn = {
     headline: 'Never spend a layover alone',
     pitch:
       'Meet verified crew at your airport for coffee, a run or dinner. You’re seen only when you choose.',
-    picture: { hang: 'Coffee at 18:30', going: '4 crew · 4 airlines' },
+    picture: { hang: 'Coffee at 18:30', going: '4 crew · 3 airlines' },
     signedOut: {
       title: 'You’ve been signed out',
       body: 'This session was ended from another device, or went unused for {{days}} days. Sign in again to carry on.',

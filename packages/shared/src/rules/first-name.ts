@@ -8,7 +8,7 @@ const AFTER_NAME = /,\s*(?:jr|sr|ii|iii|iv|ph\.?d|m\.?d|mba|esq|atpl?)\.?$/i;
 /** "SILVA, Ana", or "SILVA/ANA" as on a ticket. */
 const AFTER_SURNAME = /[,/،、，]/;
 const BETWEEN_WORDS = /[\s._]+/;
-const WORD = /^[\p{L}\p{M}\d\u200c\u200d'’ʻ-]+$/u;
+const WORD = /^[\p{L}\p{M}\p{Join_Control}\d'’ʻ-]+$/u;
 /** A whole name can be one word in these scripts. */
 const UNSPACED_SCRIPT =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}]/u;
