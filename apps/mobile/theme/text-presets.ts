@@ -14,8 +14,8 @@ export const textPresets = {
   title: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 26, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   strong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
-  label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
-  smallLabel: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20, letterSpacing: 0.2 },
+  smallLabel: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.2 },
   // Safari zooms the page in on an input with smaller text.
   input: { fontFamily: fonts.regular, fontSize: 16 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },

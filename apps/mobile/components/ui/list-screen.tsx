@@ -9,6 +9,7 @@ import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 import { LoadingState } from './states';
 import { useKeptListPlace } from './use-kept-list-place';
 import { usePullToRefresh } from './use-pull-to-refresh';
+import { useScreenInFront } from './use-screen-in-front';
 
 interface ListScreenProps<T> extends FrameProps, Omit<FlashListProps<T>, 'onRefresh'> {
   /** Scrolls with the list, above its first row. */
@@ -33,6 +34,7 @@ export function ListScreen<T>(props: ListScreenProps<T>): ReactNode {
   const refreshControl = usePullToRefresh(onRefresh);
   const ref = useRef<FlashListRef<T>>(null);
   useImperativeHandle(listRef, () => ref.current as FlashListRef<T>);
+  const isInFront = useScreenInFront();
   const keepPlace = useKeptListPlace(ref);
   return (
     <Frame {...frame}>
@@ -60,6 +62,8 @@ export function ListScreen<T>(props: ListScreenProps<T>): ReactNode {
         ListEmptyComponent={<>{empty}</>}
         ListFooterComponent={loadingMore ? <LoadingState /> : null}
         {...list}
+        // In a browser a covered list has no height, and would take that for its end.
+        onEndReached={isInFront ? list.onEndReached : undefined}
       />
     </Frame>
   );

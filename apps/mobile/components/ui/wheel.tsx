@@ -57,12 +57,13 @@ export function Wheel<T extends string | number>({
     if (option && option.value !== value) onChange(option.value);
   }
   const showChosen = (): void => scroll.current?.scrollTo({ y: chosen * ROW, animated: false });
-  const rest = useEffectEvent(() => (passing === null ? showChosen() : choose(passing)));
+  const returnToChosen = useEffectEvent(showChosen);
+  const restOn = useEffectEvent(choose);
   useEffect(() => {
     if (isTouched) return;
-    if (passing === null) return rest();
+    if (passing === null) return returnToChosen();
     const timer = setInterval(
-      () => isWithin(RESTED_MS, scrolledAt.current) || rest(),
+      () => isWithin(RESTED_MS, scrolledAt.current) || restOn(passing),
       RESTED_MS / 2,
     );
     return () => clearInterval(timer);
