@@ -34,7 +34,10 @@ program
   .command('restore')
   .description('load a backup into an empty database of either kind')
   .argument('<file>')
-  .option('--new-secret', 'go on without the old secret, unbarring deleted suspended accounts')
+  .option(
+    '--new-secret',
+    'go on without the old secret; suspensions and blocks of deleted accounts end',
+  )
   .action(async (file, options) => (await import('./commands/restore')).restore(file, options));
 
 try {

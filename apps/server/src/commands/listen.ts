@@ -6,13 +6,15 @@ import type { Database } from '../db/database';
 
 /** Under the 30 s after which most supervisors kill a process. */
 const DRAIN_TIMEOUT_MS = 25_000;
+/** After a restart every open app connects at once. Linux allows this many by default. */
+const LISTEN_BACKLOG = 4096;
 
 export const urlOf = (host: string, port: number): string =>
   `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 
 /**
  * A closing server waits for connections that a client merely keeps: those that browsers open ahead
- * of need, and those whose request ends during the drain. Returns the function that lets them go.
+ * of need, and those whose request ends during the drain. Returns the function that closes them.
  */
 function trackSpareConnections(http: Server): () => void {
   const open = new Set<Socket>();
@@ -30,7 +32,8 @@ export async function listenUntilStopped(
 ): Promise<number> {
   await server.ready();
   const dropSpareConnections = trackSpareConnections(server.server);
-  await server.listen({ host, port }).catch(async ({ code }: NodeJS.ErrnoException) => {
+  const options = { host, port, backlog: LISTEN_BACKLOG };
+  await server.listen(options).catch(async ({ code }: NodeJS.ErrnoException) => {
     await server.close();
     throw new Error(
       code === 'EADDRINUSE'

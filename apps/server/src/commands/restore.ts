@@ -10,18 +10,32 @@ import { createLog } from './log';
 import { existingSecret, fingerprintOf, storedFingerprint } from './secret';
 import { locationOf, readStorageSettings } from './settings';
 
+/** Of what a backup holds, only these depend on the secret. The first is 0.1.0's. */
+const KEYED_HASH_TABLES = ['barred_identifiers', 'former_accounts', 'revoked_people'];
+
 const hasRows = async (db: Db, table: string): Promise<boolean> =>
   (await rowsOf(db, sql`select from ${sql.identifier(table)} limit 1`)).length > 0;
 
-/** Of what a backup holds, only the hashes of suspended identifiers depend on the secret. */
+/** A backup from an older release lacks the later tables and columns. */
+async function columnsOf(db: Db, table: string): Promise<string[]> {
+  const columns = await rowsOf<{ name: string }>(
+    db,
+    sql`select attname as name from pg_attribute where attrelid = to_regclass(${table})`,
+  );
+  return columns.map(({ name }) => name);
+}
+
+/** Under another secret, the hashes of deleted accounts would match nobody. */
 async function settleSecret(tx: Db, secret: string | undefined, newSecret: boolean): Promise<void> {
   if (secret && fingerprintOf(secret) === (await storedFingerprint(tx))) return;
-  if (!newSecret && (await hasRows(tx, 'barred_identifiers'))) {
-    throw new Error(
-      'Suspended accounts that were deleted stay barred only under the secret that this backup was made with. Set SECRET to it (the embedded database keeps it in DATA_DIR/secret), or pass --new-secret to let them sign up again.',
-    );
+  for (const table of KEYED_HASH_TABLES) {
+    if ((await columnsOf(tx, table)).length === 0 || !(await hasRows(tx, table))) continue;
+    if (!newSecret) {
+      throw new Error(
+        'Suspensions and blocks of deleted accounts hold only under the secret that this backup was made with. Set SECRET to it (the embedded database keeps it in DATA_DIR/secret), or pass --new-secret to let those people start afresh.',
+      );
+    }
   }
-  await tx.execute(sql`delete from barred_identifiers`);
   await tx.execute(sql`delete from secret_check`);
 }
 
@@ -45,6 +59,10 @@ export async function restore(
       await loadSnapshot(tx, parts);
       // Anyone may have gone invisible since, and only their own tap may show them again.
       await tx.execute(sql`update users set visible = false where visible`);
+      // These were sent since, or are out of date.
+      if ((await columnsOf(tx, 'notices')).includes('send_at')) {
+        await tx.execute(sql`update notices set send_at = null where send_at is not null`);
+      }
       await settleSecret(tx, existingSecret(settings), newSecret);
     });
     await database.query('analyze');
