@@ -19,6 +19,8 @@ export interface Database {
   query(text: string, values?: unknown[]): Promise<{ rows: unknown[]; rowCount: number }>;
   /** Null on the embedded engine, which only one process can open. */
   channel: Channel | null;
+  /** Infinity where this process can't see the disk, as with PostgreSQL. */
+  freeDiskBytes(): number;
   close(): Promise<void>;
 }
 

@@ -90,6 +90,7 @@ export async function openPostgres(databaseUrl: string, options: OpenOptions): P
   return {
     db,
     channel,
+    freeDiskBytes: () => Infinity,
     async query(text, values) {
       const { rows, rowCount } = await pool.query(text, values);
       return { rows, rowCount: rowCount ?? 0 };
