@@ -36,7 +36,14 @@ export const limits = {
     durationMs: 6 * HOUR_MS,
     threadKeptMs: 30 * DAY_MS,
   },
-  photo: { bytes: 15 * MB, pixels: 50_000_000, keptMs: 30 * DAY_MS, uploadingBytes: 240 * MB },
+  photo: {
+    bytes: 15 * MB,
+    pixels: 50_000_000,
+    keptMs: 30 * DAY_MS,
+    uploadingBytes: 240 * MB,
+    /** Uploads stop here, which leaves room for every other write. */
+    leastFreeDiskBytes: 256 * MB,
+  },
   review: {
     leaseMs: 5 * MINUTE_MS,
     leasesPerReviewer: 2,
@@ -52,6 +59,8 @@ export const limits = {
   /** An unread notice isn't raised or sent again within this. */
   noticeQuietMs: 15 * MINUTE_MS,
   noticeRetriedForMs: 3 * DAY_MS,
+  /** For the whole service, unless TEXTS_PER_DAY says otherwise. */
+  textsPerDay: 1000,
   reportableMs: 30 * DAY_MS,
   page: { size: 50, homeHangs: 20 },
   request: { bodyBytes: 256 * KB, jsonDepth: 8 },

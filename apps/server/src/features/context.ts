@@ -18,6 +18,7 @@ export interface OperatorDetails {
 /** All that a feature may reach outside itself. There is one for each server. */
 export interface Context {
   db: Db;
+  freeDiskBytes(): number;
   clock: () => Date;
   log: Logger;
   keys: Keys;

@@ -29,6 +29,7 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     senders,
     staff,
     events,
+    freeDiskBytes: database.freeDiskBytes,
     operator: options.operator ?? {},
     keys: deriveKeys(options.secret),
     rates: createRateLimits(database),

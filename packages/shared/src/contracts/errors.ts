@@ -56,8 +56,10 @@ export const errors = {
     429,
     `You can send photos ${review.submissionsPerDay} times a day. Try again tomorrow.`,
   ],
+  text_limit: [429, 'We can’t send any more texts today. Try again tomorrow.'],
   internal: [500, 'Something went wrong on our side. Try again.'],
   code_not_sent: [503, 'We couldn’t send the code. Try again in a moment.'],
+  storage_full: [503, 'The service is out of storage space. Try again later.'],
   busy: [503, 'The service is busy. Try again in a moment.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
