@@ -1,6 +1,6 @@
-import type { HangStart, Me, Notice } from '@crew-meetup/shared';
+import type { Me, Notice } from '@crew-meetup/shared';
 import type { Href } from 'expo-router';
-import { describeMoment } from './hang-time';
+import { describeStart } from './hang-time';
 import { t } from './i18n';
 
 export const noticeText = ({ kind, hangTitle, guest, areaText }: Notice): string =>
@@ -10,13 +10,10 @@ export const noticeText = ({ kind, hangTitle, guest, areaText }: Notice): string
   });
 
 /** The old and new time, the new area, or a reviewer's reason. */
-export function noticeDetail({ move, areaText, reason }: Notice, now: Date): string | null {
-  const describe = ({ startAt, utcOffsetMinutes }: HangStart): string =>
-    describeMoment(new Date(startAt), utcOffsetMinutes, now);
-  return move
-    ? t('notices.move', { from: describe(move.from), to: describe(move.to) })
+export const noticeDetail = ({ move, areaText, reason }: Notice, now: Date): string | null =>
+  move
+    ? t('notices.move', { from: describeStart(move.from, now), to: describeStart(move.to, now) })
     : (areaText ?? reason);
-}
 
 const ASKS_FOR_PHOTOS: Notice['kind'][] = [
   'verification_rejected',

@@ -33,7 +33,7 @@ function untilFirstSpotCloses(list: NoticeList | undefined): number | false {
 
 export function createNotices(
   services: AccountServices,
-  currentAirport: () => string | null = () => null,
+  currentAirport: () => string | null,
 ): Notices {
   const { api, socket, device, queryClient, refresh, currentMe } = services;
   const notifier = createLocalNotifier(socket, device.isInForeground);

@@ -4,6 +4,7 @@ import { prepare } from '../../db/prepared';
 import { hangMembers, hangs, type SeatStatus } from '../../db/schema';
 import { Failure, found } from '../../failure';
 import type { Context } from '../context';
+import { forgetHangNotices } from '../notices/marking';
 import { notify } from '../notices/notices';
 import { recordWhatWasShown } from '../shown/record';
 import { transact, type Work } from '../transaction';
@@ -102,6 +103,7 @@ export async function releaseSeat(
     await recordLeaving(work, hang.id, userId);
     await notify(work, [hang.hostId], { kind: 'guest_left', hangId: hang.id, guestId: userId });
   }
+  await forgetHangNotices(work, userId, hang.id);
   await work.tx
     .delete(hangMembers)
     .where(

@@ -1,3 +1,4 @@
+import type { NoticeKind } from '@crew-meetup/shared';
 import { and, eq, inArray, isNull, not, type SQL } from 'drizzle-orm';
 import { notices } from '../../db/schema';
 import { DONE, type Handler } from '../handler';
@@ -39,19 +40,16 @@ export const dismissNotices: Handler<'dismissNotices'> = (context, { viewer, bod
 export const markHangNoticesRead = (work: Work, userId: string, hangId: string): Promise<void> =>
   markRead(work, userId, eq(notices.hangId, hangId));
 
-/** While this notice is stored, further messages in the thread make no other. */
-export async function clearUnreadMessagesNotice(
+/** A stored notice holds back the next of its kind. After this, the next is raised and sent afresh. */
+export async function forgetHangNotices(
   { tx }: Work,
   userId: string,
   hangId: string,
+  kind?: NoticeKind,
 ): Promise<void> {
   await tx
     .delete(notices)
     .where(
-      and(
-        eq(notices.userId, userId),
-        eq(notices.hangId, hangId),
-        eq(notices.kind, 'messages_unread'),
-      ),
+      and(eq(notices.userId, userId), eq(notices.hangId, hangId), kind && eq(notices.kind, kind)),
     );
 }

@@ -8,7 +8,6 @@ import type { Context } from '../context';
 import { earlier, later } from '../time';
 import type { Work } from '../transaction';
 import { outgoingWording } from './outgoing-message';
-import { stillTrue, stillTrueValues } from './still-true';
 
 type NoticeSubject = Pick<
   typeof notices.$inferInsert,
@@ -92,35 +91,24 @@ export const notify = (work: Work, userIds: string[], subject: NoticeSubject): P
     userIds.map((userId) => ({ ...subject, userId })),
   );
 
-const selectRecentlyTold = prepare('recently_told', (db) =>
-  db
-    .select({ userId: notices.userId })
-    .from(notices)
-    .where(
-      and(
-        eq(notices.userId, anyOf('userIds')),
-        eq(notices.kind, sql.placeholder('kind')),
-        eq(notices.hangId, sql.placeholder('hangId')),
-        gt(notices.createdAt, sql.placeholder('since')),
-        isNull(notices.readAt),
-        stillTrue,
-      ),
-    ),
-);
-
 /** For what can turn true and false again and again: a recent unread notice just shows once more. */
 export async function notifyUnlessUnread(
   work: Work,
   userIds: string[],
   subject: NoticeSubject & { hangId: string },
 ): Promise<void> {
-  const since = earlier(work.now, limits.noticeQuietMs);
-  const told = await selectRecentlyTold(work.tx, {
-    ...stillTrueValues(work.now),
-    ...subject,
-    userIds,
-    since,
-  });
+  const told = await work.tx
+    .select({ userId: notices.userId })
+    .from(notices)
+    .where(
+      and(
+        inArray(notices.userId, userIds),
+        eq(notices.kind, subject.kind),
+        eq(notices.hangId, subject.hangId),
+        gt(notices.createdAt, earlier(work.now, limits.noticeQuietMs)),
+        isNull(notices.readAt),
+      ),
+    );
   const toldIds = told.map(({ userId }) => userId);
   await notify(work, difference(userIds, toldIds), subject);
 }

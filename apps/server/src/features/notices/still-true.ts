@@ -5,7 +5,14 @@
 import type { NoticeKind } from '@crew-meetup/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import { endedIfStartedBy, notOver, openAt, unreadCount } from '../../db/hang-conditions';
-import { hangMembers, hangs, notices, users, verifications } from '../../db/schema';
+import {
+  hangMembers,
+  hangs,
+  notices,
+  users,
+  verifications,
+  type SeatStatus,
+} from '../../db/schema';
 import { hasBlocked, personShownTo } from '../../db/visibility';
 
 const account = (condition: SQL): SQL =>
@@ -19,16 +26,13 @@ const latestSubmissionIs = (state: string): SQL =>
     select from verifications
     where ${verifications.id} = ${notices.verificationId} and ${verifications.state} = ${state})`);
 
-const ownPlace = (condition: SQL): SQL => sql`exists (
+const ownMemberRow = (condition: SQL): SQL => sql`exists (
   select from hang_members
   where ${hangMembers.hangId} = ${notices.hangId} and ${hangMembers.userId} = ${notices.userId}
     and ${condition})`;
 
-/** Someone who left and came back has seen the hang afresh. */
-const everSince = (status: 'seated' | 'waiting'): SQL =>
-  ownPlace(
-    sql`${hangMembers.standing} = ${status} and ${hangMembers.joinedAt} <= ${notices.createdAt}`,
-  );
+const hasStatus = (status: SeatStatus): SQL =>
+  ownMemberRow(sql`${hangMembers.standing} = ${status}`);
 
 const someSeat = (condition: SQL): SQL => sql`exists (
   select from hang_members seat
@@ -50,7 +54,7 @@ const awaitsReview = sql`exists (
   select from verifications
   where ${verifications.userId} = ${notices.userId} and ${verifications.state} = 'pending')`;
 const goesAhead = hang(notOver(sql.placeholder('endedBy')));
-const isGoing = sql`${goesAhead} and ${everSince('seated')}`;
+const isGoing = sql`${goesAhead} and ${hasStatus('seated')}`;
 const always = sql`true`;
 
 const conditions: Record<NoticeKind, SQL> = {
@@ -72,8 +76,8 @@ const conditions: Record<NoticeKind, SQL> = {
     select from users where ${users.id} = ${notices.guestId} and ${personShownTo(notices.userId)})`,
   // A block only takes the name off this one, so that nobody leaves unnoticed.
   guest_left: sql`${goesAhead} and not ${someSeat(sql`${seated} = ${notices.guestId}`)}`,
-  messages_unread: sql`${hang(sql`not ${hangs.hidden}`)} and ${ownPlace(sql`${unreadCount} > 0`)}`,
-  spot_open: sql`${everSince('waiting')}
+  messages_unread: sql`${hang(sql`not ${hangs.hidden}`)} and ${ownMemberRow(sql`${unreadCount} > 0`)}`,
+  spot_open: sql`${hasStatus('waiting')}
     and ${hang(sql`${openAt(sql.placeholder('now'))} and not ${hiddenByBlock}`)}`,
 };
 

@@ -3,7 +3,7 @@ import { hangMembers } from '../../db/schema';
 import { DONE, type Handler } from '../handler';
 import { withLockedHang } from '../hangs/changes';
 import { unreadCounts } from '../hangs/unread';
-import { clearUnreadMessagesNotice, markHangNoticesRead } from '../notices/marking';
+import { forgetHangNotices, markHangNoticesRead } from '../notices/marking';
 import { threadEndFor } from './thread';
 
 export const markThreadRead: Handler<'markThreadRead'> = (context, { viewer, params, body }) =>
@@ -23,7 +23,7 @@ export const markThreadRead: Handler<'markThreadRead'> = (context, { viewer, par
         ),
       );
     const [own] = await unreadCounts(work.tx, hangId, [viewer.id]);
-    if (own?.unread === 0) await clearUnreadMessagesNotice(work, viewer.id, hangId);
+    if (own?.unread === 0) await forgetHangNotices(work, viewer.id, hangId, 'messages_unread');
     if (seq === lastSeq) await markHangNoticesRead(work, viewer.id, hangId);
     work.emit({ type: 'unread', hangId, userIds: [viewer.id] });
     return DONE;
