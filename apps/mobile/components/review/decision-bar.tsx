@@ -57,8 +57,8 @@ export function DecisionBar({ view, arePhotosSeen, hotkeys, onOpen }: DecisionBa
 
   const wasApproved = last?.decision.state === 'approved';
   return (
-    <View style={isWide ? styles.oneLine : styles.stacked}>
-      <Row aria-live="polite" grow={isWide}>
+    <View style={isWide && styles.oneLine}>
+      <Row aria-live="polite" grow={isWide} style={last && !isWide && styles.above}>
         {last && (
           <>
             <Icon
@@ -115,7 +115,7 @@ export function DecisionBar({ view, arePhotosSeen, hotkeys, onOpen }: DecisionBa
 
 const styles = StyleSheet.create({
   oneLine: { flexDirection: 'row', gap: space.xl },
-  stacked: { marginTop: -space.sm },
+  above: { marginTop: -space.sm },
   buttons: { minWidth: 340 },
   reject: { flexGrow: 1 },
   expiry: { width: size.control, height: size.control },

@@ -58,7 +58,7 @@ export function HistoryFilters({ choices, onChange }: HistoryFiltersProps): Reac
           describe={({ title, filter }) => ({ key: JSON.stringify(filter), title })}
           value={choices[name] ?? any}
           onChange={(choice) => onChange({ ...choices, [name]: choice })}
-          style={{ flexGrow: 1, minWidth: '45%', maxWidth: '100%' }}
+          style={{ flexGrow: 1, flexBasis: '45%', minWidth: 170 }}
         />
       ))}
     </Row>

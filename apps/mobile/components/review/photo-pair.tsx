@@ -14,7 +14,7 @@ import { PhotoFrame } from './photo-frame';
 import type { PhotoViews } from './use-photos-seen';
 
 /** What the header, the applicant's name, the key legend and the buttons take of a wide window. */
-const ROOM_AROUND = 356;
+const ROOM_AROUND = 340;
 const STEP = 0.15;
 
 const zoomIn = (pose: Pose): Pose => zoomed(pose, 2);

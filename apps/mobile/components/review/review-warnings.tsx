@@ -8,6 +8,9 @@ import type { Leased } from '@/sync/review-leases';
 import { RiskWarnings } from './risk-warnings';
 import { SkipNotes } from './staff-notes';
 
+/** More would push the photos off a phone. The member's record has the rest. */
+const MATCHES_SHOWN = 2;
+
 /** What the reviewer must not miss about the submission on screen. */
 export function ReviewWarnings({
   leased,
@@ -21,7 +24,7 @@ export function ReviewWarnings({
   const hasLapsed = useNow(5000).getTime() >= heldUntil;
   return (
     <>
-      <RiskWarnings {...item} />
+      <RiskWarnings warnings={item.warnings} matches={item.matches.slice(0, MATCHES_SHOWN)} />
       <SkipNotes notes={item.skipNotes} />
       {item.approvedProfile && (
         <ProfileChanges

@@ -13,7 +13,7 @@ export const review = {
     queue: 'Verification queue',
     history: 'History',
     queueNote: 'Oldest first, or one airline at a time',
-    historyNote: 'Decisions, photo views and members’ records',
+    historyNote: 'Decisions and members’ records',
   },
   queue: {
     waiting: '{{count}} waiting',

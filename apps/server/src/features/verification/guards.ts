@@ -6,7 +6,7 @@ import { Failure, found } from '../../failure';
 import type { Account } from '../accounts/rows';
 import { photoDeadline, type Submission } from './records';
 
-export type Outcome = Omit<typeof decisions.$inferSelect, 'seq' | 'verificationId'>;
+export type Outcome = Omit<typeof decisions.$inferSelect, 'seq' | 'verificationId' | 'requestId'>;
 
 export async function nameReviewer(
   db: Db,
