@@ -142,8 +142,7 @@ test('leaving the radius hides the hangs, and one already joined still works', a
   await expect(words(benPage, NOBODY)).toBeVisible();
   await expectAccessible(anaPage);
 
-  await button(anaPage, 'Go to My Hangs').click();
-  await words(card(anaPage), TITLE).click();
+  await words(anaPage, TITLE).click();
   await expect(words(anaPage, 'Arrivals café')).toBeVisible();
   await expect(button(anaPage, 'Open thread')).toBeVisible();
 });

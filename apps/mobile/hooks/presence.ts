@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import type { Place } from '@/lib/place';
+import { keys } from '@/lib/query-keys';
 import type { VisibilityStatus } from '@/sync/presence/state';
 import { useAccount, useMe } from './account';
 import { useAccountSwitch, type AccountSwitch } from './account-switch';
@@ -16,12 +17,12 @@ interface PlaceActions {
 
 /** Where the device is, as far as anything outside the location service ever knows. */
 export function usePlace(): Place & PlaceActions {
-  const { presence } = useAccount();
+  const { presence, refresh } = useAccount();
   return {
     ...useStore(presence.state, ({ place }) => place),
     error: useStore(presence.state, ({ error }) => error),
     askPermission: () => presence.checkPlace({ ask: true }),
-    recheck: () => presence.checkPlace(),
+    recheck: () => presence.checkPlace().then(() => refresh(keys.airport)),
   };
 }
 

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useReference } from '@/hooks/reference';
 import { makeStyles, radius, space } from '@/theme';
+import { useTextScale } from '@/theme/text-scale';
 import { PASS_MARGIN } from './ticket';
 
 /** All that other crew see of the member, drawn as a badge. */
@@ -20,6 +21,7 @@ export function CrewPass({ profile }: { profile: NonNullable<Me['profile']> }): 
     ['role', t(`profile.roles.${role}`)],
     ['base', homeBaseIata],
   ] as const;
+  const airlineWidth = { flexGrow: 1, flexBasis: 100 * useTextScale() };
   return (
     <Column gap="lg" style={styles.badge}>
       <View style={styles.lanyardSlot} />
@@ -39,7 +41,7 @@ export function CrewPass({ profile }: { profile: NonNullable<Me['profile']> }): 
       </Row>
       <Row wrap style={styles.facts}>
         {facts.map(([name, value]) => (
-          <View key={name} style={styles.shrink}>
+          <View key={name} style={name === 'airline' && airlineWidth}>
             <Text preset="overline" color="onLime">
               {t(`home.crewPass.${name}`)}
             </Text>
@@ -68,6 +70,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.page,
   },
-  facts: { alignItems: 'flex-start', justifyContent: 'space-between', columnGap: space.lg },
+  facts: { alignItems: 'flex-start', columnGap: space.md },
   shrink: { flexShrink: 1 },
 }));

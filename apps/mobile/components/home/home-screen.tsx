@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LastUpdated } from '@/components/data/last-updated';
@@ -9,7 +8,6 @@ import { HostAction, HostButton } from '@/components/hangs/host-button';
 import { NextHangCard } from '@/components/hangs/next-hang-card';
 import { NoticeBell } from '@/components/notices/notice-bell';
 import { PinnedNotices } from '@/components/notices/pinned-notices';
-import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/flex';
 import { ListScreen } from '@/components/ui/list-screen';
 import { EmptyState } from '@/components/ui/states';
@@ -19,7 +17,6 @@ import { VerificationReminder } from '@/components/verification/verification-rem
 import { useMe } from '@/hooks/account';
 import { useAirportHangs, useHome } from '@/hooks/home';
 import { useNow } from '@/hooks/now';
-import { requireOnline } from '@/hooks/online';
 import { usePlace } from '@/hooks/presence';
 import { space } from '@/theme';
 import { AirportPass } from './airport-pass';
@@ -65,16 +62,7 @@ export function HomeScreen(): ReactNode {
       {state === 'at_airport' ? (
         <AirportPass code={airport ?? ''} airport={home?.airport} now={now} stub={stub} />
       ) : (
-        <PlaceState state={state} stub={stub}>
-          {state === 'away' && (
-            <Button
-              compact
-              variant="ghost"
-              label={t('home.place.myHangs')}
-              onPress={() => router.navigate('/my-hangs')}
-            />
-          )}
-        </PlaceState>
+        <PlaceState state={state} stub={stub} />
       )}
       {home && <CrewStrip home={home} hasFailed={query.isError} />}
       {home && <HangsHeading hasHangs={hangs.length > 0} />}
@@ -86,7 +74,7 @@ export function HomeScreen(): ReactNode {
       <ListScreen
         tab
         spaced
-        title={home?.airport.city || t('common.tabs.home')}
+        title={t('common.tabs.home')}
         action={
           <Row>
             <NoticeBell />
@@ -98,14 +86,14 @@ export function HomeScreen(): ReactNode {
         data={hangs}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HangListCard hang={item} now={now} />}
-        onRefresh={() => Promise.all([recheck(), airport && requireOnline() && query.refetch()])}
+        onRefresh={recheck}
         onEndReached={listed.loadMore}
         loadingMore={listed.isLoadingMore}
         empty={
           state === 'at_airport' && (
             <QueryState query={query}>
               <EmptyState title={t('home.hangs.none')} message={t('home.hangs.noneHint')}>
-                <HostButton compact label={t('home.hangs.hostFirst')} />
+                <HostButton compact variant="ink" label={t('home.hangs.hostFirst')} />
               </EmptyState>
             </QueryState>
           )

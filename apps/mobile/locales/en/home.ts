@@ -35,11 +35,10 @@ export const home = {
     openSettings: 'Open Settings',
     checkAgain: 'Check again',
     browserSettings: 'Allow location for this site from the icon in your browser’s address bar.',
-    myHangs: 'Go to My Hangs',
   },
   crewPass: {
     label: 'Your crew pass',
-    verified: 'You’re verified crew',
+    verified: 'You’re verified',
     airline: 'Airline',
     role: 'Role',
     base: 'Base',
