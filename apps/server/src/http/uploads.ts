@@ -3,6 +3,7 @@ import type { Multipart } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { photoTooLarge } from '../adapters/photos';
 import { Failure } from '../failure';
+import type { Context } from '../features/context';
 import { readJson } from '../json';
 
 interface Upload {
@@ -46,6 +47,14 @@ async function readParts(
     upload.files[name] = Buffer.concat(chunks);
   }
   return upload;
+}
+
+/** Photos take most of the room, so they stop while members can still hide, leave and report. */
+export function requireRoomForUpload({ freeDiskBytes, log }: Context): void {
+  const freeBytes = freeDiskBytes();
+  if (freeBytes >= limits.photo.leastFreeDiskBytes) return;
+  log.error({ freeBytes }, 'The disk that holds DATA_DIR is nearly full, so photos are refused');
+  throw new Failure('storage_full');
 }
 
 /** Reads a multipart request into memory, so that no unencrypted photo touches a disk. */
