@@ -16,5 +16,6 @@ export function configureNetworkProbe(): void {
   });
 }
 
-export const onNetworkChange = (listener: (state: NetInfoState) => void): Unsubscribe =>
-  NetInfo.addEventListener(listener);
+export const onNetworkChange = (
+  listener: (state: Pick<NetInfoState, 'isConnected' | 'isInternetReachable'>) => void,
+): Unsubscribe => NetInfo.addEventListener(listener);
