@@ -117,7 +117,9 @@ test('a message lost on the way up, and one whose receipt is lost, each arrive o
 }) => {
   const { ana, ben, id, thread } = await hostAndGuest(accounts);
   const stored = async () =>
-    (await ana.api.listMessages({ params: { id } })).items.map(({ body }) => body);
+    (await ana.api.listMessages({ params: { id } })).items
+      .filter(({ kind }) => kind === 'text')
+      .map(({ body }) => body);
   const page = await open(ben, thread);
   const link = await unreliableLink(page);
   await expect(words(page, 'You joined')).toBeVisible();

@@ -74,10 +74,11 @@ export const useMoveStart = (id: string): Write<Date, Hang> =>
 // These two answer without the hang, so they stay busy until it has been fetched again.
 
 export function useLeaveHang({ id, title }: Pick<HangCard, 'id' | 'title'>): Write<void, unknown> {
-  const { api, refresh } = useAccount();
+  const { api, refresh, threads } = useAccount();
   return useWrite(() => api.leaveHang({ params: { id } }), {
     refresh: HANG_VIEWS,
     onSuccess() {
+      threads.forget(id);
       showToast(t('hangs.leave.done', { title }));
       return refresh(keys.hang(id));
     },

@@ -13,6 +13,8 @@ export interface Threads {
   loadOlder(hangId: string, cursor: string): Promise<void>;
   /** Several screens can show one thread, and the socket carries it until the last has gone. */
   follow(hangId: string): Unsubscribe;
+  /** For a hang that the member is no longer in, whose thread must not stay on the phone. */
+  forget(hangId: string): void;
   start(): Unsubscribe;
 }
 
@@ -25,6 +27,8 @@ export function createThreads({ api, socket, queryClient, refresh }: AccountServ
   const lastSeqOf = (hangId: string): number => cached(hangId)?.messages.at(-1)?.seq ?? 0;
   const change = (hangId: string, update: (thread: CachedThread) => CachedThread): void =>
     void queryClient.setQueryData<CachedThread>(keys.messages(hangId), (it) => it && update(it));
+  const forget = (hangId: string): void =>
+    queryClient.removeQueries({ queryKey: keys.messages(hangId) });
 
   async function fetchPage(id: string, cursor?: string): Promise<CachedThread> {
     const { items, nextCursor } = await api.listMessages({ params: { id }, query: { cursor } });
@@ -67,17 +71,26 @@ export function createThreads({ api, socket, queryClient, refresh }: AccountServ
   }
 
   function receive(frame: ServerFrame): void {
-    if (frame.type === 'message') add(messageSchema.parse(frame));
-    else if (frame.type === 'sent') add(frame.message);
-    else if (frame.type === 'unread') setUnread(frame.hangId, frame.unread);
-    // The socket carries only what comes after `lastSeq`.
-    else if (frame.type === 'subscribed' && frame.lastSeq > lastSeqOf(frame.hangId)) {
-      void refresh(keys.messages(frame.hangId));
+    switch (frame.type) {
+      case 'message':
+        return add(messageSchema.parse(frame));
+      case 'sent':
+        return add(frame.message);
+      case 'unread':
+        return setUnread(frame.hangId, frame.unread);
+      case 'subscribed':
+        // The socket carries only what comes after `lastSeq`.
+        if (frame.lastSeq > lastSeqOf(frame.hangId)) void refresh(keys.messages(frame.hangId));
+        return;
+      case 'notice':
+        if (frame.notice.kind === 'hang_removed' && frame.notice.hangId)
+          forget(frame.notice.hangId);
     }
   }
 
   return {
     fetchAfresh,
+    forget,
     loadOlder: (hangId, cursor) => inTurn(loadOlder, hangId, cursor),
     follow(hangId) {
       followers.set(hangId, (followers.get(hangId) ?? 0) + 1);

@@ -78,14 +78,14 @@ function CardLayout({ hang, now, tile, when, children }: CardLayoutProps): React
             <Text preset="heading" numberOfLines={3}>
               {hang.title}
             </Text>
-            <Text preset="caption">
-              {when}
+            <Row wrap style={styles.when}>
+              <Text preset="caption">{when}</Text>
               {!isOver(state) && (
                 <Text preset="caption" color="accent">
-                  {` · ${describeCountdown(new Date(hang.startAt), now)}`}
+                  {describeCountdown(new Date(hang.startAt), now)}
                 </Text>
               )}
-            </Text>
+            </Row>
             <Text preset="caption" color="muted" numberOfLines={2}>
               {host && relation !== 'host'
                 ? t('hangs.withHost', { category, name: host.firstName })
@@ -123,7 +123,8 @@ const styles = StyleSheet.create({
   top: { gap: space.sm },
   summary: { alignItems: 'flex-start' },
   words: { flex: 1, gap: 1 },
+  when: { rowGap: 0 },
   bottom: { justifyContent: 'flex-end' },
-  people: { flexGrow: 1, flexBasis: 150, minHeight: size.touch },
+  people: { flexGrow: 1, flexBasis: 120, minHeight: size.touch },
   seats: { flex: 1, gap: 2 },
 });

@@ -1,11 +1,10 @@
 import { HOUR_MS, messageBodyInput, type HangCard } from '@crew-meetup/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SendBox } from '@/components/forms/send-box';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/flex';
 import { useSocketOpen } from '@/hooks/socket';
 import { useTypedMessage } from '@/hooks/thread';
 import { showToast } from '@/stores/toasts';
@@ -50,7 +49,12 @@ export function Composer({ hang, now, justSaid, onSent }: ComposerProps): ReactN
         />
       )}
       {isConnected && isMeetingSoon && text === '' && (
-        <Row wrap gap="xs">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.oneTapRow}
+        >
           {ONE_TAP_MESSAGES.map((name) => t(`thread.oneTap.${name}`)).map((body) => (
             <Button
               key={body}
@@ -64,7 +68,7 @@ export function Composer({ hang, now, justSaid, onSent }: ComposerProps): ReactN
               style={styles.oneTap}
             />
           ))}
-        </Row>
+        </ScrollView>
       )}
       <SendBox
         label={t('thread.message')}
@@ -80,4 +84,7 @@ export function Composer({ hang, now, justSaid, onSent }: ComposerProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ oneTap: { flexGrow: 1, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({
+  oneTapRow: { flexGrow: 1, gap: space.xs },
+  oneTap: { flexGrow: 1, paddingHorizontal: space.sm },
+});

@@ -49,7 +49,7 @@ export const hangs = {
   withHost: '{{category}} with {{name}}',
   next: {
     label: 'Your next hang',
-    ahead: 'Your next hang · {{countdown}}',
+    ahead: 'Next hang · {{countdown}}',
     started: 'Your hang · {{countdown}}',
     alone: 'Only you so far',
   },
@@ -99,7 +99,7 @@ export const hangs = {
       other: 'Crew meetup',
     },
     area: 'Meeting area',
-    areaPlaceholder: 'Arrivals café, by the clock',
+    areaPlaceholder: 'e.g. the arrivals café',
     areaHint: 'Choose a public place, never your hotel.',
     start: 'Start',
     lead: 'In {{span}}',

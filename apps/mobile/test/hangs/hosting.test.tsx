@@ -36,11 +36,10 @@ const changes = () => fakeServer.calls('changeHang').map(({ body }) => body);
 /** Turns a wheel as a screen reader does, and returns every row that it passes. */
 async function turn(name, steps) {
   const passed = [];
-  for (let step = 0; step < steps; step += 1) {
-    await act(async () => {
-      const nativeEvent = { actionName: 'increment' };
-      fireEvent(screen.getByLabelText(name), 'accessibilityAction', { nativeEvent });
-    });
+  const nativeEvent = { actionName: steps > 0 ? 'increment' : 'decrement' };
+  while (passed.length < Math.abs(steps)) {
+    const wheel = await screen.findByLabelText(name);
+    await act(async () => fireEvent(wheel, 'accessibilityAction', { nativeEvent }));
     passed.push(screen.getByLabelText(name).props['aria-valuetext']);
   }
   return passed;
@@ -51,8 +50,8 @@ test('Clock change: at LHR on 27 March at 12:00Z the latest start is 13:00, and 
   await openFormAt('2027-03-27T12:00:00Z', { clock: { utcOffsetMinutes: 0, change } });
   await press(/^Start, in LHR time/);
   expect(await turn('Day', 1)).toEqual(['Tomorrow']);
-  expect(screen.queryByText('01', { includeHiddenElements: true })).toBeNull();
-  expect(await turn('Hour', 2)).toEqual(['13', '13']);
+  expect((await turn('Hour', -11)).slice(-3)).toEqual(['03', '02', '00']);
+  expect((await turn('Hour', 13)).slice(-3)).toEqual(['12', '13', '13']);
   expect(await turn('Minute', 1)).toEqual(['00']);
   expect(screen.getByText('Starts in 24 h, after the clocks change')).toBeOnTheScreen();
 
@@ -219,7 +218,7 @@ test('a host with no guests is offered “Push back 30 min” on Home shortly be
   expect(screen.queryByText('Push back 30 min')).toBeNull();
   await passTime(3 * MINUTE_MS);
   await press('Push back 30 min');
-  await screen.findByText('Your next hang · in 39 min');
+  await screen.findByText('Next hang · in 39 min');
   expect(changes()).toEqual([{ startAt }]);
   expect(screen.queryByText('Push back 30 min')).toBeNull();
 });

@@ -5,6 +5,8 @@ import { splitAtLinks } from '@/lib/thread-links';
 import {
   aHang,
   aMessage,
+  aNotice,
+  diskContents,
   fakeDevice,
   fakeServer,
   fakeSocket,
@@ -60,20 +62,20 @@ test.each([
 
 test('an unsent message is sent again over a new link, under the same id', async () => {
   await openThread();
-  await fill('Message', '  On my way ');
+  await fill('Message', '  In the lift ');
   await press('Send');
   await screen.findByText('Sending…');
   await act(async () => fakeSocket.drop());
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
   await act(async () => fakeSocket.restore());
   const [first, second] = fakeSocket.sent('message');
-  expect(second).toEqual({ ...first, body: 'On my way' });
+  expect(second).toEqual({ ...first, body: 'In the lift' });
 
-  const message = aMessage(1, { body: 'On my way', userId: idOf(1) });
+  const message = aMessage(1, { body: 'In the lift', userId: idOf(1) });
   await emit({ type: 'sent', clientId: first.clientId, message });
   await emit({ type: 'message', ...message });
   expect(screen.queryByText('Sending…')).toBeNull();
-  expect(screen.getAllByText('On my way')).toHaveLength(1);
+  expect(screen.getAllByText('In the lift')).toHaveLength(1);
 });
 
 test('an unsent message goes out after a restart, without its thread being opened', async () => {
@@ -121,12 +123,23 @@ test('what was typed, and what is unsent, outlive a remount of the root', async 
 test('a message that came live can be read offline, also after a restart', async () => {
   await openThread();
   await emit({ type: 'message', ...aMessage(1) });
+  await screen.findByText('Message 1');
   await goOffline();
   await remountApp(`/hangs/${hangId}/thread`);
   await screen.findByText('Message 1');
   await reopenApp(`/hangs/${hangId}/thread`);
   await screen.findByText('Message 1');
   expect(await screen.findByText(/Last updated/)).toBeOnTheScreen();
+});
+
+test('a thread leaves the disk when its guest is removed', async () => {
+  await openThread([aMessage(1)]);
+  await press('Back');
+  await passTime(1);
+  expect(await diskContents()).toContain('Message 1');
+  await emit({ type: 'notice', notice: aNotice({ kind: 'hang_removed', hangId }) });
+  await passTime(1);
+  expect(await diskContents()).not.toContain('Message 1');
 });
 
 test('a message that comes during a fetch isn’t lost to its older answer', async () => {
@@ -187,10 +200,10 @@ test('a message that arrives while scrolled up, or in the background, stays unre
   expect(screen.queryByText('1 new message')).toBeNull();
   expect(marks()).toEqual([1, 2]);
 
-  const inBackground = jest.replaceProperty(AppState, 'currentState', 'background');
+  AppState.currentState = 'background';
   await emit({ type: 'message', ...aMessage(3) });
   await passTime(1000);
-  inBackground.restore();
+  AppState.currentState = 'active';
   expect(marks()).toEqual([1, 2]);
 });
 

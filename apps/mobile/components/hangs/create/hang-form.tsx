@@ -30,12 +30,12 @@ export function HangForm({ home, past }: { home: Home; past?: Hang }): ReactNode
   const now = useNow();
   const isOnline = useOnline();
   const { visible } = useVisibility();
-  const { iata, name, clock } = home.airport;
+  const { iata, city, name, clock } = home.airport;
   const { form, chooseCategory, submit, isPending, draft } = useHangForm(iata, now, past);
   const { control } = form;
   const [category, maxSize] = useWatch({ control, name: ['category', 'maxSize'] });
   const { isSubmitted } = useFormState({ control });
-  const frame = { title: t('hangs.createHang'), subtitle: `${iata} · ${name}` };
+  const frame = { title: t('hangs.createHang'), subtitle: `${iata} · ${city || name}` };
 
   // This form's own hang may be what reaches the limit, with its reply late or lost.
   const mayBePublished = isPending || isSubmitted || draft.kept === 'unconfirmed';

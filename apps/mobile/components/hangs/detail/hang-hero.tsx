@@ -96,6 +96,6 @@ function Place({ icon, title, detail, children }: PlaceProps): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { padding: space.lg + space.xs, paddingBottom: space.lg },
-  when: { rowGap: 0 },
+  when: { rowGap: 0, alignItems: 'baseline' },
   words: { flex: 1, gap: 2 },
 });
