@@ -1,8 +1,10 @@
 import { limits, type RateName } from '@crew-meetup/shared';
+import { mapValues } from 'es-toolkit';
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
   RateLimiterRes,
+  type IRateLimiterOptions,
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 import type { Database } from '../db/database';
@@ -27,28 +29,37 @@ function tooOften(waitMs: number): Failure {
   });
 }
 
+interface Rate {
+  count: number;
+  perMs: number;
+}
+
+const optionsOf = (name: string, { count, perMs }: Rate): IRateLimiterOptions => ({
+  keyPrefix: name,
+  points: count,
+  duration: perMs / 1000,
+});
+
+/** Counts in the database, and so across processes. */
+export const sharedCounter = (database: Database, name: string, rate: Rate): RateLimiterAbstract =>
+  new RateLimiterPostgres({
+    ...optionsOf(name, rate),
+    storeClient: {
+      query: ({ text, values }: { text: string; values?: unknown[] }) =>
+        database.query(text, values),
+    },
+    storeType: 'client',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+  });
+
 export function createRateLimits(database: Database): RateLimits {
-  const storeClient = {
-    query: ({ text, values }: { text: string; values?: unknown[] }) => database.query(text, values),
-  };
-  const limiters = Object.fromEntries(
-    Object.entries(limits.rate).map(([name, { count, perMs }]): [string, RateLimiterAbstract] => {
-      const options = { keyPrefix: name, points: count, duration: perMs / 1000 };
-      return [
-        name,
-        COUNTED_IN_MEMORY.includes(name as RateName)
-          ? new RateLimiterMemory(options)
-          : new RateLimiterPostgres({
-              ...options,
-              storeClient,
-              storeType: 'client',
-              tableName: 'rate_limits',
-              tableCreated: true,
-              clearExpiredByTimeout: false,
-            }),
-      ];
-    }),
-  ) as Record<RateName, RateLimiterAbstract>;
+  const limiters = mapValues(limits.rate, (rate, name) =>
+    COUNTED_IN_MEMORY.includes(name)
+      ? new RateLimiterMemory(optionsOf(name, rate))
+      : sharedCounter(database, name, rate),
+  );
 
   return {
     async spend(name, key) {

@@ -1,5 +1,5 @@
 import { hostname } from 'node:os';
-import { createTransport } from 'nodemailer';
+import { emailSender } from './email-sender';
 
 export interface OutgoingMessage {
   /** A text message is this sentence alone. */
@@ -8,7 +8,7 @@ export interface OutgoingMessage {
 }
 
 /** Rejects when the message was not taken. The error names neither the recipient nor the words. */
-type Send = (to: string, message: OutgoingMessage) => Promise<void>;
+export type Send = (to: string, message: OutgoingMessage) => Promise<void>;
 
 /** Null where the operator has set up no way to send. */
 export interface Senders {
@@ -25,43 +25,9 @@ export interface SenderSettings {
 
 /** Well inside the 15 s after which the app gives up, so that the member sees the reason. */
 const SEND_TIMEOUT_MS = 8_000;
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-function emailSender(smtpUrl: string, from: string, timeoutMs: number): Send {
-  const url = new URL(smtpUrl);
-  // Nodemailer ignores other options beside a URL, but reads them from its query.
-  const defaults = {
-    // A code crosses no network unencrypted. A relay on this machine rarely has a valid certificate.
-    [LOOPBACK.test(url.hostname) ? 'ignoreTLS' : 'requireTLS']: true,
-    connectionTimeout: timeoutMs,
-    greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
-  };
-  for (const [name, value] of Object.entries(defaults)) {
-    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
-  }
-  const transport = createTransport(url.href);
-
-  return (to, message) =>
-    new Promise((resolve, reject) => {
-      const fail = (reason: string): void => reject(new Error(`The mail server failed: ${reason}`));
-      // Nodemailer's time-outs are for each step, and a message takes several.
-      const deadline = setTimeout(fail, timeoutMs, 'ETIMEDOUT');
-      transport
-        .sendMail({
-          from,
-          to: { name: '', address: to },
-          ...message,
-        })
-        .then(
-          () => resolve(),
-          // The server's own words often quote the address.
-          (error: { code?: string; command?: string; responseCode?: number }) =>
-            fail([error.code, error.command, error.responseCode].filter(Boolean).join(' ')),
-        )
-        .finally(() => clearTimeout(deadline));
-    });
-}
+/** The gateway may have sent this text, and charged for it. */
+export class UnansweredText extends Error {}
 
 function textSender(gatewayUrl: string, timeoutMs: number): Send {
   const url = new URL(gatewayUrl);
@@ -81,7 +47,8 @@ function textSender(gatewayUrl: string, timeoutMs: number): Send {
       redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
     }).catch((error: Error & { cause?: { code?: string } }) => {
-      throw new Error(`The text gateway failed: ${error.cause?.code ?? error.name}`);
+      const reason = `The text gateway failed: ${error.cause?.code ?? error.name}`;
+      throw error.name === 'TimeoutError' ? new UnansweredText(reason) : new Error(reason);
     });
     await response.body?.cancel();
     if (!response.ok) throw new Error(`The text gateway failed: status ${response.status}`);

@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
-import { flushToDisk } from '../db/data-folder';
+import { flushToDisk, writeProblem } from '../db/data-folder';
 import type { Db } from '../db/database';
 import { schemaVersionOf } from '../db/migrations';
 import { readSnapshot, type SnapshotPart } from '../db/snapshot';
@@ -60,8 +60,9 @@ export async function writeBackup(
     flushToDisk(dirname(file), 'folder');
   } catch (error) {
     rmSync(draft, { force: true });
-    const { path, code } = error as NodeJS.ErrnoException;
-    throw path ? new Error(`Can't write ${file} (${code}).`) : error;
+    const fault = error as NodeJS.ErrnoException;
+    const isFileFault = fault.path ?? fault.code === 'ENOSPC';
+    throw isFileFault ? new Error(`Can't write ${file} (${writeProblem(fault)}).`) : error;
   }
 }
 

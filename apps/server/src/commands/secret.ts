@@ -46,6 +46,8 @@ export async function storedFingerprint(db: Db): Promise<string | undefined> {
  */
 export function secretFor(db: Db, settings: StorageSettings): Promise<string> {
   return db.transaction(async (tx) => {
+    // Servers that start together take turns here.
+    await tx.execute(sql`set local lock_timeout = 0`);
     await tx.execute(sql`lock table secret_check in exclusive mode`);
     const stored = await storedFingerprint(tx);
     const given = existingSecret(settings);

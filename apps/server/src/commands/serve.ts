@@ -1,4 +1,5 @@
 import { createSenders } from '../adapters/senders';
+import { limitTextsPerDay } from '../adapters/text-limit';
 import { openDatabase } from '../db/open';
 import { buildServer } from '../server';
 import { migrationsDir, webRootOf } from './assets';
@@ -11,7 +12,7 @@ export async function serve(): Promise<void> {
   const settings = readServeSettings(process.env);
   const { HOST: host, PORT: port, STAFF: staff, TRUST_PROXY: proxies } = settings;
   const log = createLog(settings.LOG_LEVEL);
-  const senders = createSenders({
+  const { email, phone } = createSenders({
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     smsGatewayUrl: settings.SMS_GATEWAY_URL,
@@ -24,7 +25,10 @@ export async function serve(): Promise<void> {
       clock: () => new Date(),
       secret: await secretFor(database.db, settings),
       staff,
-      senders,
+      senders: {
+        email,
+        phone: phone && limitTextsPerDay(phone, { count: settings.TEXTS_PER_DAY, database, log }),
+      },
       operator: {
         supportEmail: settings.SUPPORT_EMAIL,
         publicUrl: settings.PUBLIC_URL,

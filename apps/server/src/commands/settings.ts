@@ -1,5 +1,8 @@
 import { isIP } from 'node:net';
+import { limits } from '@crew-meetup/shared';
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
+import { isLoopback } from '../adapters/loopback';
 import type { DatabaseLocation } from '../db/open';
 
 const MIN_SECRET_LENGTH = 32;
@@ -15,6 +18,21 @@ const url = (protocol: RegExp, example: string) =>
     .string()
     .refine((text) => protocol.test(text) && URL.canParse(text), `must be a URL such as ${example}`)
     .optional();
+
+/** An unescaped `/`, `?` or `#` in a password makes the user's name the host, and strands the `@`. */
+const LOGIN_CUT_SHORT = /^\w+:\/\/[^/?#]*:[^/?#]*[/?#][^=]*@/;
+
+function hasMalformedLogin(text = ''): boolean {
+  const { username, password } = URL.parse(text) ?? {};
+  const [badEscape] = attempt(() => decodeURIComponent(`${username}:${password}`));
+  return badEscape !== null || LOGIN_CUT_SHORT.test(text);
+}
+
+/** Null too for a URL that is refused anyway. */
+function remoteUrl(text = ''): URL | null {
+  const parsed = URL.parse(text);
+  return parsed?.hostname && !isLoopback(parsed) && !hasMalformedLogin(text) ? parsed : null;
+}
 
 function isProxy(text: string): boolean {
   const [, address = '', bits] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
@@ -55,6 +73,11 @@ const serveSettings = z.object({
     .regex(/^.*[^\s@]@[^\s@].*$/, 'must hold an email address')
     .optional(),
   SMS_GATEWAY_URL: url(/^https?:\/\//, 'https://gateway.example/send'),
+  TEXTS_PER_DAY: z
+    .string()
+    .regex(/^[1-9]\d{0,8}$/, 'must be a whole number, 1 or more')
+    .transform(Number)
+    .default(limits.textsPerDay),
   SUPPORT_EMAIL: z.email('must be an email address').optional(),
   PUBLIC_URL: url(/^https?:\/\//, 'https://crew.example'),
   OLDEST_APP: z
@@ -98,13 +121,27 @@ export const readDemoSettings = (environment: Environment): z.output<typeof demo
 export const readStorageSettings = (environment: Environment): StorageSettings =>
   read(storageSettings, environment);
 
+const senderProblems = (given: Environment): (string | false)[] => [
+  !given.SMTP_URL &&
+    !given.SMS_GATEWAY_URL &&
+    'Set SMTP_URL or SMS_GATEWAY_URL, so that sign-in codes can be sent.',
+  ...['SMTP_URL', 'SMS_GATEWAY_URL'].map(
+    (name) =>
+      hasMalformedLogin(given[name]) &&
+      `${name} has a malformed password: write % as %25, / as %2F, ? as %3F and # as %23.`,
+  ),
+  !!remoteUrl(given.SMTP_URL) &&
+    !given.MAIL_FROM &&
+    'With a mail server on another machine, set MAIL_FROM to an address that it may send from.',
+  remoteUrl(given.SMS_GATEWAY_URL)?.protocol === 'http:' &&
+    'SMS_GATEWAY_URL must start with https:// unless it is on this machine, since it carries sign-in codes.',
+];
+
 export const readServeSettings = (environment: Environment): z.output<typeof serveSettings> =>
-  read(serveSettings, environment, ({ SMTP_URL, SMS_GATEWAY_URL, DATABASE_URL, SECRET }) => [
-    !SMTP_URL &&
-      !SMS_GATEWAY_URL &&
-      'Set SMTP_URL or SMS_GATEWAY_URL, so that sign-in codes can be sent.',
-    !!DATABASE_URL &&
-      !SECRET &&
+  read(serveSettings, environment, (given) => [
+    ...senderProblems(given),
+    !!given.DATABASE_URL &&
+      !given.SECRET &&
       `With DATABASE_URL, set SECRET to ${MIN_SECRET_LENGTH} or more random characters.`,
   ]);
 
@@ -118,8 +155,9 @@ Settings, from the environment:
   DATABASE_URL         PostgreSQL in its place; then SECRET is required
   SECRET               ${MIN_SECRET_LENGTH} or more random characters, the same on every server
   STAFF                emails or phones of the staff, separated by commas
-  SMTP_URL, MAIL_FROM  sends email codes, e.g. smtp://127.0.0.1:2525
-  SMS_GATEWAY_URL      receives POST {"to", "text"} for phone codes
+  SMTP_URL, MAIL_FROM  sends codes and notices by email, e.g. smtp://127.0.0.1:2525
+  SMS_GATEWAY_URL      receives POST {"to", "text"} for codes and notices by text
+  TEXTS_PER_DAY        the most texts that the whole service sends in a day (${limits.textsPerDay})
   SUPPORT_EMAIL        where members write for help or to appeal
   PUBLIC_URL           the service's own address, for the link in a notice's email
   OLDEST_APP           phone apps older than this version ask to be updated

@@ -13,6 +13,10 @@ import { tryLock } from 'fs-native-extensions';
 
 export const databaseFolder = (dataDir: string): string => join(dataDir, 'database');
 
+/** Why a file can't be written, for a message to the operator. */
+export const writeProblem = ({ code }: NodeJS.ErrnoException): string | undefined =>
+  code === 'ENOSPC' ? 'the disk is full' : code;
+
 export function freeBytesIn(folder: string): number {
   const { bavail, bsize } = statfsSync(folder);
   return bavail * bsize;
@@ -28,9 +32,9 @@ export function lockDataFolder(dataDir: string): () => void {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     lockFile = openSync(join(dataDir, 'lock'), 'a', 0o600);
   } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
+    const problem = writeProblem(error as Error);
     throw new Error(
-      `Can't write to the data folder ${resolve(dataDir)} (${code}). Check DATA_DIR.`,
+      `Can't write to the data folder ${resolve(dataDir)} (${problem}). Check DATA_DIR.`,
     );
   }
   const refuse = (why: string): never => {

@@ -6,7 +6,11 @@ import { postgresChannel } from './postgres-channel';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
-const STATEMENT_TIMEOUT_MS = 12_000;
+const STATEMENT_TIMEOUT_MS = 10_000;
+/** Requests that wait for a stalled transaction would otherwise take every connection. */
+const LOCK_TIMEOUT_MS = 2_000;
+/** Frees the locks of a process that froze. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 5_000;
 
 // So that count(*) is a number on both engines. No stored integer comes near 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -73,9 +77,9 @@ export async function openPostgres(databaseUrl: string, options: OpenOptions): P
     ...connection,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // The client's own clock, for a server that has stopped answering.
-    query_timeout: STATEMENT_TIMEOUT_MS + 2_000,
-    // Frees the locks of a process that froze.
-    idle_in_transaction_session_timeout: 60_000,
+    query_timeout: STATEMENT_TIMEOUT_MS + 1_000,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   };
   const pool = new pg.Pool({ ...bounded, max: POOL_SIZE, idleTimeoutMillis: 60_000 });
   pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));

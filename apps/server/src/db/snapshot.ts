@@ -10,6 +10,7 @@ export type SnapshotPart = { table: string; rows: string } | { sequence: string;
 
 /** Slow disks and big tables are no reason to give up here. */
 const NO_TIMEOUTS = sql`select set_config('statement_timeout', '0', true),
+  set_config('lock_timeout', '0', true),
   set_config('idle_in_transaction_session_timeout', '0', true)`;
 
 /** Each table's name, with the columns that can be written to. */
