@@ -1,4 +1,4 @@
-import { button, expect, fillBirthDate, pick, test } from './support';
+import { aPhoto, button, expect, fillBirthDate, pick, test } from './support';
 import { failOnce } from './support/faults';
 
 test.use({ settings: { SUPPORT_EMAIL: 'help@example.com' } });
@@ -77,4 +77,22 @@ test('a slow Save doesn’t close the screen that the member has moved on to', a
   await expect(page).toHaveURL(/\/app\/membership$/);
   expect(held).toHaveLength(1);
   expect(held[0].request().postDataJSON().firstName).toBe('Anita');
+});
+
+test('going back to the approved profile keeps a new name and role', async ({ open, accounts }) => {
+  const ana = await accounts.member();
+  const renamed = { ...(await ana.api.getMe()).profile, displayName: 'Ana Costa', role: 'pilot' };
+  await ana.api.putProfile({ body: renamed });
+  const form = new FormData();
+  form.append('profile', JSON.stringify({ ...renamed, airlineCode: 'DLH' }));
+  for (const kind of ['selfie', 'badge'])
+    form.append(kind, new Blob([(await aPhoto()).buffer]), 'photo.jpg');
+  const { id } = await ana.api.submitPhotos({ form });
+  await (
+    await accounts.staff()
+  ).api.decide({ params: { id }, body: { state: 'rejected', reason: 'Badge unreadable' } });
+
+  const page = await open(ana);
+  await button(page, 'Go back to my approved profile').click();
+  await expect.poll(() => ana.api.getMe()).toMatchObject({ status: 'verified', profile: renamed });
 });

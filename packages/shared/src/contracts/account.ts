@@ -68,7 +68,7 @@ export const accountRoutes = {
       identifier: z.string(),
       resendAfterSeconds: z.number(),
     }),
-    errors: ['phone_unavailable', 'email_unavailable', 'code_not_sent', 'too_often'],
+    errors: ['phone_unavailable', 'email_unavailable', 'code_not_sent', 'text_limit', 'too_often'],
   },
   finishSignIn: {
     method: 'POST',

@@ -1,15 +1,25 @@
 import type { NoticeSwitches, Plan, Profile } from '@crew-meetup/shared';
-import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql, type NotNull } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { flag, instant } from './columns';
 
 /** The row goes with the account. */
-export const owner = () =>
+export const owner = (): NotNull<PgUUIDBuilderInitial<''>> =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 /** The row outlives the account, as a former member's. */
-export const author = () => uuid().references(() => users.id, { onDelete: 'set null' });
+export const author = (): PgUUIDBuilderInitial<''> =>
+  uuid().references(() => users.id, { onDelete: 'set null' });
 
 export const users = pgTable(
   'users',

@@ -20,7 +20,8 @@ export const startSignIn: Handler<'startSignIn'> = async (context, { body, addre
   if (!send) throw new Failure(`${kind}_unavailable`);
 
   const identifierHash = keys.hash('identifier', value);
-  await rates.spend('codesPerAddress', keys.hash('address', address));
+  const addressHash = keys.hash('address', address);
+  await rates.spend('codesPerAddress', addressHash);
   for (const rate of IDENTIFIER_RATES) await rates.spend(rate, identifierHash);
 
   const code = String(randomInt(10 ** digits)).padStart(digits, '0');
@@ -35,7 +36,6 @@ export const startSignIn: Handler<'startSignIn'> = async (context, { body, addre
       text: `${subject}.\n\nIt works once, for ${lifetimeMs / 60_000} minutes.\nIf you didn't ask for it, ignore this message.\n`,
     });
   } catch (err) {
-    log.error({ kind, err }, 'A sign-in code was not sent');
     // The tries are given back, so the code must go, or failures would be free guesses.
     await db
       .delete(signInCodes)
@@ -43,6 +43,9 @@ export const startSignIn: Handler<'startSignIn'> = async (context, { body, addre
         and(eq(signInCodes.identifierHash, identifierHash), eq(signInCodes.codeHash, codeHash)),
       );
     for (const rate of IDENTIFIER_RATES) await rates.refund(rate, identifierHash);
+    await rates.refund('codesPerAddress', addressHash);
+    if (err instanceof Failure) throw err;
+    log.error({ kind, err }, 'A sign-in code was not sent');
     throw new Failure('code_not_sent');
   }
   return { identifier: value, resendAfterSeconds: limits.rate.codeResend.perMs / 1000 };
