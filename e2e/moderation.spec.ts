@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { aTip, button, expect, SUPPORT_EMAIL, test } from './support';
 import { BEN, CLEO, loseReply, say, TITLE, words } from './support/hangs';
 
+const BEN_OF_LHR = { ...BEN, homeBaseIata: 'LHR' };
 const sheet = (page, name) => page.getByRole('dialog', { name });
 const report = (account, targetType, targetId, reason, note = undefined) =>
   account.api.createReport({ body: { targetType, targetId, reason, note } });
@@ -61,7 +62,7 @@ test('a late report outlives a dismissal; then staff hide, suspend, lift and unh
 }) => {
   const [ana, ben, cleo] = [
     await accounts.member(),
-    await accounts.member(BEN),
+    await accounts.member(BEN_OF_LHR),
     await accounts.member(CLEO),
   ];
   const post = await ben.api.createPost(aTip({ title: 'Cheap watches' }));
@@ -103,7 +104,7 @@ test('a late report outlives a dismissal; then staff hide, suspend, lift and unh
 });
 
 test('offline, a mini profile keeps what was already shown', async ({ open, accounts }) => {
-  const [ana, ben] = [await accounts.member(), await accounts.member(BEN)];
+  const [ana, ben] = [await accounts.member(), await accounts.member(BEN_OF_LHR)];
   const post = await ben.api.createPost(aTip());
   const [fromPost, fromList] = [
     await open(ana, { path: `/posts/${post.id}` }),
@@ -117,6 +118,6 @@ test('offline, a mini profile keeps what was already shown', async ({ open, acco
     await expect(button(page, /^Ben/)).toBeVisible();
     await page.context().setOffline(true);
     await button(page, /^Ben/).click();
-    await expect(sheet(page, 'Crew profile')).toContainText(/Pilot.*Based at FRA/);
+    await expect(sheet(page, 'Crew profile')).toContainText(/Pilot.*Based at LHR/);
   }
 });

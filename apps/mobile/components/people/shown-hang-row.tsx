@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ItemRow } from '@/components/ui/item-row';
 import { useNow } from '@/hooks/now';
-import { describeMoment } from '@/lib/hang-time';
+import { describeMoment, steadyClock } from '@/lib/hang-time';
 
 /** "LHR · Today 19:00". */
 export const describeHeading = (heading: HangHeading, now: Date): string =>
-  `${heading.airportIata} · ${describeMoment(new Date(heading.startAt), heading.utcOffsetMinutes, now)}`;
+  `${heading.airportIata} · ${describeMoment(new Date(heading.startAt), steadyClock(heading.utcOffsetMinutes), now)}`;
 
 export function ShownHangRow({ hang }: { hang: ShownHang }): ReactNode {
   return (

@@ -17,32 +17,38 @@ export const asHeading = sql<HangHeading>`jsonb_build_object(
   'startAt', to_char(${hangs.startAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
   'utcOffsetMinutes', ${hangs.utcOffsetMinutes})`;
 
-/** Adds what can be seen now from each chosen `seat` to what was seen from it before. */
+/**
+ * Adds what can be seen now from each chosen `seat` to what was seen from it before. Messages are
+ * grouped by author first, so that a long thread costs no more visibility checks than a short one.
+ */
 async function recordSeats({ tx, now }: Work, chosen: SQL): Promise<void> {
   await tx.execute(sql`
-    with recorded as (
-      insert into shown_hangs (user_id, hang_id, heading, message_seqs)
-      select seat.user_id, seat.hang_id, ${asHeading}, array(
-        select ${hangMessages.seq} from hang_messages left join users on ${users.id} = ${hangMessages.userId}
-        where ${hangMessages.hangId} = seat.hang_id and ${hangMessages.kind} = 'text'
-          and ${writingShownTo(sql`seat.user_id`, hangMessages)})
+    with seats as (
+      select seat.user_id, seat.hang_id, ${asHeading} as heading
       from hang_members seat join hangs on ${hangs.id} = seat.hang_id
-      where seat.standing = 'seated' and not ${hangs.hidden} and ${reportableAt(now)} and ${chosen}
-      order by seat.hang_id, seat.user_id
+      where seat.standing = 'seated' and not ${hangs.hidden} and ${reportableAt(now)} and ${chosen}),
+    people as materialized (
+      select hang_id, user_id, array_remove(array_agg(seq), null) as seqs from (
+        select hang_id, user_id, seq from hang_messages where kind = 'text' and not hidden
+        union all select hang_id, user_id, null from hang_members where standing = 'seated') appearing
+      where hang_id = any(array(select distinct hang_id from seats))
+      group by hang_id, user_id),
+    seen as (
+      select seats.user_id, seats.hang_id, people.seqs, ${users.id} as person_id, ${asPerson}::jsonb as person
+      from seats join people using (hang_id) left join users on ${users.id} = people.user_id
+      where ${writingShownTo(sql`seats.user_id`, { hidden: sql`false` })}),
+    recorded as (
+      insert into shown_hangs (user_id, hang_id, heading, message_seqs)
+      select user_id, hang_id, heading, array(
+        select unnest(seqs) from seen where (seen.user_id, seen.hang_id) = (seats.user_id, seats.hang_id))
+      from seats order by hang_id, user_id
       on conflict (user_id, hang_id) do update set
         heading = excluded.heading,
         message_seqs = array(select distinct unnest(shown_hangs.message_seqs || excluded.message_seqs))
       returning user_id, hang_id)
     insert into shown_people (user_id, hang_id, person_id, person)
-    select recorded.user_id, recorded.hang_id, ${users.id}, ${asPerson}::jsonb
-    from recorded
-      cross join lateral (
-        select user_id from hang_members where hang_id = recorded.hang_id and standing = 'seated'
-        union
-        select user_id from hang_messages
-        where hang_id = recorded.hang_id and kind = 'text' and not hidden) other
-      join users on ${users.id} = other.user_id
-    where other.user_id <> recorded.user_id and ${personShownTo(sql`recorded.user_id`)}
+    select user_id, hang_id, person_id, person from recorded join seen using (user_id, hang_id)
+    where person_id <> user_id
     on conflict (user_id, hang_id, person_id) do update set person = excluded.person`);
 }
 
