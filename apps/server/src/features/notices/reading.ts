@@ -3,6 +3,7 @@ import { and, count, desc, eq, inArray, isNull, lt, ne, sql, type SQL } from 'dr
 import { prepare } from '../../db/prepared';
 import { hangs, notices, users, verifications } from '../../db/schema';
 import { asAuthor, personShownTo } from '../../db/visibility';
+import { found } from '../../failure';
 import type { Context } from '../context';
 import type { Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
@@ -23,6 +24,7 @@ const isListed = and(
   eq(notices.userId, sql.placeholder('userId')),
   ne(notices.kind, 'messages_unread'),
 );
+const isCurrent = sql`(${isNull(notices.readAt)} or ${isPinned})`;
 const isOnPage = and(isListed, lt(notices.seq, sql.placeholder('before')));
 
 const selectNotices = (name: string, where?: SQL) =>
@@ -48,9 +50,9 @@ const selectNotices = (name: string, where?: SQL) =>
 
 const selectOne = selectNotices('notice', eq(notices.id, sql.placeholder('id')));
 const selectAll = selectNotices('notices', isOnPage);
-const selectCurrent = selectNotices(
-  'current_notices',
-  and(isOnPage, sql`(${isNull(notices.readAt)} or ${isPinned})`),
+const selectCurrent = selectNotices('current_notices', and(isOnPage, isCurrent));
+const selectAnyCurrent = prepare('any_current_notice', (db) =>
+  db.select({ id: notices.id }).from(notices).where(and(isListed, isCurrent)).limit(1),
 );
 const countUnread = prepare('unread_notices', (db) =>
   db
@@ -94,9 +96,18 @@ export async function findNotice({ db, clock }: Context, id: string): Promise<No
 export const listNotices: Handler<'listNotices'> = async (context, call) => {
   const { db, clock } = context;
   const airportIata = await airportOf(context, call.viewer, call.claimedAirport);
-  const { only, cursor = Number.MAX_SAFE_INTEGER } = call.query;
+  const { only, cursor } = call.query;
   const values = { ...stillTrueValues(clock(), airportIata), userId: call.viewer.id };
-  const rows = await (only ? selectCurrent : selectAll)(db, { ...values, before: cursor });
-  const [counted] = await countUnread(db, values);
-  return { ...toPage(rows, bySeq, toNotice), unread: counted?.unread ?? 0 };
+  // Every app asks on every open, most have none, and `stillTrue` is slow to plan.
+  const hasNone = only && (await selectAnyCurrent(db, values)).length === 0;
+  const select = only ? selectCurrent : selectAll;
+  const rows = hasNone
+    ? []
+    : await select(db, { ...values, before: cursor ?? Number.MAX_SAFE_INTEGER });
+  const page = toPage(rows, bySeq, toNotice);
+  const isWholeList = cursor === undefined && page.nextCursor === null;
+  const unread = isWholeList
+    ? page.items.filter(({ readAt }) => !readAt).length
+    : found((await countUnread(db, values))[0]).unread;
+  return { ...page, unread };
 };
