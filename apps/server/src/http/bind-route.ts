@@ -8,11 +8,12 @@ import {
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { parseInput } from '../failure';
+import { answerInTime } from '../faults';
 import { admit, bearerTokenHash, type Viewer } from '../features/viewer';
 import type { Context } from '../features/context';
 import type { Call, HandlerOf } from '../features/handler';
 import { newIdFor } from '../features/new-id';
-import { withUpload } from './uploads';
+import { requireRoomForUpload, withUpload } from './uploads';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -48,9 +49,11 @@ export function bindRoute<R extends Route>(
       newId: route.creates && viewer && newIdFor(context.keys, viewer.id, request.url, key),
       address: request.ip,
     };
+    if (route.files) requireRoomForUpload(context);
     if (route.rate && viewer) await context.rates.spend(route.rate, viewer.id);
     // The route's schemas have just made this the call that its handler is typed for.
-    const run = (whole: object): Promise<unknown> => handler(context, whole as Call<R>);
+    const run = (whole: object): Promise<unknown> =>
+      answerInTime(handler(context, whole as Call<R>));
     if (!route.files) return run(call);
     return withUpload(request, route.files, ({ files, fields }) =>
       run({ ...call, files, body: parseBody(fields) }),
@@ -67,7 +70,10 @@ export function bindRoute<R extends Route>(
       reply.header('cache-control', 'no-store');
       if (access === 'public') return;
       const tokenHash = bearerTokenHash(request.headers.authorization);
-      request.viewer = admit(tokenHash ? await context.viewers.load(tokenHash) : null, access);
+      request.viewer = admit(
+        tokenHash ? await answerInTime(context.viewers.load(tokenHash)) : null,
+        access,
+      );
     },
     async handler(request, reply) {
       const result = await answer(request);
