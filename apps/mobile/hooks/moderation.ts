@@ -140,11 +140,12 @@ const ASK_IF_LIFTED_EVERY_MS = 5_000;
 
 /** A suspended account has no socket, so this keeps asking until the suspension is lifted. */
 export function useOwnSuspensionReason(): string | null {
-  const { api } = useAccount();
-  useQuery({
-    queryKey: keys.me,
-    queryFn: () => api.getMe(),
-    refetchInterval: ASK_IF_LIFTED_EVERY_MS,
-  });
+  const account = useAccount();
+  useEffect(() => {
+    const ask = (): void => void (account.device.isInForeground() && account.refresh(keys.me));
+    ask();
+    const timer = setInterval(ask, ASK_IF_LIFTED_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [account]);
   return useMe().suspensionReason;
 }
