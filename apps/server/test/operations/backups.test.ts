@@ -32,7 +32,9 @@ test.each([
 ])('a backup of %s restores into %s, all but photos and presence', async (from, to) => {
   const { community, answers, file } = await backedUpSite(from);
   expect(statSync(file).mode & 0o077).toBe(0);
-  expect(String(gunzipSync(readFileSync(file)))).not.toMatch(/"(photos|presence|sealed)"/);
+  expect(String(gunzipSync(readFileSync(file)))).not.toMatch(
+    /"(photos|photo_salts|presence|sealed)"/,
+  );
 
   const site = await createBlankSiteOn(to);
   expect(await site.run(['restore', file], { SECRET })).toMatchObject(succeeded);
@@ -60,6 +62,20 @@ test.each([
   expect(await pending.allPages('listNotices')).toMatchObject([
     { kind: 'verification_approved' },
     { kind: 'verification_expired' },
+  ]);
+});
+
+test('a restore sends none of the notices that were waiting to go out', async () => {
+  const source = await createSiteOn('postgres');
+  const server = await source.serve();
+  await source.enrol(server, ['Ada']);
+  await server.stop();
+  await source.sql('update notices set send_at = now()');
+
+  const site = await createSiteOn('postgres');
+  expect(await site.run(['restore', await backUp(source)])).toMatchObject(succeeded);
+  expect(await site.sql('select kind, send_at from notices')).toEqual([
+    { kind: 'verification_approved', send_at: null },
   ]);
 });
 

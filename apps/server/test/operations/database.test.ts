@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { keepUp } from '../../src/db/embedded';
 import { openDatabase } from '../../src/db/open';
+import { createUpkeep } from '../../src/db/upkeep';
 import { createTestDatabase } from '../support/database';
 import { migrationsDir, openAt, runSql, temporaryFolder } from '../support/locations';
 
@@ -113,7 +113,7 @@ describe('embedded', () => {
     await database.query('insert into marks select generate_series(1, 10000)');
     await database.query('delete from marks');
     expect(await size()).toBeGreaterThan(100_000);
-    await keepUp(database);
+    await createUpkeep(database, pino()).reclaimSpace();
     expect(await size()).toBe(0);
   });
 

@@ -10,7 +10,7 @@ test('--help names every command and setting', async () => {
   const { code, stdout } = await (await createSite()).run(['--help']);
   expect(code).toBe(0);
   const names =
-    'demo serve backup restore HOST PORT DATA_DIR DATABASE_URL SECRET STAFF SMTP_URL MAIL_FROM SMS_GATEWAY_URL BILLING TRUST_PROXY';
+    'demo serve backup restore HOST PORT DATA_DIR DATABASE_URL SECRET STAFF SMTP_URL MAIL_FROM SMS_GATEWAY_URL BILLING TRUST_PROXY TEXTS_PER_DAY SUPPORT_EMAIL PUBLIC_URL OLDEST_APP';
   for (const name of names.split(' ')) expect(stdout).toContain(name);
 });
 
@@ -20,6 +20,15 @@ describe('serve stops with one clear line', () => {
     [{ BILLING: 'stripe', PORT: '70000' }, /PORT must be a number.*BILLING must/],
     [{ SMTP_URL: '', SMS_GATEWAY_URL: ' ' }, /Set SMTP_URL or SMS_GATEWAY_URL/],
     [{ SMTP_URL: 'user:hunter2@127.0.0.1' }, /SMTP_URL must be a URL/],
+    [{ SMTP_URL: 'smtp://user:hunter2@mail.example' }, /another machine, set MAIL_FROM/],
+    [{ SMTP_URL: 'smtp://user:hunter2%@127.0.0.1' }, /SMTP_URL has a malformed password/],
+    [{ SMTP_URL: 'smtp://user:12#hunter2@127.0.0.1' }, /^[^.]*SMTP_URL has a malformed password/],
+    [{ SMS_GATEWAY_URL: 'http://user:hunter2/@127.0.0.1' }, /SMS_GATEWAY_URL has a malformed/],
+    [
+      { SMS_GATEWAY_URL: 'http://user:hunter2@sms.example' },
+      /SMS_GATEWAY_URL must start with https/,
+    ],
+    [{ TEXTS_PER_DAY: 'lots', OLDEST_APP: '2' }, /TEXTS_PER_DAY must be a whole.*OLDEST_APP must/],
     [{ MAIL_FROM: 'Crew Meetup' }, /MAIL_FROM must hold an email address/],
     [{ DATABASE_URL: 'mysql://user:hunter2@127.0.0.1/crew', SECRET }, /DATABASE_URL must be a URL/],
     [{ SECRET: 'hunter2' }, /SECRET must have 32 characters/],
@@ -98,11 +107,19 @@ test('a first serve is empty, private on disk, and has none of the demo; the dem
   const server = await site.serve();
   const visitor = new Client(server);
   expect(server.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
-  expect(await visitor.must('getService')).toEqual({ email: true, phone: true });
+  expect(await visitor.must('getService')).toEqual({
+    email: true,
+    phone: true,
+    supportEmail: null,
+    oldestApp: null,
+  });
   expect((await visitor.ask('enterDemo', { body: { persona: 'staff' } })).status).toBe(404);
   expect(await (await fetch(`${server.url}/openapi.json`)).text()).not.toContain('/demo');
   const bea = { body: { email: 'bea@crew.example' } };
-  expect(await visitor.must('startSignIn', bea)).toEqual({ resendAfterSeconds: 30 });
+  expect(await visitor.must('startSignIn', bea)).toEqual({
+    identifier: 'bea@crew.example',
+    resendAfterSeconds: 30,
+  });
   expect((await visitor.ask('revealCode', bea)).status).toBe(404);
   const {
     staff,
