@@ -204,7 +204,7 @@ test('the list keeps its order, so a tap on Join gives that seat or the reason',
   const takeSeatFirst = (route) => cleo.join(lost).then(() => route.continue());
   await page.route('**/join', takeSeatFirst, { times: 1 });
   await joinButton(card(page, 'Lost seat')).dblclick({ delay: 100 });
-  await expect(words(page, /is full/).first()).toBeVisible();
+  await expect(words(page, /Someone just took the last spot/)).toBeVisible();
 
   await joinButton(card(page, 'Last seat')).dblclick({ delay: 100 });
   await dismissAdvice(page);

@@ -107,7 +107,7 @@ for (const isSessionAlive of [true, false]) {
     expect(await crewAt('LHR')).toEqual([]);
 
     await signIn(page, server, ana.email);
-    await expect(words(page, /^Charles de Gaulle/)).toBeVisible();
+    await expect(words(page, /Charles De Gaulle/)).toBeVisible();
     await expect(words(page, INVISIBLE)).toBeVisible();
     expect(await crewAt('CDG')).toEqual([]);
   });

@@ -185,7 +185,7 @@ test('nobody is listed without their tap, and Home never says invisible while th
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(actions, (script) => play(script, seen)),
-    { seed: 11, numRuns: Number(process.env.RUNS ?? 30), endOnFailure: true },
+    { seed: 11, numRuns: 50, endOnFailure: true },
   );
   expect([...seen].sort()).toEqual([
     'an overtaken request',

@@ -83,7 +83,8 @@ export function createPresenceMachine(
   };
   const view = createStore<PresenceView>(() => ({
     place: CHECKING,
-    status: 'hiding',
+    // Until it starts, the account is not a member's, and so is not listed.
+    status: state.choice ? 'hiding' : 'invisible',
     error: null,
   }));
   let underWay: PresenceRequest | null = null;
