@@ -100,7 +100,7 @@ test('a change waits unread in a pocket, a double tap dismisses one, and a guest
   const [moved, newArea] = ['time', 'meeting area'].map((what) =>
     pin(page, `“${TITLE}” has a new ${what}.`),
   );
-  await expect(moved).toContainText(/\d\d:\d\d \(was .*\d\d:\d\d\)/);
+  await expect(moved).toContainText(/Now: \w+ \d\d:\d\d\sWas: \w+ \d\d:\d\d/);
   await expect(newArea).toContainText('Gate 5');
   await button(moved, 'Dismiss').dblclick();
   await expect(moved).toBeHidden();

@@ -1,6 +1,6 @@
 import type { Me, Notice } from '@crew-meetup/shared';
 import type { Href } from 'expo-router';
-import { describeStart } from './hang-time';
+import { describeCountdown, describeStart } from './hang-time';
 import { t } from './i18n';
 
 export const noticeText = ({ kind, hangTitle, guest, areaText }: Notice): string =>
@@ -9,11 +9,15 @@ export const noticeText = ({ kind, hangTitle, guest, areaText }: Notice): string
     name: guest?.firstName ?? t('notices.aGuest'),
   });
 
-/** The old and new time, the new area, or a reviewer's reason. */
-export const noticeDetail = ({ move, areaText, reason }: Notice, now: Date): string | null =>
-  move
-    ? t('notices.move', { from: describeStart(move.from, now), to: describeStart(move.to, now) })
-    : (areaText ?? reason);
+/** The line under `noticeText`, if there is more to say. */
+export function noticeDetail({ move, spot, areaText, reason }: Notice, now: Date): string | null {
+  if (spot) return t('notices.starts', { when: describeCountdown(new Date(spot.closesAt), now) });
+  if (!move) return areaText ?? reason;
+  return t('notices.move', {
+    from: describeStart(move.from, now),
+    to: describeStart(move.to, now),
+  });
+}
 
 const ASKS_FOR_PHOTOS: Notice['kind'][] = [
   'verification_rejected',

@@ -181,9 +181,8 @@ export const hangRoutes = {
     path: '/hangs/:id/join',
     summary: 'Take a seat. Succeeds too when you already have one.',
     airport: true,
-    rate: 'joins',
     output: hangSchema,
-    errors: refusals,
+    errors: [...refusals, 'too_often'],
   },
   leaveHang: {
     ...oneHang,

@@ -17,7 +17,7 @@ async function requestStatus(
   refusalOf: SeatRequest['refusalOf'],
 ): Promise<Hang> {
   const airportIata = await airportOf(context, viewer, claimedAirport);
-  const { hang, refusal } = await requestSeat(context, {
+  const { hang, refusal, retryAfterSeconds } = await requestSeat(context, {
     viewer,
     hangId: params.id,
     airportIata,
@@ -26,7 +26,7 @@ async function requestStatus(
   });
   // A hang that this viewer may not see is not found, whatever else stood in the way.
   const shown = hang && (await hangDetailFor(context, hang, viewer, claimedAirport));
-  if (refusal) throw new Failure(refusal);
+  if (refusal) throw new Failure(refusal, { retryAfterSeconds });
   return found(shown);
 }
 

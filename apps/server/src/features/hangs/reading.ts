@@ -9,7 +9,7 @@ import { bySortKey, keyset, PAGE_AND_ONE, toPage } from '../paging';
 import { airportOf } from '../presence/whereabouts';
 import type { Member } from '../viewer';
 import { findHang, hangColumns, isSeated, toRecord, type HangRecord } from './records';
-import { unreadCounts } from './unread';
+import { unreadAtSeat } from './unread';
 import { cardFor, detailFor, hangViewerOf } from './views';
 
 /** Throws `not_found` for a hang that this viewer may not see. Not for use in a transaction. */
@@ -21,11 +21,8 @@ export async function hangDetailFor(
 ): Promise<Hang> {
   // A hang that you are in works from anywhere.
   if (isSeated(hang, viewer.id)) {
-    const [own] = await unreadCounts(context.db, hang.id, [viewer.id]);
-    return {
-      unread: own?.unread ?? 0,
-      ...found(detailFor(hang, hangViewerOf(viewer, context.clock()))),
-    };
+    const unread = await unreadAtSeat(context, { hangId: hang.id, userId: viewer.id });
+    return { unread, ...found(detailFor(hang, hangViewerOf(viewer, context.clock()))) };
   }
   const at = await airportOf(context, viewer, claimedAirport);
   const crew = at === hang.airportIata ? await context.listedCrew(at) : undefined;

@@ -14,6 +14,7 @@ import { oncePerServer, type Context } from '../context';
 import { notifyEach } from '../notices/notices';
 import { transact, type Work } from '../transaction';
 import { announce, setSeatStatuses } from './changes';
+import { secondsUntilNextJoin } from './join-rate';
 import { hangColumns, isSeated, toRecord, withMember, type HangRecord } from './records';
 import { addThreadLines } from './thread-lines';
 import { hangViewerOf, type HangViewer } from './views';
@@ -28,9 +29,12 @@ export interface SeatRequest {
   refusalOf(hang: HangRecord, hangViewer: HangViewer): ErrorCode | null;
 }
 
-/** The hang as it is afterwards, unless the refusal has nothing to do with it. */
-type Answer =
-  { hang: HangRecord; refusal: ErrorCode | null } | { hang?: never; refusal: ErrorCode };
+interface Answer {
+  /** As it is afterwards. Absent when the refusal has nothing to do with it. */
+  hang?: HangRecord;
+  refusal: ErrorCode | null;
+  retryAfterSeconds?: number;
+}
 
 const listed = sql`any(${sql.placeholder('ids')})`;
 
@@ -56,7 +60,13 @@ const locks = {
 // Read after the locks. A statement that also locked would see the seats from before its wait.
 const readMembers = prepare('members_for_seat_requests', (db) =>
   db
-    .select({ id: users.id, status: users.status, suspendedAt: users.suspendedAt, ...blockLists })
+    .select({
+      id: users.id,
+      status: users.status,
+      suspendedAt: users.suspendedAt,
+      secondsUntilNextJoin,
+      ...blockLists,
+    })
     .from(users)
     .where(eq(users.id, listed)),
 );
@@ -96,7 +106,7 @@ const answerInOrder = (
 ): Promise<Map<SeatRequest, Answer>> =>
   transact(context, async (begun) => {
     const { tx } = begun;
-    const memberIds = { ids: requests.map(({ viewer }) => viewer.id) };
+    const memberIds = { ids: requests.map(({ viewer }) => viewer.id), now: begun.now };
     const hangIds = { ids: requests.map(({ hangId }) => hangId) };
     const lock = locks[whenLocked];
     const lockedRows = [...(await lock.members(tx, memberIds)), ...(await lock.hangs(tx, hangIds))];
@@ -116,6 +126,8 @@ const answerInOrder = (
       const lapse = lapseOf(account);
       if (lapse) return { refusal: lapse };
       if (isSeated(before, viewer.id)) return { hang: before, refusal: null };
+      const retryAfterSeconds = wants === 'seated' ? account.secondsUntilNextJoin : null;
+      if (retryAfterSeconds) return { hang: before, refusal: 'too_often', retryAfterSeconds };
 
       const current = { ...viewer, blocks: blocksFrom(account) };
       const refusal = request.refusalOf(
