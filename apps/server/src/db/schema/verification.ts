@@ -2,6 +2,7 @@ import type { PhotoKind, Profile, ReasonCode, VerificationState } from '@crew-me
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  foreignKey,
   index,
   jsonb,
   pgTable,
@@ -126,5 +127,28 @@ export const photos = pgTable(
     primaryKey({ columns: [t.verificationId, t.kind] }),
     index().on(t.fingerprint),
     index().on(t.deleteAt),
+  ],
+);
+
+/**
+ * Each photo's key needs its salt. Unlike `photos`, this table is small enough to rewrite, which
+ * makes whatever a deleted photo left in the database's files unreadable.
+ */
+export const photoSalts = pgTable(
+  'photo_salts',
+  {
+    verificationId: uuid().notNull(),
+    kind: text().$type<PhotoKind>().notNull(),
+    salt: uuid().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.verificationId, t.kind] }),
+    foreignKey({
+      name: 'photo_salts_photo_fk',
+      columns: [t.verificationId, t.kind],
+      foreignColumns: [photos.verificationId, photos.kind],
+    })
+      .onDelete('cascade')
+      .onUpdate('cascade'),
   ],
 );
