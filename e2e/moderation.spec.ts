@@ -31,7 +31,8 @@ test('parting doesn’t end reporting: a guest whom the host blocked reports and
   await page.getByRole('radio', { name: 'Feels unsafe' }).click();
   await loseReply(page, '**/reports');
   await button(page, 'Send report').click();
-  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(button(page.getByRole('dialog'), 'Retry')).toBeVisible();
+  await expect(page.locator('#root').getByText('Retry')).toBeHidden();
   await button(page, 'Send report').dblclick();
   await expect(words(page, /^Report sent/)).toBeVisible();
 

@@ -8,6 +8,7 @@ import {
 } from '@crew-meetup/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { z } from 'zod';
 import type { Failure } from '@/lib/failure';
 import { t } from '@/lib/i18n';
