@@ -52,7 +52,7 @@ test('parting doesn’t end reporting: a guest whom the host blocked reports and
     /1 reporter.*I know your hotel.*I will wait outside.*Reported messageSee you soon/,
   );
   await expect(card.getByText('Feels unsafe')).toHaveCount(1);
-  await button(card, /^Earlier reports/).click();
+  await button(card, /Earlier reports/).click();
   await expect(desk).toHaveURL(new RegExp(`/staff/members/${ben.id}`));
   await expect(words(desk, /^Harassment/)).toBeVisible();
 });

@@ -144,7 +144,6 @@ export function useOwnSuspensionReason(): string | null {
   const account = useAccount();
   useEffect(() => {
     const ask = (): void => void (account.device.isInForeground() && account.refresh(keys.me));
-    ask();
     const timer = setInterval(ask, ASK_IF_LIFTED_EVERY_MS);
     return () => clearInterval(timer);
   }, [account]);

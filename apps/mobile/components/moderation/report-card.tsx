@@ -75,12 +75,11 @@ export function ReportCard({ group, now, onAction }: ReportCardProps): ReactNode
           <Divider />
           <ItemRow
             icon="document"
-            title={t('moderation.reports.record')}
-            subtitle={
-              targetType === 'user' && author
-                ? undefined
-                : (byline ?? t('moderation.deletedAccount'))
+            title={
+              (targetType === 'user' ? author?.displayName : byline) ??
+              t('moderation.deletedAccount')
             }
+            subtitle={t('moderation.reports.record')}
             onPress={() => openRecord(authorId)}
           />
         </Column>
