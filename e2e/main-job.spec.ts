@@ -13,6 +13,12 @@ function record(page, sent) {
   page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => sent.push(payload)));
 }
 
+// On the embedded database, as `serve` runs by default.
+test.use({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  settings: ({}, use, info) => use({ DATABASE_URL: '', DATA_DIR: info.outputPath('data') }),
+});
+
 test('the main job: get verified, see crew at the airport, host a hang and join it', async ({
   open,
   server,
@@ -67,7 +73,12 @@ test('the main job: get verified, see crew at the airport, host a hang and join 
     await ana.getByRole('textbox', { name: 'Meeting area' }).fill('Arrivals café');
     for (let size = 4; size > 2; size -= 1) await button(ana, 'Decrease Group size').click();
     await button(ana, 'Publish').click();
-    await expect(ana.getByText(/1 spot/).last()).toBeVisible();
+    await expect(
+      ana
+        .getByText(/1 spot/)
+        .filter({ visible: true })
+        .last(),
+    ).toBeVisible();
   });
 
   const card = ben.getByRole('group', { name: TITLE });
@@ -75,7 +86,12 @@ test('the main job: get verified, see crew at the airport, host a hang and join 
     await card.getByRole('button', { name: /^Join/ }).click();
     await button(ben, 'Got it').click();
     await expect(card.getByText('You’re in')).toBeVisible();
-    await expect(ana.getByText(/\bFull\b/).last()).toBeVisible();
+    await expect(
+      ana
+        .getByText(/\bFull\b/)
+        .filter({ visible: true })
+        .last(),
+    ).toBeVisible();
   });
 
   await test.step('it is all there after a restart', async () => {

@@ -107,7 +107,7 @@ test('the last person’s data: nothing of A’s shows for B, offline', async ({
   await expect.poll(disk).toMatch(/Unsent thoughts/);
 
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await button(page, /^Sign out/).click();
+  await button(page, /^Sign out(?! of)/).click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await signIn(page, server, b.email);
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -87,6 +87,5 @@ test('a suspension closes the app at once, and lifting it opens it again', async
   await expectAccessible(page);
 
   await staff.api.liftSuspension({ params: { userId: ana.id } });
-  await page.reload();
   await expect(page.getByRole('tab', { name: 'My Hangs' })).toBeVisible();
 });

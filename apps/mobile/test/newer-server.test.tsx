@@ -1,5 +1,4 @@
 import { routes } from '@crew-meetup/shared';
-import Constants from 'expo-constants';
 import { screen } from 'expo-router/testing-library';
 import { describeFailure, describeFields } from '@/lib/failure-words';
 import { createApi } from '@/services/api';
@@ -8,7 +7,11 @@ import { aNotice, cannedReplies, fakeServer, idOf, openApp } from './support/app
 const apiAnswering = (status, json) =>
   createApi({ address: '', send: async () => ({ status, body: JSON.stringify(json) }) });
 
-afterEach(() => jest.restoreAllMocks());
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { version: '0.2.0' } },
+}));
 
 test('a notice of an unknown kind is skipped, and the rest are kept', async () => {
   const items = [
@@ -44,7 +47,6 @@ test.each([
   ['0.10.0', true],
   ['0.2.0', false],
 ])('with OLDEST_APP at %s, version 0.2.0 asks to be updated: %s', async (oldestApp, asks) => {
-  jest.replaceProperty(Constants, 'expoConfig', { version: '0.2.0' });
   fakeServer.reply('getService', { ...cannedReplies.getService, oldestApp });
   await openApp('/settings');
   await screen.findByText(asks ? 'Update the app' : 'Ana Silva');

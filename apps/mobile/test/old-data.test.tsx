@@ -31,7 +31,7 @@ describe.each(readdirSync(`${__dirname}/old-data`))('what %s holds still opens',
     ['/base', 'Quiet room in T5'],
   ])('the saved list at %s', async (url, text) => {
     await openOffline(url);
-    expect(await screen.findByText(text)).toBeOnTheScreen();
+    expect((await screen.findAllByText(text)).at(-1)).toBeOnTheScreen();
   });
 
   test.each([

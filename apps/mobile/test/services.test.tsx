@@ -73,7 +73,7 @@ test('crash reports need a key, and carry only the error’s class and stack', (
   startCrashReports();
   const [{ onError, enabledBreadcrumbTypes }] = Bugsnag.start.mock.calls[0];
   // The real library looks for its folder as it loads.
-  jest.doMock('expo-file-system', () => ({ Paths: { cache: { uri: 'cache' } } }));
+  jest.requireMock('expo-file-system').Paths = { cache: { uri: 'cache' } };
   const { Event } = jest.requireActual('@bugsnag/expo');
   const thrown = new TypeError('Bearer secret', { cause: { airport: 'LHR' } });
   const events = [thrown, { token: 'secret' }].map((value) => {

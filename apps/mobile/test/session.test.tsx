@@ -131,7 +131,7 @@ test('a suspension closes content and wipes it, and keeps the session', async ()
 test('approval opens Home by itself', async () => {
   await openApp('/', { me: anApplicant({ status: 'pending' }) });
   await landsOn('/verification');
-  fakeServer.reply('getMe', aMember());
+  fakeServer.reply('getMe', anApplicant({ status: 'verified' }));
   const notice = aNotice({ kind: 'verification_approved', hangId: null, hangTitle: null });
   await act(async () => fakeSocket.emit({ type: 'notice', notice }));
   await landsOn('/');

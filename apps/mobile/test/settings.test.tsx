@@ -35,7 +35,7 @@ test('an applicant’s Settings offer nothing that needs verifying', async () =>
 test('signing out offline warns a visible member, and still works', async () => {
   await openApp('/settings');
   await goOffline();
-  await press(/^Sign out/);
+  await press(/^Sign out(?! of)/);
   await screen.findByText(/up to 90 minutes more/);
   await pressInSheet('Sign out');
   await landsOn('/welcome');
