@@ -7,8 +7,13 @@ import { expect, onTestFinished, test } from 'vitest';
 import manifest from '../../../../package.json';
 import { postgresFolder } from '../../../../scripts/lib/programs.js';
 import { loadSnapshot, readSnapshot } from '../../src/db/snapshot';
-import { createCommunity, readFleeting, readLasting } from '../operations/support/community';
-import { createSite, SECRET } from '../operations/support/site';
+import {
+  clientOf,
+  createCommunity,
+  readFleeting,
+  readLasting,
+} from '../operations/support/community';
+import { createSite, SECRET, STAFF } from '../operations/support/site';
 import { createTestDatabase } from '../support/database';
 import { openAt } from '../support/locations';
 
@@ -40,6 +45,16 @@ test(`records ${manifest.version}`, async () => {
   const site = await createSite({ SECRET });
   const server = await site.serve();
   const community = await createCommunity(site, server);
+  // The email to staff leaves a row too, and takes up to a minute.
+  const report = { targetType: 'post', targetId: community.post.params.id, reason: 'unsafe' };
+  await clientOf(server, community, 'ada').must('createReport', { body: report });
+  await expect
+    .poll(
+      () =>
+        site.postOffice.received.some(({ to, text }) => to === STAFF[0] && /unsafe/i.test(text)),
+      { timeout: 120_000 },
+    )
+    .toBe(true);
   const record = {
     at: new Date(),
     community,

@@ -12,12 +12,18 @@ export async function createCommunity(site, server) {
   const [ada, bea, cleo, suspended, barred] = members;
   const [rejected, pending] = await site.admitApplicants(server, ['Faye', 'Gwen']);
   await staff.decide(rejected, { state: 'rejected', reason: 'Badge unreadable', note: 'Glare' });
+  await staff.must('putAirlineNote', {
+    params: { airlineCode: 'BAW' },
+    body: { note: AWKWARD_TEXT },
+  });
   await staff.must('setFoundingCap', { body: { cap: 40 } });
 
   const cancelled = { params: { id: (await cleo.host(5)).id } };
   await ada.must('joinHang', cancelled);
   await cleo.must('cancelHang', cancelled);
   const hang = { params: { id: (await ada.host(3)).id } };
+  await cleo.must('joinHang', hang);
+  await cleo.must('leaveHang', hang);
   await bea.must('joinHang', hang);
   await ada.must('changeHang', { ...hang, body: { maxSize: 2 } });
   await cleo.must('waitForSpot', hang);
@@ -31,6 +37,10 @@ export async function createCommunity(site, server) {
   const report = { targetType: 'post', targetId: post.params.id, reason: 'spam', note: 'Twice' };
   await cleo.must('createReport', { body: report });
   await staff.suspend(suspended, { reportedBy: ada });
+  await staff.must('revokeApproval', {
+    params: { id: barred.submissionId },
+    body: { reasonCode: 'not_original' },
+  });
   await staff.suspend(barred, { reportedBy: ada });
   await barred.must('deleteAccount', { body: { confirm: 'DELETE' } });
   await cleo.must('block', { params: { userId: ada.id } });
