@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { emailSender } from '../../src/adapters/email-sender';
 import { freePort } from '../support/postgres-server';
+
+// Each relay would warn that its built-in certificate is no secret.
+vi.spyOn(console, 'warn').mockReturnValue();
 
 const TO = 'ada@crew.example';
 

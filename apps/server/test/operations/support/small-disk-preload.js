@@ -29,8 +29,8 @@ fs.openSync = (path, ...rest) => {
   return descriptor;
 };
 fs.writeSync = (descriptor, ...rest) => {
-  const [, , length, position] = rest;
-  grow(descriptor, position + length);
+  const [bytes, , length = bytes.length, position] = rest;
+  grow(descriptor, (position ?? fs.fstatSync(descriptor).size) + length);
   return writeSync(descriptor, ...rest);
 };
 fs.ftruncateSync = (descriptor, length) => {
