@@ -219,15 +219,15 @@ test('below one’s own next hang and a long airport name, the first Join needs 
   open,
   accounts,
 }) => {
-  await (await accounts.member({ ...BEN, at: 'GRU' })).host();
-  const ana = await accounts.member({ at: 'GRU' });
+  await (await accounts.member({ ...BEN, at: 'BWI' })).host();
+  const ana = await accounts.member({ at: 'BWI' });
   await ana.host({ title: 'Dinner', startAt: new Date(Date.now() + 5 * HOUR_MS).toISOString() });
   const page = await open(ana, { viewport: { width: 390, height: 844 } });
   await expect(words(page, 'Dinner')).toHaveCount(2);
   const [next, name, join, tabs] = await Promise.all(
     [
       words(page, 'Dinner').first(),
-      words(page, /Guarulhos.*Airport$/),
+      words(page, /^Baltimore.*Airport$/),
       joinButton(page),
       page.getByRole('tablist'),
     ].map((part) => part.boundingBox()),

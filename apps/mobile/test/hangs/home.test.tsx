@@ -135,6 +135,18 @@ test('Home never shows another airport than the device is in', async () => {
   expect(await screen.findByText('Ben')).toBeOnTheScreen();
 });
 
+test('another device’s report of another airport stands until this one checks again', async () => {
+  await openApp();
+  await screen.findByText('London Heathrow Airport');
+  fakeServer.reply('getMe', aMember({ presentAt: 'JFK' }));
+  await act(async () => fakeSocket.emit({ type: 'account_changed' }));
+  await screen.findByText('Another device places you at JFK');
+  expect(fakeServer.calls('reportPresence')).toHaveLength(1);
+
+  await press('Check again');
+  expect(await screen.findByText('London Heathrow Airport')).toBeOnTheScreen();
+});
+
 test('after a flight, the last airport is gone before the new fix arrives', async () => {
   await openApp('/', { me: aMember({ visible: false }) });
   await screen.findByText('London Heathrow Airport');
