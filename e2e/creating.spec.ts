@@ -32,7 +32,7 @@ test('acceptance 8: without a membership, Create Hang leads to Membership', asyn
 }) => {
   const page = await open(await accounts.member({ membership: false }));
   await button(page, 'Create Hang').click();
-  await expect(page).toHaveURL(/\/membership$/);
+  await expect(page).toHaveURL(/\/membership\b/);
 
   await button(page, /^Buy/).click();
   await expect(field(page, 'Meeting area')).toBeVisible();

@@ -5,6 +5,7 @@ import {
   wallTime,
   type AirportClock,
   type HangCard,
+  type HangStart,
   type WallTime,
 } from '@crew-meetup/shared';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -52,11 +53,14 @@ export function describeDay(at: Date, clock: AirportClock, now: Date): string {
 export const describeMoment = (at: Date, clock: AirportClock, now: Date): string =>
   t('hangs.time.at', { day: describeDay(at, clock, now), time: timeOnClock(at, clock) });
 
-export const describeStart = ({ startAt, utcOffsetMinutes }: HangCard, now: Date): string =>
+export const describeStart = ({ startAt, utcOffsetMinutes }: HangStart, now: Date): string =>
   describeMoment(new Date(startAt), steadyClock(utcOffsetMinutes), now);
 
 /** "Today 19:00 LHR time", for where nothing else names the airport. */
-export const describeStartAtAirport = (hang: HangCard, now: Date): string =>
+export const describeStartAtAirport = (
+  hang: HangStart & { airportIata: string },
+  now: Date,
+): string =>
   t('hangs.time.atAirport', { when: describeStart(hang, now), airport: hang.airportIata });
 
 export function describeSpan(totalMinutes: number): string {
