@@ -1,6 +1,7 @@
 import { and, eq, gt, inArray, lte, not } from 'drizzle-orm';
 import { setImmediate } from 'node:timers/promises';
-import { photos, verifications } from '../../db/schema';
+import { deriveKeys, type Keys } from '../../adapters/keys';
+import { photos, photoSalts, verifications } from '../../db/schema';
 import { found } from '../../failure';
 import { updateAccount } from '../accounts/rows';
 import type { Context } from '../context';
@@ -21,23 +22,28 @@ import {
 /** Deleting a photo writes about its size to the database's log, and holds up other requests. */
 const PHOTOS_PER_PURGE = 10;
 
+/** Photos that 0.1.0 stored have no salt. */
+export const photoKeys = (keys: Keys, salt: string | null): Keys =>
+  salt ? deriveKeys(keys.hash('photo', salt)) : keys;
+
 export const getPhoto: Handler<'getPhoto'> = (context, { viewer, params: { id, kind } }) =>
   transact(context, async (work) => {
     const [photo] = await work.tx
-      .select({ sealed: photos.sealed, memberId: verifications.userId })
+      .select({ sealed: photos.sealed, salt: photoSalts.salt, memberId: verifications.userId })
       .from(photos)
       .innerJoin(verifications, eq(verifications.id, photos.verificationId))
+      .leftJoin(photoSalts, and(eq(photoSalts.verificationId, id), eq(photoSalts.kind, kind)))
       .where(
         and(eq(photos.verificationId, id), eq(photos.kind, kind), gt(photos.deleteAt, work.now)),
       );
-    const { sealed, memberId } = found(photo);
+    const { sealed, salt, memberId } = found(photo);
     await logStaffAction(work, {
       staffId: viewer.id,
       action: `viewed_${kind}`,
       memberId,
       subjectId: id,
     });
-    return context.keys.unseal(sealed);
+    return photoKeys(context.keys, salt).unseal(sealed);
   });
 
 async function purgePhotos({ db }: Context, now: Date): Promise<void> {

@@ -1,13 +1,15 @@
 import { isRenewalOpen, needsReview, photoKinds, type PhotoKind } from '@crew-meetup/shared';
 import { eq, inArray } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { cleanPhoto } from '../../adapters/photos';
-import { photos, verifications } from '../../db/schema';
+import { photos, photoSalts, verifications } from '../../db/schema';
 import { Failure, found } from '../../failure';
 import { checkProfile } from '../accounts/check-profile';
 import { lockAccount, updateAccount } from '../accounts/rows';
 import { withdrawMember } from '../withdrawal/withdraw-member';
 import type { Handler } from '../handler';
 import { transact } from '../transaction';
+import { photoKeys } from './photos';
 import { findPendingOf, findSubmission, markReplaced, photoDeadline, toAttempt } from './records';
 import { readVerificationStanding } from './standing';
 
@@ -70,15 +72,20 @@ export const submitPhotos: Handler<'submitPhotos'> = async (context, call) => {
         submittedAt: now,
       })
       .returning();
+    const salted = cleaned.map((photo) => ({
+      ...photo,
+      verificationId: newId,
+      salt: randomUUID(),
+    }));
     await tx.insert(photos).values(
-      cleaned.map(({ kind, jpeg }) => ({
-        verificationId: newId,
-        kind,
-        sealed: keys.seal(jpeg),
+      salted.map(({ jpeg, salt, ...photo }) => ({
+        ...photo,
+        sealed: photoKeys(keys, salt).seal(jpeg),
         fingerprint: keys.hash('photo', jpeg),
         deleteAt: photoDeadline(now),
       })),
     );
+    await tx.insert(photoSalts).values(salted);
     if (!isRenewal) await withdrawMember(work, account);
     const status = isRenewal ? 'verified' : 'pending';
     await updateAccount(work, account.id, { profile, status, verificationId: newId });
