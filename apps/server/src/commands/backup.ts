@@ -4,14 +4,16 @@ import { getTableName } from 'drizzle-orm';
 import { databaseFolder } from '../db/data-folder';
 import { schemaVersionOf } from '../db/migrations';
 import { openDatabase } from '../db/open';
-import { photos, presence, rateLimits, signInCodes } from '../db/schema';
+import { photos, photoSalts, presence, rateLimits, signInCodes } from '../db/schema';
 import { migrationsDir } from './assets';
 import { writeBackup } from './backup-file';
 import { createLog } from './log';
 import { locationOf, readStorageSettings } from './settings';
 
 /** A backup outlives these rows by far: badge photos, who is where, and what lasts minutes. */
-const LEFT_OUT = [photos, presence, signInCodes, rateLimits].map((table) => getTableName(table));
+const LEFT_OUT = [photos, photoSalts, presence, signInCodes, rateLimits].map((table) =>
+  getTableName(table),
+);
 
 export async function backup(file: string): Promise<void> {
   const location = locationOf(readStorageSettings(process.env));

@@ -6,7 +6,7 @@ import { emailSender } from '../../src/adapters/email-sender';
 import { freePort } from '../support/postgres-server';
 
 // Each relay would warn that its built-in certificate is no secret.
-vi.spyOn(console, 'warn').mockReturnValue();
+vi.spyOn(console, 'error').mockReturnValue();
 
 const TO = 'ada@crew.example';
 
