@@ -1,5 +1,4 @@
 import { limits, MINUTE_MS, routes, type Route, type RouteName } from '@crew-meetup/shared';
-import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { Failure } from '../failure';
@@ -9,6 +8,7 @@ import { handlers } from '../features/handlers';
 import { readJson } from '../json';
 import { bindRoute } from './bind-route';
 import { sendError } from './errors';
+import { gzipIfAccepted } from './gzip';
 import { addApiHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
@@ -61,12 +61,7 @@ export async function buildHttp(context: Context, options: HttpOptions): Promise
   if (options.webRoot) await serveWebApp(app, options.webRoot);
 
   await app.register(async (api) => {
-    await api.register(compress, {
-      encodings: ['gzip'],
-      globalDecompression: false,
-      syncThreshold: 64 * 1024,
-      zlibOptions: { level: 3 },
-    });
+    api.addHook('onSend', gzipIfAccepted);
     for (const name of Object.keys(routes) as RouteName[]) {
       bindRoute<Route>(api, context, routes[name], handlers[name] as HandlerOf<Route>);
     }
