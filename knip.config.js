@@ -3,7 +3,13 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     '.': {
-      entry: ['scripts/*.js', 'e2e/support/global-setup.ts', 'bench/run.ts', 'bench/app/probes.js'],
+      entry: [
+        'scripts/*.js',
+        'e2e/support/global-setup.ts',
+        'bench/run.ts',
+        'bench/hub/apps-process.ts',
+        'bench/app/probes.js',
+      ],
       // Packages of their own, which only the benchmarks install or build.
       ignore: ['bench/peer/**', 'bench/app/bare/**'],
       playwright: { config: 'e2e/playwright.config.ts' },
