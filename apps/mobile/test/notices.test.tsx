@@ -4,7 +4,6 @@ import { AppState } from 'react-native';
 import {
   aMember,
   aNotice,
-  fakeDevice,
   fakeServer,
   fakeSocket,
   idOf,
@@ -57,10 +56,10 @@ test('a switch is saved, and stops its toasts', async () => {
 
 test('a notice that comes in the background raises no toast, and waits on the bell', async () => {
   await openApp('/');
-  const inBackground = jest.replaceProperty(AppState, 'currentState', 'background');
+  AppState.currentState = 'background';
   await arrive(aNotice({ kind: 'guest_left' }));
   expect(screen.queryByText(/A guest left/)).toBeNull();
-  inBackground.restore();
+  AppState.currentState = 'active';
   await press('Notices, 1 unread');
   await press(/A guest left/);
   await landsOn(`/hangs/${idOf(100)}`);
