@@ -1,6 +1,11 @@
 // `npm test [-- STEP…]`: every check, or the named ones. A failure doesn't stop the later steps.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { openSync, readFileSync } from 'node:fs';
+import { setPriority } from 'node:os';
+import { join } from 'node:path';
 import { chromiumPath } from './lib/programs.js';
-import { fail, installDependencies, mobile, succeeds } from './lib/run.js';
+import { fail, installDependencies, mobile, root, run, succeeds } from './lib/run.js';
 import { requireSystemPackages } from './lib/system-packages.js';
 
 const steps = {
@@ -29,15 +34,37 @@ if (!asked.every((name) => name in steps)) fail(`The steps are: ${Object.keys(st
 installDependencies();
 requireSystemPackages(asked.flatMap((name) => systemPackages[name] ?? []));
 
-const results = asked.map((name) => {
-  console.log(`\n== ${name} ==`);
-  const started = Date.now();
-  const passed = steps[name]();
-  return { name, passed, seconds: Math.round((Date.now() - started) / 1000) };
-});
-
-console.log();
-for (const { name, passed, seconds } of results) {
-  console.log(`${passed ? 'passed' : 'FAILED'}  ${name} (${seconds} s)`);
+function runSteps(names) {
+  const results = names.map((name) => {
+    console.log(`\n== ${name} ==`);
+    const started = Date.now();
+    const passed = steps[name]();
+    return { name, passed, seconds: Math.round((Date.now() - started) / 1000) };
+  });
+  console.log();
+  for (const { name, passed, seconds } of results) {
+    console.log(`${passed ? 'passed' : 'FAILED'}  ${name} (${seconds} s)`);
+  }
+  return results.every(({ passed }) => passed);
 }
-process.exitCode = results.every(({ passed }) => passed) ? 0 : 1;
+
+/** The steps that use one core or wait for the network run beside the rest, and print after them. */
+async function runEveryStep() {
+  const beside = ['format', 'lint', 'types', 'unused', 'installs'];
+  // Once and first, since steps on both sides would build it.
+  run('node', ['scripts/build.js']);
+  const log = join(root, 'dist/.test.log');
+  const output = openSync(log, 'w');
+  const child = spawn(process.execPath, [import.meta.filename, ...beside], {
+    stdio: ['ignore', output, output],
+  });
+  setPriority(child.pid, 5);
+  const passed = runSteps(asked.filter((name) => !beside.includes(name)));
+  const [exitCode] = await once(child, 'exit');
+  console.log(readFileSync(log, 'utf8'));
+  return passed && exitCode === 0;
+}
+
+const passed = process.argv.length > 2 ? runSteps(asked) : await runEveryStep();
+if (!passed) console.error('A step FAILED: see above.');
+process.exitCode = passed ? 0 : 1;
