@@ -21,7 +21,7 @@ import { author, owner } from './accounts';
 import { instant, sequence } from './columns';
 import { hangReference } from './hangs';
 
-/** A deleted account, for as long as a suspension, an open report or a block still applies to it. */
+/** A deleted account, while it is suspended, reported or blocked, or its words can be reported. */
 export const formerAccounts = pgTable(
   'former_accounts',
   {
@@ -34,11 +34,15 @@ export const formerAccounts = pgTable(
     successorId: author(),
     suspendedAt: instant(),
     suspensionReason: text(),
+    /** What it wrote or hosted, which members now see without an author. Emptied at that time. */
+    contentIds: uuid().array().notNull().default([]),
+    reportableUntil: instant(),
   },
   (t) => [
     index().on(t.mailboxHash),
     index().on(t.successorId),
     index().using('gin', t.personHashes),
+    index().using('gin', t.contentIds),
   ],
 );
 
