@@ -90,20 +90,32 @@ test('the loser of the last seat is told kindly, and can ask to hear of the next
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a second tap on Join, however soon, never joins the hang that the list puts under it', async ({
+test('a second tap on Join doesn’t join the hang that the first one moved under it', async ({
   open,
   accounts,
 }) => {
   const [ana, ben] = [await accounts.member(), await accounts.member(BEN)];
+  const above = await ana.host({ title: 'Above' });
   await ana.host({ maxSize: 2 });
-  await ana.host({ title: 'Second' });
   const page = await open(ben);
-  await joinButton(card(page)).hover();
-  await expect(joinButton(card(page))).toBeEnabled();
-  const until = Date.now() + 450;
-  while (Date.now() < until) await page.mouse.down().then(() => page.mouse.up());
+  // The first join's advice would cover the list.
+  await joinButton(card(page, 'Above')).click();
+  await dismissAdvice(page);
+  await ben.api.leaveHang({ params: above });
+  await expect(card(page, 'Your next hang')).toBeHidden();
+  await expect(joinButton(card(page, 'Above'))).toBeEnabled();
 
-  await expect(page.getByText('You’re in')).toBeAttached();
+  // The next hang's card pushes the list down. Only the page itself can tap that soon after.
+  const secondTap = joinButton(card(page, 'Above')).evaluate(async (join: HTMLElement) => {
+    const top = () => join.getBoundingClientRect().top;
+    const before = top();
+    while (top() < before + 50) await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    join.click();
+  });
+  await joinButton(card(page)).dblclick();
+  await secondTap;
+  await expect(joinButton(card(page, 'Above'))).toBeEnabled();
   expect((await ben.api.listMyHangs()).items).toMatchObject([{ title: TITLE }]);
 });
 
@@ -113,8 +125,10 @@ test('a join that is retried after a lost reply succeeds, with one seat', async 
 }) => {
   const hang = await (await accounts.member()).host({ maxSize: 2 });
   const page = await open(await accounts.member(BEN), at(hang));
+  await page.routeWebSocket('**/socket', () => undefined);
+  await page.reload();
   await expect(joinButton(page)).toBeEnabled();
-  // Fetching the hang again would show the seat, and leave nothing to retry.
+  // The socket, or fetching the hang again, would show the seat, and leave nothing to retry.
   await page.route(`**/hangs/${hang.id}`, (route) =>
     route.fulfill({ json: { ...hang, relation: null } }),
   );
