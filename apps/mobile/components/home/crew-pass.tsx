@@ -21,7 +21,11 @@ export function CrewPass({ profile }: { profile: NonNullable<Me['profile']> }): 
     ['role', t(`profile.roles.${role}`)],
     ['base', homeBaseIata],
   ] as const;
-  const airlineWidth = { flexGrow: 1, flexBasis: 100 * useTextScale() };
+  const widths = {
+    airline: { flexGrow: 3, flexBasis: 100 * useTextScale() },
+    role: { flexGrow: 1 },
+    base: {},
+  };
   return (
     <Column gap="lg" style={styles.badge}>
       <View style={styles.lanyardSlot} />
@@ -41,7 +45,7 @@ export function CrewPass({ profile }: { profile: NonNullable<Me['profile']> }): 
       </Row>
       <Row wrap style={styles.facts}>
         {facts.map(([name, value]) => (
-          <View key={name} style={name === 'airline' && airlineWidth}>
+          <View key={name} style={widths[name]}>
             <Text preset="overline" color="onLime">
               {t(`home.crewPass.${name}`)}
             </Text>
