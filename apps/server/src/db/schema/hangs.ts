@@ -1,6 +1,14 @@
 import type { HangCategory } from '@crew-meetup/shared';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { author, owner } from './accounts';
 import { flag, instant } from './columns';
 
@@ -37,7 +45,8 @@ export const hangs = pgTable(
   ],
 );
 
-export const hangReference = () => uuid().references(() => hangs.id, { onDelete: 'cascade' });
+export const hangReference = (): PgUUIDBuilderInitial<''> =>
+  uuid().references(() => hangs.id, { onDelete: 'cascade' });
 
 export type SeatStatus = 'seated' | 'waiting' | 'removed';
 
