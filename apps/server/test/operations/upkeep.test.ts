@@ -49,9 +49,11 @@ test('a year of upkeep leaves the files no larger, and an idle day writes nothin
     await database.query('delete from users');
     await database.query(`insert into users (identifier, created_at)
       select gen_random_uuid() || '@crew.example', now() from generate_series(1, 2000)`);
-    await passDays(1);
+    await passDays(2);
+    // An erasure starts a new log file, which sets off one more vacuum. This one queues behind it.
+    await upkeep.reclaimSpace();
     const settled = await logPosition();
-    await passDays(60);
+    await passDays(59);
     expect(await logPosition()).toEqual(settled);
     sizes.push(bytesUnder(dataDir));
   }
@@ -112,7 +114,6 @@ test('within a day, nothing that was deleted from any table is in DATA_DIR', asy
     // Not times and ids, which are stored in binary, nor what chance could spell.
     for (const text of values) if (!/^(.{0,5}$|[\da-f]{4,8}-)/.test(text)) texts.add(text);
   }
-  const salts = await column('select uuid_send(salt) from photo_salts');
   await database.query('analyze');
 
   const me = await bea.must('getMe');
@@ -120,6 +121,7 @@ test('within a day, nothing that was deleted from any table is in DATA_DIR', asy
   await cleo.must('deleteAccount', { body: { confirm: 'DELETE' } });
   await expectErased([airportOf(me), emailOf('Cleo')]);
 
+  const salts = await column('select uuid_send(salt) from photo_salts');
   wait(31 * DAY_MS);
   await sweep(service.context);
   expect(salts).not.toEqual([]);
