@@ -15,6 +15,9 @@ import { keys } from '@/lib/query-keys';
 import type { AccountServices } from './account-services';
 import { pagesIn } from './home';
 
+/** Within the 10 s in which someone who hides must be off every screen. */
+const POLL_EVERY_MS = 8_000;
+
 /** A kind of answer that the server can keep current. `subject` is the last part of its key. */
 interface Followable {
   queryKey: QueryKey;
@@ -59,6 +62,7 @@ interface Follow {
   received: object | undefined;
   /** The cache's data for it. Once anything else has written there, the follow starts again. */
   cached: unknown;
+  isRefused?: true;
 }
 
 const subjectOf = ({ queryKey }: Query): string => String(queryKey.at(-1));
@@ -86,9 +90,12 @@ export function followShownAnswers(services: AccountServices): Unsubscribe {
       .slice(0, kind.most)
       .map((query) => [query, kind]);
 
+  const shownQueries = (): Map<Query, Followable> =>
+    new Map(device.isInForeground() ? [HOME, HANG].flatMap(shownOf) : []);
+
   function matchScreens(): void {
     if (!socket.isOpen()) return;
-    const shown = new Map(device.isInForeground() ? [HOME, HANG].flatMap(shownOf) : []);
+    const shown = shownQueries();
     for (const [query, { kind }] of follows) {
       if (!shown.has(query) && follows.delete(query)) {
         socket.send(kind.unfollowFrame(subjectOf(query)));
@@ -109,9 +116,10 @@ export function followShownAnswers(services: AccountServices): Unsubscribe {
   const matchScreensSoon = (): void => void Promise.resolve().then(matchScreens);
 
   function receive(frame: ServerFrame): void {
-    if (frame.type !== 'changes' && frame.type !== 'unavailable') return;
+    if (!('followId' in frame)) return;
     const [query, follow] = [...follows].find(([, one]) => one.followId === frame.followId) ?? [];
     if (!query || !follow) return;
+    if (frame.type === 'error') return void (follow.isRefused = true);
     // The route says why, and the screen shows that.
     if (frame.type === 'unavailable') return void refresh(query.queryKey);
     follow.received = applyChanges(follow.received, frame);
@@ -119,7 +127,19 @@ export function followShownAnswers(services: AccountServices): Unsubscribe {
     if (known) follow.cached = queryClient.setQueryData(query.queryKey, known);
   }
 
+  /** A busy server may refuse a follow, and some hotel networks let no WebSocket through. */
+  function fetchUnfollowed(): void {
+    for (const query of shownQueries().keys()) {
+      if (follows.get(query)?.isRefused) follows.delete(query);
+      if (!follows.has(query) && query.state.fetchStatus === 'idle' && device.isOnline()) {
+        void refresh(query.queryKey);
+      }
+    }
+  }
+
+  const polling = setInterval(fetchUnfollowed, POLL_EVERY_MS);
   return stopAll(
+    () => clearInterval(polling),
     cache.subscribe(matchScreensSoon),
     socket.onFrame(receive),
     socket.onOpenChange(() => {

@@ -7,9 +7,6 @@ import { followShownAnswers } from './following';
 
 const EVERYTHING = [keys.me, keys.notices, keys.plans, keys.blocks, keys.content, keys.staff];
 
-/** Within the 10 s in which someone who hides must be off every screen. */
-const POLL_WITHOUT_SOCKET_MS = 8_000;
-
 function outdatedBy(frame: ServerFrame): QueryKey[] {
   switch (frame.type) {
     case 'presence_changed':
@@ -40,7 +37,7 @@ export interface LiveUpdates {
 
 export function createLiveUpdates(services: AccountServices): LiveUpdates {
   const { socket, refresh, queryClient } = services;
-  const { isInForeground, isOnline, onResume, onOnlineChange } = services.device;
+  const { isOnline, onResume, onOnlineChange } = services.device;
 
   /** Frames may have been missed. Home is left out, since following it brings the difference. */
   function catchUp(): void {
@@ -50,16 +47,9 @@ export function createLiveUpdates(services: AccountServices): LiveUpdates {
     void refresh(...missed);
   }
 
-  /** Some hotel networks let requests through, but no WebSocket. */
-  function pollWithoutSocket(): void {
-    if (!socket.isOpen() && isOnline() && isInForeground()) void refresh(keys.homes, keys.hangs);
-  }
-
   /** Keeps the socket up, and the cache in step with it. */
   function start(): Unsubscribe {
-    const polling = setInterval(pollWithoutSocket, POLL_WITHOUT_SOCKET_MS);
     const stop = stopAll(
-      () => clearInterval(polling),
       followShownAnswers(services),
       socket.onFrame((frame) => void refresh(...outdatedBy(frame))),
       socket.onFrame(({ type }) => type === 'resync' && catchUp()),

@@ -7,6 +7,7 @@ import { createAnswerCache } from '@/services/query-cache';
 import { createSocket } from '@/services/socket';
 import { homeQuery } from '@/sync/home';
 import { createLiveUpdates } from '@/sync/live-updates';
+import { Failure } from '../src/failure';
 import { on } from './support/caller';
 import { inMinutes, useWorld } from './support/world';
 
@@ -115,5 +116,22 @@ test('without a socket, Home is fetched often enough to lose someone within 10 s
   await hide(bea);
   await vi.advanceTimersByTimeAsync(10_000);
   expect(phone.api.getHome).toHaveBeenCalledTimes(2);
+  await expect.poll(phone.crew).toEqual([]);
+});
+
+test('a follow that a busy server refused is asked for again', async () => {
+  const [ann, bea] = await world.members('Ann', 'Bea');
+  vi.useFakeTimers({ toFake: ['Date', 'setInterval', 'clearInterval'], now: Date.now() });
+  const phone = await openHome(ann);
+  const load = vi
+    .spyOn(world.server().context.viewers, 'load')
+    .mockRejectedValue(new Failure('busy'));
+  await phone.cover(true);
+  phone.cover(false);
+  await expect.poll(() => phone.received.at(-1).error?.code).toBe('busy');
+  load.mockRestore();
+  await vi.advanceTimersByTimeAsync(10_000);
+  await expect.poll(() => phone.received.at(-1)).toMatchObject({ type: 'changes', followId: 3 });
+  await hide(bea);
   await expect.poll(phone.crew).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { clientFrameSchema, closeCodes, limits, type ClientFrame } from '@crew-meetup/shared';
+import { z } from 'zod';
 import { Failure, parseInput } from '../failure';
 import { toFailure } from '../faults';
 import { admit } from '../features/viewer';
@@ -64,11 +65,15 @@ async function act(hub: Hub, connection: Connection, frame: ClientFrame): Promis
 }
 
 /** So that a client can tell which of its frames was refused, even a malformed one. */
-function subjectOf(json: unknown): { hangId?: string; clientId?: string } {
-  const { hangId, clientId } = (json ?? {}) as Record<string, unknown>;
+function subjectOf(json: unknown): { hangId?: string; clientId?: string; followId?: number } {
+  const { hangId, clientId, followId } = (json ?? {}) as Record<string, unknown>;
   const echo = (value: unknown): string | undefined =>
     typeof value === 'string' ? value.slice(0, 200) : undefined;
-  return { hangId: echo(hangId), clientId: echo(clientId) };
+  return {
+    hangId: echo(hangId),
+    clientId: echo(clientId),
+    followId: z.int().safeParse(followId).data,
+  };
 }
 
 export async function receiveFrame(hub: Hub, connection: Connection, text: string): Promise<void> {

@@ -114,6 +114,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     error: errorSchema,
     hangId: z.string().optional(),
     clientId: z.string().optional(),
+    followId: followId.optional(),
   }),
 ]);
 export type ServerFrame = z.output<typeof serverFrameSchema>;
