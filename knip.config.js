@@ -42,6 +42,12 @@ export default {
         'expo-updates',
       ],
     },
-    'apps/server': { entry: ['src/cli.ts', 'test/old-data/record.ts'] },
+    'apps/server': {
+      entry: [
+        'src/cli.ts',
+        'test/old-data/record.ts',
+        'test/operations/support/small-disk-preload.js',
+      ],
+    },
   },
 };

@@ -90,13 +90,13 @@ export const readLasting = (server, community) =>
     ['staff', 'listHistory', { query: { only: 'decisions' } }],
   ]);
 
-/** Those answers after a restore, which shows nobody until their own tap. */
-export const onceRestored = (lasting) => ({
-  ...lasting,
-  ...Object.fromEntries(
-    ['ada: getMe', 'suspended: getMe'].map((key) => [key, { ...lasting[key], visible: false }]),
-  ),
-});
+/** Those answers after a restore, which shows nobody until their own tap, and has no photos to review again. */
+export const onceRestored = (lasting) => {
+  const changed = { visible: false, presentAt: null, canUndo: false };
+  return JSON.parse(JSON.stringify(lasting), (key, value) =>
+    Object.hasOwn(changed, key) ? changed[key] : value,
+  );
+};
 
 /** What a backup leaves out. */
 export const readFleeting = (server, community) =>
