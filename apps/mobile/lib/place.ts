@@ -2,12 +2,12 @@ import { limits } from '@crew-meetup/shared';
 import type * as Airports from '@crew-meetup/shared/airports';
 
 /** `approximate`: the phone gives the app only a position that is kilometres off. */
-export type LocationAccess = 'granted' | 'approximate' | 'not_asked' | 'denied';
+export type LocationGrant = 'granted' | 'approximate' | 'not_asked' | 'denied';
 
 /** What one check of the device's location found. */
 export type Reading = (
   | { state: 'at_airport'; airport: string }
-  | { state: Exclude<LocationAccess, 'granted'> | 'checking' | 'unsure' | 'away'; airport: null }
+  | { state: Exclude<LocationGrant, 'granted'> | 'checking' | 'unsure' | 'away'; airport: null }
 ) & {
   /** The airports that the fix's error circle touches. Absent without a recent fix. */
   possibleAirports?: string[];

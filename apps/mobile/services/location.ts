@@ -1,12 +1,12 @@
 import { openSettings, sendIntent } from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import type { Fix, LocationAccess } from '@/lib/place';
+import type { Fix, LocationGrant } from '@/lib/place';
 
 const FIX_TIMEOUT_MS = 15_000;
 
 /** With `ask`, the system's dialog is shown where it still can be. */
-export async function readLocationAccess(ask: boolean): Promise<LocationAccess> {
+export async function readLocationGrant(ask: boolean): Promise<LocationGrant> {
   const { status, ios, android } = await (ask
     ? Location.requestForegroundPermissionsAsync()
     : Location.getForegroundPermissionsAsync());
@@ -24,7 +24,7 @@ export async function openLocationSettings(): Promise<void> {
     return sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
   }
   // Android reports a lapsed "Only this time" as a refusal, though it would ask again.
-  if ((await readLocationAccess(true)) !== 'granted') return openSettings();
+  if ((await readLocationGrant(true)) !== 'granted') return openSettings();
 }
 
 const options = {

@@ -64,14 +64,11 @@ export function PlaceState({ state, awayMessage, stub, children }: PlaceStatePro
         <IconTile icon={icon} tone={state === 'unreported' ? 'warning' : 'accent'} size={44} />
         <Column gap="xs">
           <Text preset="title" level={2}>
-            {t(`home.place.${state}.title`)}
+            {t(`home.place.${state}.title`, { airport: presentAt ?? '' })}
           </Text>
           <Text preset="detail" color="muted">
             {(state === 'away' && awayMessage) ||
-              t(`home.place.${state}.body`, {
-                cause: describeFailure(error),
-                airport: presentAt ?? '',
-              })}
+              t(`home.place.${state}.body`, { cause: describeFailure(error) })}
           </Text>
         </Column>
         <Row wrap gap="md">

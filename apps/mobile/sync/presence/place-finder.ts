@@ -1,12 +1,12 @@
 import { readingOf, type Reading } from '@/lib/place';
 import { reference } from '@/lib/reference';
 import { serverNow } from '@/services/clock';
-import { currentFix, readLocationAccess } from '@/services/location';
+import { currentFix, readLocationGrant } from '@/services/location';
 
 /** Coordinates end here: only a state and airports' codes come out. */
 export async function findPlace(ask: boolean): Promise<Reading> {
   try {
-    const access = await readLocationAccess(ask);
+    const access = await readLocationGrant(ask);
     if (access === 'not_asked' || access === 'denied') return { state: access, airport: null };
     const [fix, airports] = await Promise.all([currentFix(), reference.airports()]);
     const reading = readingOf(fix, airports, [Date.now(), serverNow().getTime()]);

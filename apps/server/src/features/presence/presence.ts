@@ -4,7 +4,7 @@ import { presence, users } from '../../db/schema';
 import type { Account } from '../accounts/rows';
 import type { Context } from '../context';
 import { transact, type Work } from '../transaction';
-import { lapsedBefore, type PresenceRow } from './views';
+import { lapsedBefore, type StoredPresence } from './views';
 
 // Each change here is made under the account's lock.
 
@@ -23,7 +23,7 @@ const updateChoice = prepare('store_visibility', (db) =>
     .where(eq(users.id, userId)),
 );
 
-export const findPresence = async ({ tx }: Work, userId: string): Promise<PresenceRow | null> =>
+export const findPresence = async ({ tx }: Work, userId: string): Promise<StoredPresence | null> =>
   (await selectRow(tx, { userId }))[0] ?? null;
 
 export async function unlist(work: Work, userId: string): Promise<void> {
@@ -35,7 +35,7 @@ export async function listAt(
   work: Work,
   userId: string,
   airportIata: string,
-): Promise<PresenceRow> {
+): Promise<StoredPresence> {
   const row = { userId, airportIata, enteredAt: work.now, lastSeenAt: work.now };
   await unlist(work, userId);
   await work.tx.insert(presence).values(row);
@@ -43,7 +43,7 @@ export async function listAt(
   return row;
 }
 
-export async function renew({ tx, now }: Work, row: PresenceRow): Promise<PresenceRow> {
+export async function renew({ tx, now }: Work, row: StoredPresence): Promise<StoredPresence> {
   await tx.update(presence).set({ lastSeenAt: now }).where(eq(presence.userId, row.userId));
   return { ...row, lastSeenAt: now };
 }
