@@ -79,7 +79,7 @@ test('a layover: three strangers get from Join to meeting, through a delay and w
 
   await test.step('Ben sees it on Home, reads the thread and tells his crew', async () => {
     await expect(benPage.getByRole('group', { name: `“${TITLE}” has a new time.` })).toContainText(
-      new RegExp(`${after} \\(was .*${before}\\)`),
+      new RegExp(`Now: .*${after}\\s*Was: .*${before}`),
     );
     await expect(nextHang(benPage)).toContainText(`${after} · ${AREA}`);
     await button(nextHang(benPage), '1 new message').click();

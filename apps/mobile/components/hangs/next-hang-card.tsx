@@ -15,6 +15,7 @@ import { useNow } from '@/hooks/now';
 import { describeCountdown, hangAsOf, steadyClock, timeOnClock } from '@/lib/hang-time';
 import { describePeople, namesIn } from '@/lib/hang-words';
 import { makeStyles, space } from '@/theme';
+import { useTextScale } from '@/theme/text-scale';
 import { PushBackOffer } from './push-back-offer';
 
 /** The member's next hang, wherever they are, and what is unread in their other ones. */
@@ -40,6 +41,8 @@ function NextHang({ hang, now }: { hang: MyHang; now: Date }): ReactNode {
   const { id, unread } = hang;
   const start = new Date(hang.startAt);
   const names = namesIn(hang);
+  // One line each keeps Home's first Join in view, but would leave little of enlarged text.
+  const lines = useTextScale() > 1 ? 3 : 1;
   return (
     <Card role="group" aria-label={t('hangs.next.label')} style={styles.card}>
       <Row>
@@ -49,15 +52,15 @@ function NextHang({ hang, now }: { hang: MyHang; now: Date }): ReactNode {
               countdown: describeCountdown(start, now),
             })}
           </Text>
-          <Text preset="heading" numberOfLines={1}>
+          <Text preset="heading" numberOfLines={lines}>
             {hang.title}
           </Text>
-          <Text preset="caption" numberOfLines={1}>
+          <Text preset="caption" numberOfLines={lines}>
             {`${timeOnClock(start, steadyClock(hang.utcOffsetMinutes))} · ${hang.areaText}`}
           </Text>
           <Row gap="xs" style={styles.people}>
             <AvatarGroup names={names} size={20} on="accentTint" />
-            <Text preset="caption" color="muted" numberOfLines={1} style={styles.words}>
+            <Text preset="caption" color="muted" numberOfLines={lines} style={styles.words}>
               {names.length > 1 ? describePeople(names) : t('hangs.next.alone')}
             </Text>
           </Row>
