@@ -114,6 +114,8 @@ test('within a day, nothing that was deleted from any table is in DATA_DIR', asy
     // Not times and ids, which are stored in binary, nor what chance could spell.
     for (const text of values) if (!/^(.{0,5}$|[\da-f]{4,8}-)/.test(text)) texts.add(text);
   }
+  // A photo's kind is also in `photos`, which is not rewritten.
+  texts.delete('selfie');
   await database.query('analyze');
 
   const me = await bea.must('getMe');
