@@ -76,6 +76,7 @@ export const verifications = pgTable(
     index('verifications_airline_queue')
       .on(sql`(profile->>'airlineCode')`, t.seq)
       .where(sql`state = 'pending'`),
+    index('verifications_airline').on(sql`(profile->>'airlineCode')`),
     index('verifications_birth_date').on(sql`(profile->>'birthDate')`),
     index().on(t.reviewedAt),
     index()

@@ -1,0 +1,1 @@
+CREATE INDEX "verifications_airline" ON "verifications" USING btree ((profile->>'airlineCode'));
