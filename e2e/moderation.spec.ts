@@ -32,7 +32,7 @@ test('parting doesn’t end reporting: a guest whom the host blocked reports and
   await loseReply(page, '**/reports');
   await button(page, 'Send report').click();
   await expect(button(page.getByRole('dialog'), 'Retry')).toBeVisible();
-  await expect(page.locator('#root').getByText('Retry')).toBeHidden();
+  await expect(words(page, /^Offline/)).toHaveCount(0);
   await button(page, 'Send report').dblclick();
   await expect(words(page, /^Report sent/)).toBeVisible();
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@crew-meetup/shared';
 import { expect, test } from 'vitest';
 import { about, on, outcomeOf } from './support/caller';
 import {
@@ -154,15 +155,31 @@ test.each(['before', 'after'])(
 
     await ann.unblock(about(sam));
     expect(await world.crewSeenBy(ann)).toEqual(['Sam', 'Sam']);
+    world.wait(30 * DAY_MS);
     await world.sweep();
     expect(await world.sql('select id from former_accounts')).toEqual([]);
   },
 );
 
-test('nothing is kept of an account that nobody reported, blocked or suspended', async () => {
-  const [ann, bea] = await world.members('Ann', 'Bea');
+test('deleting the account before anyone can report it is no escape', async () => {
+  const [ann, sam] = [await world.member('Ann'), await memberAt('sam@example.com')];
+  const threat = await (await world.socketOf(sam)).say(await world.hang(sam, {}, ann), 'Threat');
+  await remove(sam);
+  const again = await world.signIn({ email: 'sam+2@example.com' });
+  world.wait(29 * DAY_MS);
+  await world.sweep();
+  await resolve(await report(ann, 'message', threat), 'suspend');
+  expect(await statusOf(again)).toBe('suspended');
+});
+
+test('of an account that nobody reported, blocked or suspended, nothing is kept beyond 30 days, or at all if it wrote nothing', async () => {
+  const [ann, bea, quiet] = await world.members('Ann', 'Bea', 'Cat');
   await writePost(ann, 'Tip');
   await remove(ann);
+  await remove(quiet);
+  expect(await world.sql('select id from former_accounts')).toEqual([{ id: ann.id }]);
+  world.wait(30 * DAY_MS);
+  await world.sweep();
   expect(await world.sql('select id from former_accounts')).toEqual([]);
   expect(await recordOf(ann)).toMatchObject({ canSuspend: false, displayName: null });
   expect(await feedOf(bea)).toEqual(['Tip']);

@@ -25,7 +25,7 @@ const EXPORTED_AS = {
 };
 const LEFT_OUT = {
   'other people’s': ['shown_people'],
-  'for staff alone': ['photos', 'decisions', 'airline_notes'],
+  'for staff alone': ['photos', 'photo_salts', 'decisions', 'airline_notes'],
   'keyed hashes and counters': [
     'former_accounts',
     'revoked_people',

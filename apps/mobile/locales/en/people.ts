@@ -58,7 +58,7 @@ export const people = {
     },
     safety: {
       title: 'Kept for others’ safety',
-      body: 'Any suspension, or anyone’s block of you, returns if you sign up again. Any open report keeps its evidence until staff resolve it. For these and for a revoked badge, we keep only scrambled forms of your sign-in address, name and birth date.',
+      body: 'Any suspension, or anyone’s block of you, returns if you sign up again. What you wrote can still lead to a suspension if it is reported within 30 days, and an open report keeps its evidence. For these and for a revoked badge, we keep only scrambled forms of your sign-in address, name and birth date.',
     },
     billing: {
       title: 'Store billing continues',

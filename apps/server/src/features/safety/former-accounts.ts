@@ -1,12 +1,27 @@
 /** Deleting an account sheds no report, suspension or block. */
-import { and, asc, eq, inArray, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { limits } from '@crew-meetup/shared';
+import {
+  and,
+  asc,
+  eq,
+  inArray,
+  isNull,
+  lte,
+  ne,
+  not,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { Keys } from '../../adapters/keys';
 import { blocks, formerAccounts, reports, users } from '../../db/schema';
 import { found } from '../../failure';
 import type { Account } from '../accounts/rows';
 import type { Context } from '../context';
+import { later } from '../time';
 import type { Work } from '../transaction';
 import { copyBlocksAcross } from './blocks';
+import { contentIdsOf } from './content';
 import { hideWritingsOf } from './hiding';
 import { lockMailbox, mailboxOf } from './mailboxes';
 import { suspend, suspensionOf } from './suspensions';
@@ -40,14 +55,26 @@ export async function keepFormerAccount(
   if (suspendedAt) await hideWritingsOf(work, id);
 
   const [facts] = await tx
-    .select({ mailbox: mailboxOf(identifier), isReportedOrBlocked: isReportedOrBlocked(id) })
+    .select({
+      mailbox: mailboxOf(identifier),
+      isReportedOrBlocked: isReportedOrBlocked(id),
+      contentIds: contentIdsOf(id),
+    })
     .from(users)
     .where(eq(users.id, id));
-  if (!suspendedAt && !facts?.isReportedOrBlocked) return;
-  const mailboxHash = keys.hash('identifier', found(facts).mailbox);
-  await tx
-    .insert(formerAccounts)
-    .values({ id, mailboxHash, personHashes, successorId, suspendedAt, suspensionReason });
+  const { mailbox, contentIds } = found(facts);
+  const reportableUntil = contentIds.length > 0 ? later(work.now, limits.reportableMs) : null;
+  if (!suspendedAt && !facts?.isReportedOrBlocked && !reportableUntil) return;
+  await tx.insert(formerAccounts).values({
+    id,
+    mailboxHash: keys.hash('identifier', mailbox),
+    personHashes,
+    successorId,
+    suspendedAt,
+    suspensionReason,
+    contentIds,
+    reportableUntil,
+  });
 }
 
 /** Gives an account that signs in the suspension and the blocks of its mailbox's other accounts. */
@@ -79,7 +106,13 @@ export async function inheritFromMailbox(
   if (suspensionOf(mailbox)) await suspend(work, mailbox);
 }
 
-export async function sweepFormerAccounts({ db }: Context): Promise<void> {
-  const isNeeded = sql`(${formerAccounts.suspendedAt} is not null or ${isReportedOrBlocked(formerAccounts.id)})`;
-  await db.delete(formerAccounts).where(not(isNeeded));
+export async function sweepFormerAccounts({ db, clock }: Context): Promise<void> {
+  const { id, suspendedAt, reportableUntil } = formerAccounts;
+  await db
+    .update(formerAccounts)
+    .set({ contentIds: [], reportableUntil: null })
+    .where(lte(reportableUntil, clock()));
+  await db
+    .delete(formerAccounts)
+    .where(and(isNull(suspendedAt), isNull(reportableUntil), not(isReportedOrBlocked(id))));
 }
