@@ -143,6 +143,7 @@ async function inputsAbout(owner) {
     submitPhotos: { files: await twoPhotos() },
     putProfile: { body: profileWith() },
     readNotices: { body: { ids: [] } },
+    dismissNotices: { body: { ids: [] } },
     reportPresence: { body: { airportIata: 'LHR' } },
     getPerson: on(owner, { query: { via: 'airport' } }),
     createHang: { body: hangWith() },

@@ -75,6 +75,8 @@ export const limits = {
   rate: {
     // Whole crews share one hotel or airport address.
     codesPerAddress: { count: 300, perMs: HOUR_MS },
+    /** Failed sends count only here, so an outage locks nobody out for long. */
+    codeRequestsPerAddress: { count: 600, perMs: MINUTE_MS },
     signInsPerAddress: { count: 1500, perMs: HOUR_MS },
     codesPerIdentifier: { count: 6, perMs: HOUR_MS },
     codesPerIdentifierDaily: { count: 20, perMs: DAY_MS },

@@ -21,6 +21,7 @@ export const startSignIn: Handler<'startSignIn'> = async (context, { body, addre
 
   const identifierHash = keys.hash('identifier', value);
   const addressHash = keys.hash('address', address);
+  await rates.spend('codeRequestsPerAddress', addressHash);
   await rates.spend('codesPerAddress', addressHash);
   for (const rate of IDENTIFIER_RATES) await rates.spend(rate, identifierHash);
 
