@@ -30,6 +30,7 @@ export default {
         // Metro picks a module's twin for the platform, and Jest a stand-in. No import names them.
         '**/*.{web,ios,android}.{ts,tsx}',
         'test/support/fake-socket.ts',
+        'test/record-old-data.tsx',
         // demo/with-demo.js puts these in the place of the app's own.
         'demo/*.{ts,tsx}',
       ],
