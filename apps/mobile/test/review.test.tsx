@@ -148,7 +148,7 @@ test('an undo that overtakes its decision is sent again after it, and keeps both
   const answer = fakeServer.delay('decide');
   fakeServer.fail('undoDecision', 'cannot_undo');
   await approve();
-  await press('Undo');
+  await press('Undo the decision on Kim Ahn');
   await passTime(2000);
   await press('Approve');
   expect(decisions()).toHaveLength(1);

@@ -106,7 +106,7 @@ export type MemberRecord = z.output<typeof memberRecordSchema>;
 /** Only staff read it. */
 export const staffNoteInput = z.object({ note: paragraphs('note').optional() });
 
-export const approvalInput = staffNoteInput.extend({
+const approvalInput = staffNoteInput.extend({
   badgeExpires: z
     .string(problem('month_invalid'))
     .trim()

@@ -7,17 +7,11 @@ export const photoKinds = ['selfie', 'badge'] as const;
 export type PhotoKind = (typeof photoKinds)[number];
 
 /** `replaced`: a newer submission took its place. `expired`: its photos went before a decision. */
-export const verificationStates = [
-  'pending',
-  'approved',
-  'rejected',
-  'replaced',
-  'expired',
-] as const;
+const verificationStates = ['pending', 'approved', 'rejected', 'replaced', 'expired'] as const;
 export type VerificationState = (typeof verificationStates)[number];
 
 /** Each preset reason, with the English that the API's `reason` starts with. */
-export const rejectionReasons = {
+const rejectionReasons = {
   unreadable: 'Badge unreadable',
   face_hidden: 'Face or badge missing from the selfie',
   face_mismatch: 'Face doesn’t match the badge',

@@ -2,7 +2,6 @@ import { reviewRoutes } from './review';
 import { staffLogRoutes } from './staff-log';
 import { submissionRoutes } from './submission';
 
-export * from '../rules/badge';
 export * from './review';
 export * from './staff-log';
 export * from './submission';

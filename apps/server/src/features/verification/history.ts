@@ -21,6 +21,15 @@ const profileAsReviewed = sql<Profile | null>`coalesce(
     order by sent.seq desc, sent.state = 'replaced' limit 1),
   ${users.profile})`;
 
+/**
+ * The first half lets an index find a rare airline's few members. Without `coalesce`, the planner
+ * takes the second to be rare too, and sorts all of a common airline's entries.
+ */
+const isAboutAirline = (airlineCode: string): SQL => sql`
+  ${staffLog.memberId} in (
+    select sent.user_id from verifications sent where sent.profile->>'airlineCode' = ${airlineCode})
+  and coalesce(${profileAsReviewed}->>'airlineCode' = ${airlineCode}, false)`;
+
 /** Newest first. Staff are members too, and never read what is logged about themselves. */
 export async function readHistory(
   { db, clock }: Context,
@@ -74,7 +83,7 @@ export const listHistory: Handler<'listHistory'> = async (context, { viewer, que
   const wanted = and(
     only && KINDS[only],
     action && eq(staffLog.action, action),
-    airline ? sql`${profileAsReviewed}->>'airlineCode' = ${airline}` : undefined,
+    airline ? isAboutAirline(airline) : undefined,
     reviewer ? eq(staffLog.staffId, reviewer) : undefined,
     since && gte(staffLog.at, since),
     before && lt(staffLog.at, before),
