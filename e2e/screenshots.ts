@@ -36,7 +36,6 @@ async function shoot(page: Page, name: string) {
 try {
   mkdirSync(FOLDER, { recursive: true });
   const member = await enterAs('A member');
-  await tap(member, 'Be visible');
   await shoot(member, 'home');
   await tap(member, /^Join: Curry/);
   await tap(member, 'Got it');

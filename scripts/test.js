@@ -27,7 +27,10 @@ const steps = {
     }),
   installs: () => succeeds('vitest', ['run', '--project', 'installs']),
 };
-const systemPackages = { server: 'postgresql', browser: ['postgresql', 'chromium-headless-shell'] };
+const systemPackages = {
+  server: ['postgresql', 'openssl'],
+  browser: ['postgresql', 'chromium-headless-shell'],
+};
 
 const asked = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(steps);
 if (!asked.every((name) => name in steps)) fail(`The steps are: ${Object.keys(steps).join(', ')}`);

@@ -3,6 +3,7 @@ import { fail, succeeds } from './run.js';
 
 const packages = {
   'chromium-headless-shell': { find: chromiumPath, brew: 'brew install --cask chromium' },
+  openssl: { find: () => onPath('openssl'), brew: 'brew install openssl' },
   postgresql: { find: postgresFolder, brew: 'brew install postgresql@17' },
 };
 
