@@ -1,8 +1,8 @@
 /** Keeps what participants have seen of a hang, so that parting doesn't end reporting. */
 import { limits, type HangHeading } from '@crew-meetup/shared';
 import { and, eq, exists, gt, inArray, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { hangMessages, hangs, shownHangs, users } from '../../db/schema';
-import { asPerson, personShownTo, writingShownTo } from '../../db/visibility';
+import { hangs, shownHangs, users } from '../../db/schema';
+import { asPerson, writingShownTo } from '../../db/visibility';
 import type { Context } from '../context';
 import { earlier } from '../time';
 import type { Work } from '../transaction';
