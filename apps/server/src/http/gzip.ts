@@ -1,6 +1,6 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import type { onSendAsyncHookHandler } from 'fastify';
-import { constants, createGzip, type Gzip } from 'node:zlib';
+import { constants, createGzip, type Gzip, type ZlibReset } from 'node:zlib';
 import pLimit from 'p-limit';
 
 /** A shorter answer fits in one packet as it is. */
@@ -8,10 +8,13 @@ const SHORTEST_GZIPPED = 1024;
 
 /** Each stream holds 256 KB. */
 const withStream = pLimit(32);
-const idleStreams: Gzip[] = [];
+const idleStreams: (Gzip & ZlibReset)[] = [];
+
+/** Node's types give `reset` only to the other streams that deflate. */
+const newStream = () => createGzip({ level: 3, flush: constants.Z_FINISH }) as Gzip & ZlibReset;
 
 function gzipOnIdleStream(text: string): Promise<Buffer> {
-  const stream = idleStreams.pop() ?? createGzip({ level: 3, flush: constants.Z_FINISH });
+  const stream = idleStreams.pop() ?? newStream();
   const chunks: Buffer[] = [];
   const collect = (chunk: Buffer): number => chunks.push(chunk);
   return new Promise((resolve, reject) => {
