@@ -1,5 +1,4 @@
 import { isLive, type HangCard, type Person } from '@crew-meetup/shared';
-import { deepFreeze, isEqual } from 'es-toolkit';
 import { blockedEitherWay, everyoneBlocked } from '../../db/visibility';
 import type { Context } from '../context';
 import type { HangRecord } from '../hangs/records';
@@ -21,22 +20,6 @@ export interface AirportView {
   crewCount: number;
   crew: ViewedList<Person, Person>;
   hangs: ViewedList<HangRecord, HangCard>;
-}
-
-const cardsMadeOf = new WeakMap<HangRecord, HangCard[]>();
-
-function isSameCard(a: HangCard, b: HangCard): boolean {
-  let field: keyof HangCard;
-  for (field in a) if (a[field] !== b[field] && !isEqual(a[field], b[field])) return false;
-  return Object.keys(a).length === Object.keys(b).length;
-}
-
-/** Viewers whose cards are equal in every field get one object, which is serialised once. */
-function sharedCard(hang: HangRecord, card: HangCard): HangCard {
-  const cards = cardsMadeOf.get(hang) ?? [];
-  const same = cards.find((other) => isSameCard(card, other));
-  if (!same) cardsMadeOf.set(hang, [...cards, deepFreeze(card)]);
-  return same ?? card;
 }
 
 export async function viewAirport(
@@ -61,7 +44,7 @@ export async function viewAirport(
       list: hangs,
       show(hang) {
         const card = cardFor(hang, hangViewer);
-        return card && isLive(card.state) ? sharedCard(hang, card) : null;
+        return card && isLive(card.state) ? card : null;
       },
     },
   };
