@@ -7,7 +7,7 @@ export default defineConfig({
   globalSetup: './support/global-setup.ts',
   // Each test has a server of its own, so any may run beside any other.
   fullyParallel: true,
-  workers: '100%',
+  workers: '75%',
   retries: 0,
   forbidOnly: true,
   timeout: 180_000,

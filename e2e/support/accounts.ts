@@ -6,7 +6,7 @@ import {
   routes,
   type AnyRouteInput,
   type HangInput,
-  type ProfileInput,
+  type TypedProfile,
   type RouteInput,
   type RouteName,
   type RouteOutput,
@@ -46,7 +46,7 @@ export interface Account {
   at?: string | null;
 }
 
-interface MemberOptions extends Partial<ProfileInput> {
+interface MemberOptions extends Partial<TypedProfile> {
   /** An airport's code, or null for none. */
   at?: string | null;
   /** Null leaves the first choice unmade. */
@@ -54,7 +54,7 @@ interface MemberOptions extends Partial<ProfileInput> {
   membership?: boolean;
 }
 
-const usualProfile: ProfileInput = {
+const usualProfile: TypedProfile = {
   displayName: 'Ana Silva',
   birthDate: '1992-03-14',
   gender: 'woman',
@@ -80,14 +80,14 @@ export function accountsOn(server: Server) {
   const staff = (which: 0 | 1 = 0) => (staffSessions[which] ??= newcomer(STAFF_EMAILS[which]));
 
   /** With a profile, and no photos yet. */
-  async function unverified(profile: Partial<ProfileInput> = {}) {
+  async function unverified(profile: Partial<TypedProfile> = {}) {
     const account = await newcomer();
     await account.api.putProfile({ body: { ...usualProfile, ...profile } });
     return account;
   }
 
   /** Waiting in the review queue. */
-  async function applicant(profile: Partial<ProfileInput> = {}) {
+  async function applicant(profile: Partial<TypedProfile> = {}) {
     const account = await unverified(profile);
     const form = new FormData();
     for (const kind of photoKinds) {

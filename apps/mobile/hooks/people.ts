@@ -1,6 +1,6 @@
 import {
   reportInput,
-  type BlockedPerson,
+  type PersonAtBlock,
   type Page,
   type Person,
   type ReportTarget,
@@ -49,7 +49,7 @@ export function useShownHang(id: string): UseQueryResult<ShownHangDetail> {
   });
 }
 
-export function useBlockedPeople(): PagedQuery<Page<BlockedPerson>> {
+export function useBlockedPeople(): PagedQuery<Page<PersonAtBlock>> {
   const { api } = useAccount();
   return usePagedQuery(keys.blocks, (cursor) => api.listBlocks({ query: { cursor } }));
 }

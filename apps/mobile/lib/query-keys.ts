@@ -1,4 +1,4 @@
-import type { PostType, SharedContext } from '@crew-meetup/shared';
+import type { PostType } from '@crew-meetup/shared';
 
 /** Every cached resource. A key that isn't a function also covers the keys that start with it. */
 export const keys = {
@@ -13,8 +13,6 @@ export const keys = {
   airport: ['content', 'airport'],
   homes: ['content', 'airport', 'home'],
   home: (airport: string | null) => ['content', 'airport', 'home', airport] as const,
-  moreCrew: (airport: string | null) => ['content', 'airport', 'crew', airport] as const,
-  moreHangs: (airport: string | null) => ['content', 'airport', 'hangs', airport] as const,
   hangs: ['content', 'hang'],
   hang: (id: string) => ['content', 'hang', id] as const,
   messages: (hangId: string) => ['content', 'messages', hangId] as const,
@@ -24,13 +22,9 @@ export const keys = {
   feed: (type?: PostType) => ['content', 'feed', type ?? 'all'] as const,
   post: (id: string) => ['content', 'post', id] as const,
   comments: (postId: string) => ['content', 'comments', postId] as const,
-  person: (id: string, context: SharedContext) => ['content', 'person', id, context] as const,
 
   staff: ['staff'],
-  queue: ['staff', 'queue'],
   reports: ['staff', 'reports'],
   suspensions: ['staff', 'suspensions'],
   founding: ['staff', 'founding'],
-  allHistory: ['staff', 'history'],
-  history: (only?: 'decisions' | 'views') => ['staff', 'history', only ?? 'all'] as const,
 } as const;

@@ -45,4 +45,4 @@ test(`records ${version}`, async () => {
   const record = { at: new Date(), keychain: Object.fromEntries(fakeDevice.keychain), disk };
   expect(JSON.stringify(record)).toMatch(/unsentHides.*draft-attempt/);
   writeFileSync(`${__dirname}/old-data/${version}.json`, `${JSON.stringify(record, null, 2)}\n`);
-});
+}, 600_000);

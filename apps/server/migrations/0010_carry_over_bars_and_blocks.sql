@@ -1,5 +1,3 @@
--- Custom SQL migration file, put your code below! --
---> statement-breakpoint
 INSERT INTO "former_accounts" ("id", "mailbox_hash", "suspended_at")
 SELECT gen_random_uuid(), "identifier_hash", "suspended_at" FROM "barred_identifiers";
 --> statement-breakpoint

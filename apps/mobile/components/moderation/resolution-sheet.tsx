@@ -19,7 +19,7 @@ export function ResolutionSheet({ reported, action, onClose }: ResolutionSheetPr
   const hiding = useHiding();
 
   /** Words with no known author have no record to undo it from. */
-  function nextStep(): ToastOptions['action'] {
+  function toastAction(): ToastOptions['action'] {
     if (action === 'dismiss' || targetType === 'user') return undefined;
     return authorId
       ? { label: t('moderation.reports.openRecord'), onPress: () => openRecord(authorId) }
@@ -31,7 +31,7 @@ export function ResolutionSheet({ reported, action, onClose }: ResolutionSheetPr
   const resolution = useResolution(reported, {
     close: onClose,
     onResolved: () =>
-      showToast(t(`moderation.reports.done.${action}`), { tone: 'good', action: nextStep() }),
+      showToast(t(`moderation.reports.done.${action}`), { tone: 'good', action: toastAction() }),
   });
   return (
     <ConfirmSheet

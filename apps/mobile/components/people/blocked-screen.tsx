@@ -1,4 +1,4 @@
-import { personSchema, type BlockedPerson } from '@crew-meetup/shared';
+import { personSchema, type PersonAtBlock } from '@crew-meetup/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedScreen } from '@/components/data/paged-screen';
@@ -15,7 +15,7 @@ import { space } from '@/theme';
 import { OnlineButton } from './online-button';
 
 interface BlockedCardProps {
-  person: BlockedPerson;
+  person: PersonAtBlock;
   onUnblock: (person: NamedPerson) => void;
 }
 

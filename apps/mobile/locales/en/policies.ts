@@ -74,7 +74,7 @@ export const policies = {
       },
       stays: {
         title: 'What stays',
-        body: 'Posts, comments and messages, under “Former member”: delete posts and comments first if you want them gone. Open reports about you, until they are resolved. And scrambled forms of your details, so that a suspension or a block can’t be shed by signing up again.',
+        body: 'Posts, comments and messages, under “Former member”: delete posts and comments first if you want them gone. Open reports about you, until they are resolved. And scrambled forms of your address, name and birth date: for 30 days, and for as long as a suspension, a report, a block or a revoked badge applies, so that signing up again sheds none.',
       },
       billing: {
         title: 'Cancel your membership too',

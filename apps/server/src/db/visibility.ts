@@ -9,7 +9,7 @@ import { users } from './schema';
 /** True of a `users` row that other members may see at all. */
 export const inGoodStanding = sql<boolean>`(${users.status} = 'verified' and ${users.suspendedAt} is null)`;
 
-export const firstName = sql<string>`${users.profile} ->> 'firstName'`;
+const firstName = sql<string>`${users.profile} ->> 'firstName'`;
 
 /** All that one member may learn of another, from a `users` row. */
 export const asPerson = sql<Person>`json_build_object(

@@ -21,7 +21,7 @@ export const profileInput = z.object({
   role: z.enum(crewRoles, problem('role_required')),
   homeBaseIata: airportCode,
 });
-export type ProfileInput = z.output<typeof profileInput>;
+export type TypedProfile = z.output<typeof profileInput>;
 
 export const profileSchema = z.object({
   /** As on the badge. Only the member and staff see it. */

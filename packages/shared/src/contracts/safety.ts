@@ -43,12 +43,12 @@ const shownHangDetailSchema = hangHeadingSchema.extend({
 export type ShownHangDetail = z.output<typeof shownHangDetailSchema>;
 
 /** As they were at the block. Of a deleted account only the id is left, with an empty first name. */
-const blockedPersonSchema = personSchema.partial({
+const personAtBlockSchema = personSchema.partial({
   airlineCode: true,
   role: true,
   homeBaseIata: true,
 });
-export type BlockedPerson = z.output<typeof blockedPersonSchema>;
+export type PersonAtBlock = z.output<typeof personAtBlockSchema>;
 
 const sharedContextQuery = z.object({
   via: z.enum(['airport', 'hang', 'post', 'comment']),
@@ -77,7 +77,7 @@ export const safetyRoutes = {
       'The people you blocked, as they were then, latest first. A deleted account has an empty first name.',
     access: 'active',
     query: pageQuery,
-    output: pageOf(blockedPersonSchema),
+    output: pageOf(personAtBlockSchema),
   },
   block: {
     method: 'PUT',

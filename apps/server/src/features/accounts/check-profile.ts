@@ -5,7 +5,7 @@ import {
   guessFirstName,
   problems,
   type Profile,
-  type ProfileInput,
+  type TypedProfile,
 } from '@crew-meetup/shared';
 import { airlineByCode } from '@crew-meetup/shared/airlines';
 import { airportByCode } from '@crew-meetup/shared/airports';
@@ -21,7 +21,7 @@ function impliedFirstName(displayName: string, stored?: Profile | null): string 
 }
 
 /** The checks that the schema can't make. Returns the profile to store. */
-export function checkProfile(input: ProfileInput, now: Date, stored?: Profile | null): Profile {
+export function checkProfile(input: TypedProfile, now: Date, stored?: Profile | null): Profile {
   const { displayName, firstName = impliedFirstName(displayName, stored) } = input;
   const dateProblem = birthDateProblem(input.birthDate, now);
   if (dateProblem === 'under_18') {
