@@ -50,7 +50,7 @@ export function useSeenUpTo(hangId: string, newestInView: number | undefined): n
   useEffect(() => {
     if (seq === 0 || !isOnline) return;
     // After a failure the messages stay unread, until the next message or visit.
-    api.markThreadRead({ params: { id: hangId }, body: { seq } }).catch(() => undefined);
+    api.setReadMark({ params: { id: hangId }, body: { seq } }).catch(() => undefined);
   }, [api, hangId, seq, isOnline]);
   return seq;
 }

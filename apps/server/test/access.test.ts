@@ -46,7 +46,7 @@ getPerson         401 ver ver ver sus ok  ok  404 ver
 createHang        401 ver ver ver sus 402 ok  ok  ver
 getHang           401 ver ver ver sus ok  ok  404 ver
 listMessages      401 ver ver ver sus 404 404 404 ver
-markThreadRead    401 ver ver ver sus 404 404 404 ver
+setReadMark    401 ver ver ver sus 404 404 404 ver
 getShownHang      401 ver ver ver sus 404 404 404 ver
 listShownHangs    401 ver ver ver sus ok  ok  ok  ver
 waitForSpot       401 ver ver ver sus 402 ok  404 ver
@@ -152,7 +152,7 @@ async function inputsAbout(owner) {
         (name) => [name, on(hang)],
       ),
     ),
-    markThreadRead: on(hang, { body: { seq: 1 } }),
+    setReadMark: on(hang, { body: { seq: 1 } }),
     getShownHang: on(hang),
     deleteComment: on(await owner.createComment(on(post, { body: { body: 'Mine' } }))),
     deletePost: on(post),

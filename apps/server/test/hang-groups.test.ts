@@ -93,7 +93,7 @@ describe('the group sees itself form', () => {
 
 describe('unread messages', () => {
   const unreadOf = async (person) => (await myHangs(person))[0].unread;
-  const read = (person, hang, seq) => person.markThreadRead(on(hang, { body: { seq } }));
+  const read = (person, hang, seq) => person.setReadMark(on(hang, { body: { seq } }));
 
   test('are others’ words alone, counted past a page, and the mark never goes back or ahead', async () => {
     const [ann, bea, cat] = await world.members('Ann', 'Bea', 'Cat');

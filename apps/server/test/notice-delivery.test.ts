@@ -100,7 +100,7 @@ test('each kind of news reaches whom it concerns, unless it stopped being true f
 test('unread messages make one email for a thread until it is read', async () => {
   const { ann, bea, hang } = await annHostsBea();
   const writer = await world.socketOf(ann);
-  const read = ({ seq }) => bea.markThreadRead(on(hang, { body: { seq } }));
+  const read = ({ seq }) => bea.setReadMark(on(hang, { body: { seq } }));
   await read(await writer.say(hang, 'Seen at once'));
   expect(await sentAfter()).toEqual([]);
   await writer.say(hang, 'One');

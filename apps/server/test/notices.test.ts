@@ -101,7 +101,7 @@ test('reading a thread to its end reads the notices that it has lines for', asyn
   const hang = await world.hang(ann, {}, bea);
   await ann.changeHang(on(hang, { body: { startAt: inMinutes(60) } }));
   const noticeAfterReading = async (seq) => {
-    await bea.markThreadRead(on(hang, { body: { seq } }));
+    await bea.setReadMark(on(hang, { body: { seq } }));
     return (await bea.listNotices()).items[0];
   };
   expect((await noticeAfterReading(1)).readAt).toBeNull();

@@ -28,7 +28,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 const hangId = idOf(100);
 const emit = (frame) => act(async () => fakeSocket.emit(frame));
 
-const marks = () => fakeServer.calls('markThreadRead').map(({ body }) => body.seq);
+const marks = () => fakeServer.calls('setReadMark').map(({ body }) => body.seq);
 
 async function openThread(messages = [], hang = {}) {
   fakeServer.reply('getHang', aHang({ relation: 'guest', ...hang }));

@@ -45,7 +45,7 @@ export const threadRoutes = {
     query: pageQuery.extend({ after: position.optional() }),
     output: pageOf(messageSchema),
   },
-  markThreadRead: {
+  setReadMark: {
     access: 'member',
     params: idParams,
     method: 'PUT',

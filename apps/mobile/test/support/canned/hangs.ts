@@ -52,5 +52,5 @@ export const hangsReplies = {
   getHang: ({ params }) => aHang({ id: params.id }),
   listMyHangs: pageOf([]),
   listMessages: pageOf([]),
-  markThreadRead: done,
+  setReadMark: done,
 };

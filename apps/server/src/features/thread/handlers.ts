@@ -1,2 +1,2 @@
-export { markThreadRead } from './read-marks';
+export { setReadMark } from './read-marks';
 export { listMessages } from './thread';

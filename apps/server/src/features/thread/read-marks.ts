@@ -6,7 +6,7 @@ import { unreadCounts } from '../hangs/unread';
 import { forgetHangNotices, markHangNoticesRead } from '../notices/marking';
 import { threadEndFor } from './thread';
 
-export const markThreadRead: Handler<'markThreadRead'> = (context, { viewer, params, body }) =>
+export const setReadMark: Handler<'setReadMark'> = (context, { viewer, params, body }) =>
   // Locked, or a message written meanwhile would rely on a notice that is about to go.
   withLockedHang(context, params.id, async (work) => {
     const { id: hangId } = params;
