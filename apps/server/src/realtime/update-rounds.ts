@@ -13,17 +13,19 @@ const FEWEST_PER_STEP = 50;
 
 const pause = (ms: number): Promise<void> => sleep(ms, undefined, { ref: false });
 
-/** While the database is slow, updates must not pile up behind one another. */
+/** A socket that is busy with its own frames waits for the next round, or it would hold this one up. */
 const isDue = ({ subscriptions, viewer, inTurn }: Connection): boolean =>
-  subscriptions.size > 0 && isMember(viewer) && inTurn.pendingCount === 0;
+  subscriptions.size > 0 && isMember(viewer) && inTurn.activeCount === 0;
 
 /** Runs every socket's subscriptions once a round, a few sockets at a time. Returns how to stop. */
 export function startUpdateRounds(hub: Hub): () => void {
   let isStopped = false;
 
-  function update(connections: Connection[]): void {
-    Promise.all(connections.filter(isDue).map((one) => one.inTurn(() => hub.update(one)))).catch(
-      (err: unknown) => hub.context.log.warn({ err }, 'Open screens were not brought up to date'),
+  async function update(connections: Connection[]): Promise<void> {
+    await Promise.all(
+      connections.filter(isDue).map((one) => one.inTurn(() => hub.update(one))),
+    ).catch((err: unknown) =>
+      hub.context.log.warn({ err }, 'Open screens were not brought up to date'),
     );
   }
 
@@ -34,12 +36,10 @@ export function startUpdateRounds(hub: Hub): () => void {
         FEWEST_PER_STEP,
         Math.ceil((due.length * STEP_MS) / LONGEST_ROUND_MS),
       );
-      await Promise.all([
-        pause(SHORTEST_ROUND_MS),
-        ...chunk(due, perStep).map((some, step) =>
-          pause((step + 1) * STEP_MS).then(() => update(some)),
-        ),
-      ]);
+      const shortestRound = pause(SHORTEST_ROUND_MS);
+      // One step at a time, so that on an overloaded server requests get a turn between two.
+      for (const some of chunk(due, perStep)) await Promise.all([pause(STEP_MS), update(some)]);
+      await shortestRound;
     }
   }
 
