@@ -222,7 +222,7 @@ describe('events', () => {
     await ann.socket.say(hang, 'One');
     const { seq } = await ann.socket.say(hang, 'Two');
     await expect.poll(unread).toBe(2);
-    await bea.markThreadRead(on(hang, { body: { seq } }));
+    await bea.setReadMark(on(hang, { body: { seq } }));
     await expect.poll(unread).toBe(0);
   });
 

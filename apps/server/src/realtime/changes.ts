@@ -12,8 +12,11 @@ export type Held = number | Record<string, number[]>;
 /** A field whose value at the client isn't known. */
 const UNKNOWN = Symbol();
 
-/** Most values are the very same ones as before, which is far quicker to see. */
-const isSame = (a: unknown, b: unknown): boolean => a === b || isEqual(a, b);
+const isEmptyList = (value: unknown): boolean => Array.isArray(value) && value.length === 0;
+
+/** The first two tests settle most values, far quicker than the third. */
+const isSame = (a: unknown, b: unknown): boolean =>
+  a === b || (isEmptyList(a) && isEmptyList(b)) || isEqual(a, b);
 
 /**
  * Only what the schema lets through is compared or sent, so a private field can neither slip out

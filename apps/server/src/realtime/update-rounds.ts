@@ -5,11 +5,11 @@ import type { Connection } from './connection';
 import type { Hub } from './hub';
 
 const SHORTEST_ROUND_MS = 1_000;
-/** Half of the 10 s in which someone who hides must be off every screen. */
-const LONGEST_ROUND_MS = 5_000;
+/** Leaves the network 3 of the 10 s in which someone who hides must be off every screen. */
+const LONGEST_ROUND_MS = 7_000;
 const STEP_MS = 100;
 /** Their accounts are read in one query. */
-const FEWEST_PER_STEP = 50;
+const FEWEST_PER_STEP = 20;
 
 const pause = (ms: number): Promise<void> => sleep(ms, undefined, { ref: false });
 

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@crew-meetup/shared';
 import { LRUCache } from 'lru-cache';
-import pLimit, { type LimitFunction } from 'p-limit';
 import type { Events } from '../../adapters/events';
 
 export interface Listed<Item> {
@@ -36,9 +35,10 @@ export interface AirportLists<Item> {
 }
 
 interface Entry<Item> {
+  /** Each is made from the one before it, and all who ask meanwhile share it. */
   list: Promise<AirportList<Item>>;
-  /** So that an older load never lands on a newer one. */
-  inTurn: LimitFunction;
+  /** `list` has yet to take the changes below, so it will include any more that come. */
+  isUpdateWaiting: boolean;
   changedIds: Set<string>;
   changedAccounts: Set<string>;
   /** No item lapses before this. */
@@ -91,7 +91,7 @@ export function cacheByAirport<Item>(
     }
     const entry: Entry<Item> = {
       list: load(airportIata, now).then(listOf),
-      inTurn: pLimit(1),
+      isUpdateWaiting: false,
       changedIds: new Set(),
       changedAccounts: new Set(),
       firstLapseAt: 0,
@@ -104,7 +104,9 @@ export function cacheByAirport<Item>(
   }
 
   async function update(entry: Entry<Item>, airportIata: string): Promise<AirportList<Item>> {
+    entry.isUpdateWaiting = true;
     const list = await entry.list;
+    entry.isUpdateWaiting = false;
     const now = clock();
     const due = takeDueIds(entry, list, now.getTime());
     if (due.size === 0) return list;
@@ -117,14 +119,13 @@ export function cacheByAirport<Item>(
     read(airportIata) {
       const now = clock();
       const entry = entryFor(airportIata, now);
-      return entry.inTurn(() => {
-        const { changedIds, changedAccounts, firstLapseAt } = entry;
-        if (changedIds.size > 0 || changedAccounts.size > 0 || firstLapseAt <= now.getTime()) {
-          entry.list = update(entry, airportIata);
-          entry.list.catch(() => entries.delete(airportIata));
-        }
-        return entry.list;
-      });
+      const { changedIds, changedAccounts, firstLapseAt } = entry;
+      const isDue = changedIds.size + changedAccounts.size > 0 || firstLapseAt <= now.getTime();
+      if (isDue && !entry.isUpdateWaiting) {
+        entry.list = update(entry, airportIata);
+        entry.list.catch(() => entries.delete(airportIata));
+      }
+      return entry.list;
     },
     itemChanged: (airportIata, id) => void entries.peek(airportIata)?.changedIds.add(id),
     accountChanged: (userId) => entries.forEach((entry) => entry.changedAccounts.add(userId)),
