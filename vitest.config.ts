@@ -21,6 +21,8 @@ const tests = [
     project(engine, 'apps/server/test/*.test.ts', {
       globalSetup: setUp(engine),
       provide: { engine },
+      // Files share a process, which loads the server and compiles PGlite once.
+      isolate: false,
     }),
   ),
   project('operations', 'apps/server/test/operations/*.test.ts', withRealProcesses),

@@ -13,7 +13,6 @@ import { Row } from '@/components/ui/flex';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/account';
 import { useComments, usePost, type Writing } from '@/hooks/community';
 import { useNow } from '@/hooks/now';
 import { usePullRefresh } from '@/hooks/refresh';
@@ -27,7 +26,6 @@ import { WritingActionButton, WritingActionSheet } from './writing-action';
 export function PostScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const me = useMe();
   const now = useNow();
   const leave = useLeave();
   const query = usePost(id);
