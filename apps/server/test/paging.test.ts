@@ -27,6 +27,10 @@ test('each row’s cursor gives exactly the rows after it, through ties and micr
   }
 });
 
-test.each(['', '50', 'null', '[true]', '[true,1e300,1,"x"]'])('the cursor %j is refused', (sortKey) =>
-  expect(() => order.after(bySortKey({ sortKey }))).toThrow('cursor: Use a value from an earlier answer'),
+test.each(['', '50', 'null', '[true]', '[true,1e300,1,"x"]'])(
+  'the cursor %j is refused',
+  (sortKey) =>
+    expect(() => order.after(bySortKey({ sortKey }))).toThrow(
+      'cursor: Use a value from an earlier answer',
+    ),
 );

@@ -34,7 +34,8 @@ export async function openSocket(url, protocols, options) {
     while (received().length === 0) await once(socket, 'message');
     return {
       received,
-      now: () => (received().at(-1).type === 'changes' ? received().reduce(applyChanges, {}) : null),
+      now: () =>
+        received().at(-1).type === 'changes' ? received().reduce(applyChanges, {}) : null,
     };
   }
   return {
