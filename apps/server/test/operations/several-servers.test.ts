@@ -80,7 +80,9 @@ test('when one of two servers is killed during a chat, its client catches up on 
   again.say('Bea 10');
   await expect.poll(again.heard).toContain('Bea 10');
 
-  const stored = (await ada.must('listMessages', { params })).items.map(({ body }) => body);
+  const [joined, ...written] = (await ada.must('listMessages', { params })).items;
+  expect(joined.kind).toBe('joined');
+  const stored = written.map(({ body }) => body);
   expect([...stored].sort()).toEqual(
     ['Ada 0', 'Ada 9', 'Bea 10', ...outbox.map(({ body }) => body)].sort(),
   );
