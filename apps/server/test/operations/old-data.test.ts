@@ -44,6 +44,9 @@ describe.each(releases.flatMap((release) => ['embedded', 'postgres'].map((on) =>
   (release, engine) => {
     const file = (name) => join(oldData, release, name);
     const { at, community, lasting, fleeting } = JSON.parse(readFileSync(file('answers.json')));
+    // It stored a deleted account's suspension, but didn't list it.
+    if (release === '0.1.0')
+      lasting['staff: listSuspensions'].items.unshift({ deleted: true, displayName: null });
 
     test('its database opens and reads back', async () => {
       const site = await createBlankSiteOn(engine);
