@@ -12,4 +12,5 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+// The time-out only ends a test that hangs. With no cache, a file's first test also compiles the app.
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 600_000 };
