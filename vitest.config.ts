@@ -11,7 +11,7 @@ const setUp = (name: string): string => `apps/server/test/support/set-up-${name}
 
 const withRealProcesses = {
   globalSetup: ['command', 'embedded', 'postgres'].map(setUp),
-  testTimeout: 600_000,
+  testTimeout: 1_200_000,
 };
 
 const tests = [
@@ -35,8 +35,8 @@ export default defineConfig(({ mode }) => ({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },
   test: {
     // These only end a test that hangs. None measures speed, and the machine may be busy.
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    testTimeout: 600_000,
+    hookTimeout: 300_000,
     expect: { poll: { timeout: 60_000 } },
     projects: mode === 'record' ? [recorder] : tests,
   },

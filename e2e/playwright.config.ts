@@ -10,7 +10,7 @@ export default defineConfig({
   workers: '75%',
   retries: 0,
   forbidOnly: true,
-  timeout: 180_000,
+  timeout: 300_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {

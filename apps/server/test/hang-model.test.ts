@@ -265,4 +265,4 @@ test('random sequences of actions and clock moves agree with a model of the rule
       ].map((outcome) => `join ${outcome}`),
     ]),
   );
-}, 300_000);
+});

@@ -143,7 +143,7 @@ test('no route answers malformed input with a 500', async () => {
   }
   expect([...statuses]).toEqual(expect.arrayContaining([200, 400, 404, 409]));
   expect((await raj.getMe()).status).toBe('verified');
-}, 300_000);
+});
 
 test('no socket frame, however malformed, is a fault or closes the socket', async () => {
   const { raj, hang } = await setScene();
