@@ -7,6 +7,7 @@ import first from './old-data/0.1.0.json';
 import {
   aHang,
   aHome,
+  aMember,
   aPost,
   fakeDevice,
   fakeServer,
@@ -16,7 +17,7 @@ import {
   pageOf,
   passTime,
   press,
-  reopenApp,
+  remountApp,
 } from './support/app';
 
 test(`records ${version}`, async () => {
@@ -27,6 +28,7 @@ test(`records ${version}`, async () => {
   const hang = aHang({ relation: 'guest' });
   fakeServer.reply('getHome', aHome({ hangs: [hang] }));
   fakeServer.reply('getHang', hang);
+  fakeServer.reply('getMe', aMember({ presentAt: 'LHR' }));
   fakeServer.reply('listMyHangs', ({ query }) => pageOf(query.when === 'upcoming' ? [hang] : []));
   fakeServer.reply('listPosts', pageOf([aPost()]));
   for (const write of ['setVisibility', 'createPost']) fakeServer.fail(write, 'internal');
@@ -35,7 +37,7 @@ test(`records ${version}`, async () => {
   await openApp('/', { me: null });
   for (const url of ['/my-hangs', '/base', `/hangs/${hang.id}/thread`, '/posts/new']) {
     await passTime(100);
-    await reopenApp(url);
+    await remountApp(url);
   }
   await fill('Title', 'Osaka');
   await press('Post');
