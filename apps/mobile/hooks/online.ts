@@ -10,6 +10,11 @@ export const { probeServer } = deviceSession;
 
 export const useOnline = (): boolean => useSyncExternalStore(onOnlineChange, isOnline);
 
+/** One dropped request makes the app offline until its next probe, which a Retry needn't wait for. */
+export async function recheckOffline(): Promise<void> {
+  if (!isOnline()) await probeServer();
+}
+
 /** True when a write can go ahead. Otherwise it tells the member why not. */
 export function requireOnline(): boolean {
   if (isOnline()) return true;

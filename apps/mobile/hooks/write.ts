@@ -7,7 +7,7 @@ import { t } from '@/lib/i18n';
 import { reportCrash } from '@/services/crash-reports';
 import { dismissToast, showToast } from '@/stores/toasts';
 import { useAccountIfAny } from './account';
-import { requireOnline } from './online';
+import { recheckOffline, requireOnline } from './online';
 
 export interface WriteOptions<Input, Output> {
   /** Runs wherever the member is by then: for the cache, and for saying that it is done. */
@@ -75,7 +75,7 @@ export function useWrite<Output, Input = void>(
     const message = describeFailedWrite(error);
     const canRetry = isInFront.current && error instanceof Failure && error.kind !== 'refused';
     if (!canRetry) return void showToast(message, { tone: 'danger' });
-    const onPress = (): void => void (latest.current.retry ?? run)(input);
+    const onPress = (): void => void recheckOffline().then(() => (latest.current.retry ?? run)(input));
     retryToast.current = showToast(message, {
       tone: 'danger',
       action: { label: t('common.retry'), onPress },

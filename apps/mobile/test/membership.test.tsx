@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { useToasts } from '@/stores/toasts';
 import { aMember, fakeServer, landsOn, openApp, press } from './support/app';
 
 const unpaid = aMember({ entitlement: { plan: 'none', active: false, expiresAt: null } });
@@ -49,4 +50,19 @@ test('Restore records a purchase that never reached the server', async () => {
   await screen.findByText('Your membership is restored.');
   const [lost, restored] = fakeServer.calls('recordPurchase');
   expect(restored.body).toEqual(lost.body);
+});
+
+test('Retry straight after a dropped request sends it again, without waiting to be online', async () => {
+  await openMembership();
+  const answerProbes = fakeServer.delay('getHealth');
+  fakeServer.fail('*', 'offline');
+  await press(/^Buy Monthly/);
+  await screen.findByText(/can’t tell whether this went through/);
+  fakeServer.recover();
+  recordPurchases();
+  await act(async () => useToasts.getState().toasts.at(-1).action.onPress());
+  await act(async () => answerProbes());
+  await screen.findByText('Your membership is active.');
+  const [lost, again] = fakeServer.calls('recordPurchase');
+  expect(again.body).toEqual(lost.body);
 });
