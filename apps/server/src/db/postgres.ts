@@ -1,6 +1,6 @@
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Database, OpenOptions } from './database';
+import { drizzleOn, queriesOn } from './driver';
 import { migrate } from './migrations';
 import { postgresChannel } from './postgres-channel';
 
@@ -11,12 +11,6 @@ const STATEMENT_TIMEOUT_MS = 10_000;
 const LOCK_TIMEOUT_MS = 2_000;
 /** Frees the locks of a process that froze. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 5_000;
-
-// So that count(*) is a number on both engines. No stored integer comes near 2^53.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-
-const drizzleOn = (client: pg.Pool | pg.Client | pg.PoolClient): NodePgDatabase =>
-  drizzle({ client, casing: 'snake_case' });
 
 /** On a connection of its own, since a migration, or the wait for another's, may take long. */
 async function migrateOnce(config: pg.ClientConfig, options: OpenOptions): Promise<void> {
@@ -37,29 +31,6 @@ async function migrateOnce(config: pg.ClientConfig, options: OpenOptions): Promi
   } finally {
     await client.end();
   }
-}
-
-/**
- * Drizzle's own transaction on a pool keeps the connection for good if BEGIN fails, and returns it
- * to the pool, still inside the transaction, if ROLLBACK times out.
- */
-function transactionsOn(pool: pg.Pool): NodePgDatabase['transaction'] {
-  const handles = new WeakMap<pg.PoolClient, NodePgDatabase>();
-  return async (run, config) => {
-    const client = await pool.connect();
-    const handle = handles.get(client) ?? drizzleOn(client);
-    handles.set(client, handle);
-    let began = false;
-    try {
-      return await handle.transaction((tx) => {
-        began = true;
-        return run(tx);
-      }, config);
-    } finally {
-      const reusable = began && client.getTransactionStatus() === 'I';
-      client.release(!reusable);
-    }
-  };
 }
 
 export async function openPostgres(databaseUrl: string, options: OpenOptions): Promise<Database> {
@@ -86,19 +57,13 @@ export async function openPostgres(databaseUrl: string, options: OpenOptions): P
   // The pool doesn't listen to a connection that is lent out, whose error would end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
 
-  const db = drizzleOn(pool);
-  db.transaction = transactionsOn(pool);
   const channel = postgresChannel(pool, bounded, log);
   let closed: Promise<void> | undefined;
 
   return {
-    db,
+    ...queriesOn(pool),
     channel,
     freeDiskBytes: () => Infinity,
-    async query(text, values) {
-      const { rows, rowCount } = await pool.query(text, values);
-      return { rows, rowCount: rowCount ?? 0 };
-    },
     close: () => (closed ??= channel.close().then(() => pool.end())),
   };
 }
