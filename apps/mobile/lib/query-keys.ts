@@ -28,3 +28,6 @@ export const keys = {
   suspensions: ['staff', 'suspensions'],
   founding: ['staff', 'founding'],
 } as const;
+
+/** What live updates fetch again after a time without a connection, so that it is fetched once. */
+export const LIVE_KEYS = [keys.notices, keys.plans, keys.blocks, keys.content, keys.staff];

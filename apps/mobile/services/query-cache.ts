@@ -1,5 +1,6 @@
 import { hashKey, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { failureCode } from '@/lib/failure';
+import { LIVE_KEYS } from '@/lib/query-keys';
 import { SAVED_QUERIES_LIFETIME_MS } from '@/lib/saved-queries';
 
 export interface AnswerCache {
@@ -25,6 +26,7 @@ export function createAnswerCache(): AnswerCache {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  for (const key of LIVE_KEYS) queryClient.setQueryDefaults(key, { refetchOnReconnect: false });
 
   const running = new Map<string, { again: boolean; done: Promise<void> }>();
 

@@ -3,7 +3,7 @@ import { createEmitter, type Emitter } from '@/lib/emitter';
 import { parseJson } from '@/lib/json';
 import type { Link, LinkListener } from './socket-link';
 
-const PING_EVERY_MS = 20_000;
+const LONGEST_SILENCE_MS = 20_000;
 
 export interface Socket {
   /** Starts afresh, dropping any link and its backoff. */
@@ -26,27 +26,27 @@ export function createSocket(openLink: (listener: LinkListener) => Link): Socket
 
   let link: Link | undefined;
   let isOpen = false;
-  let awaitingPong = false;
-  let heartbeat: ReturnType<typeof setInterval> | undefined;
+  let silence: ReturnType<typeof setTimeout> | undefined;
 
   function setOpen(next: boolean): void {
     if (next === isOpen) return;
     isOpen = next;
-    awaitingPong = false;
-    clearInterval(heartbeat);
-    if (next) heartbeat = setInterval(ping, PING_EVERY_MS);
+    afterSilence(ping);
     openChanges.emit(next);
   }
 
   /** A link that died in a tunnel or a lift never closes by itself. */
+  function afterSilence(act: () => void): void {
+    clearTimeout(silence);
+    if (isOpen) silence = setTimeout(act, LONGEST_SILENCE_MS);
+  }
+
   function ping(): void {
-    if (awaitingPong) {
+    afterSilence(() => {
       socket.connect();
       losses.emit();
-    } else {
-      awaitingPong = true;
-      socket.send({ type: 'ping' });
-    }
+    });
+    socket.send({ type: 'ping' });
   }
 
   const socket: Socket = {
@@ -59,7 +59,7 @@ export function createSocket(openLink: (listener: LinkListener) => Link): Socket
           losses.emit();
         },
         onText(text) {
-          awaitingPong = false;
+          afterSilence(ping);
           // Frames that a newer server adds are skipped.
           const frame = serverFrameSchema.safeParse(parseJson(text)).data;
           if (frame) frames.emit(frame);

@@ -1,11 +1,9 @@
 import type { ServerFrame } from '@crew-meetup/shared';
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import { stopAll, type Unsubscribe } from '@/lib/emitter';
-import { keys } from '@/lib/query-keys';
+import { keys, LIVE_KEYS } from '@/lib/query-keys';
 import type { AccountServices } from './account-services';
 import { followShownAnswers } from './following';
-
-const EVERYTHING = [keys.me, keys.notices, keys.plans, keys.blocks, keys.content, keys.staff];
 
 function outdatedBy(frame: ServerFrame): QueryKey[] {
   switch (frame.type) {
@@ -38,10 +36,13 @@ export interface LiveUpdates {
 export function createLiveUpdates(services: AccountServices): LiveUpdates {
   const { socket, refresh, queryClient } = services;
   const { isOnline, onResume, onOnlineChange } = services.device;
+  let wasOffline = false;
 
   /** Frames may have been missed. Home is left out, since following it brings the difference. */
   function catchUp(): void {
-    const missed = EVERYTHING.flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
+    wasOffline = false;
+    const missed = [keys.me, ...LIVE_KEYS]
+      .flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
       .map(([queryKey]) => queryKey)
       .filter((queryKey) => !partialMatchKey(queryKey, keys.homes));
     void refresh(...missed);
@@ -55,8 +56,13 @@ export function createLiveUpdates(services: AccountServices): LiveUpdates {
       socket.onFrame(({ type }) => type === 'resync' && catchUp()),
       socket.onOpenChange((isOpen) => isOpen && catchUp()),
       // A refused handshake hides its status. Asking over REST ends a dead session and its retries.
-      socket.onLoss(() => void refresh(keys.me)),
-      onOnlineChange((online) => (online ? socket.connect() : socket.disconnect())),
+      // Some networks let no WebSocket through, so catching up can't wait for one.
+      socket.onLoss(() => (wasOffline ? catchUp() : void refresh(keys.me))),
+      onOnlineChange((online) => {
+        wasOffline = true;
+        if (online) socket.connect();
+        else socket.disconnect();
+      }),
       onResume(() => isOnline() && socket.connect()),
       socket.disconnect,
     );
