@@ -23,6 +23,8 @@ export type DomainEvent =
   /** A notice of theirs was read, changed or withdrawn. */
   | { type: 'notices'; userIds: string[] }
   | { type: 'account'; userId: string }
+  /** Of an account, only what its own devices know of its presence has changed. */
+  | { type: 'visibility'; userId: string }
   | { type: 'notice'; userId: string; noticeId: string }
   | { type: 'queue' }
   /** Other processes' events may have been missed. */

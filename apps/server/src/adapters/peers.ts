@@ -60,8 +60,10 @@ export async function joinPeers<Message>(
     send(message) {
       const json = JSON.stringify(message);
       if (waitingBytes + json.length >= PAYLOAD_BYTES) void flush();
-      if (waiting.length === 0)
+      // With no other process known, the next pulse is soon enough.
+      if (waiting.length === 0 && heard.size > 1) {
         setTimeout(() => waiting.length > 0 && void flush(), BATCH_DELAY_MS);
+      }
       waiting.push(json);
       waitingBytes += json.length + 1;
     },

@@ -13,6 +13,7 @@ import { admit, bearerTokenHash, type Viewer } from '../features/viewer';
 import type { Context } from '../features/context';
 import type { Call, HandlerOf } from '../features/handler';
 import { newIdFor } from '../features/new-id';
+import { serialiserFor } from './serialise';
 import { requireRoomForUpload, withUpload } from './uploads';
 
 declare module 'fastify' {
@@ -35,6 +36,7 @@ export function bindRoute<R extends Route>(
   handler: HandlerOf<R>,
 ): void {
   const { access, output } = route;
+  const serialise = output === 'jpeg' ? null : serialiserFor(output);
   const parseBody = (body: unknown): unknown => route.body && parseInput(route.body, body, 'body');
 
   async function answer(request: FastifyRequest): Promise<unknown> {
@@ -77,9 +79,8 @@ export function bindRoute<R extends Route>(
     },
     async handler(request, reply) {
       const result = await answer(request);
-      if (output === 'jpeg') return reply.type('image/jpeg').send(result);
-      // Only what the schema names, so that a private column can't slip out.
-      return output.parse(result);
+      reply.type(serialise ? 'application/json; charset=utf-8' : 'image/jpeg');
+      return serialise ? serialise(result) : result;
     },
   });
 }

@@ -19,6 +19,10 @@ export interface HttpOptions {
   webRoot?: string;
 }
 
+function unused(): never {
+  throw new Error('Declare the route’s schemas in its contract');
+}
+
 function readBodiesAsJson(app: FastifyInstance): void {
   app.removeAllContentTypeParsers();
   // Many clients name a type even when they send nothing.
@@ -49,6 +53,8 @@ export async function buildHttp(context: Context, options: HttpOptions): Promise
     // It would also cut the drain short, which has a deadline of its own.
     pluginTimeout: 0,
     frameworkErrors: sendError,
+    // Schemas are zod's. Fastify would otherwise load its own compilers at every start.
+    schemaController: { compilersFactory: { buildValidator: unused, buildSerializer: unused } },
   });
   app.decorateRequest('viewer', null);
   app.setErrorHandler(sendError);

@@ -8,6 +8,9 @@ const isObject = (value: unknown): value is object => typeof value === 'object' 
 const canNeverChange = (value: unknown): boolean =>
   !isObject(value) || (Object.isFrozen(value) && Object.values(value).every(canNeverChange));
 
+/** V8 keeps a result of `JSON.stringify` as a tree of pieces, which is slow to copy again and again. */
+const inOnePiece = (json: string): string => Buffer.from(json).toString();
+
 const plainWriter =
   (schema: z.ZodType): Write =>
   (value) =>
@@ -17,10 +20,10 @@ function listWriter(itemSchema: z.ZodType): Write {
   const write = plainWriter(itemSchema);
   const written = new WeakMap<object, string>();
   function writeItem(item: unknown): string {
-    let text = isObject(item) ? written.get(item) : undefined;
-    if (text !== undefined) return text;
-    text = write(item) ?? 'null';
-    if (isObject(item) && canNeverChange(item)) written.set(item, text);
+    const known = isObject(item) && written.get(item);
+    if (known) return known;
+    const text = write(item) ?? 'null';
+    if (isObject(item) && canNeverChange(item)) written.set(item, inOnePiece(text));
     return text;
   }
   return (items) => `[${(items as unknown[]).map(writeItem).join()}]`;

@@ -12,12 +12,6 @@ export type Held = number | Record<string, number[]>;
 /** A field whose value at the client isn't known. */
 const UNKNOWN = Symbol();
 
-const isEmptyList = (value: unknown): boolean => Array.isArray(value) && value.length === 0;
-
-/** The first two tests settle most values, far quicker than the third. */
-const isSame = (a: unknown, b: unknown): boolean =>
-  a === b || (isEmptyList(a) && isEmptyList(b)) || isEqual(a, b);
-
 /**
  * Only what the schema lets through is compared or sent, so a private field can neither slip out
  * nor cause a frame. Undefined when nothing differs.
@@ -30,7 +24,7 @@ function fieldChanges(
   let changes: FieldChanges | undefined;
   for (const name in shape) {
     const old = before?.[name];
-    if (isSame(old, after[name])) continue;
+    if (old === after[name] || isEqual(old, after[name])) continue;
     const schema = shape[name]!;
     const value = schema.parse(after[name]);
     if (old !== undefined && old !== UNKNOWN && isEqual(schema.parse(old), value)) continue;
@@ -79,7 +73,11 @@ export function differFor(schema: z.ZodObject, listNames: string[] = []): Differ
   const lists = listNames.map((name) => {
     const { element } = shape[name] as z.ZodArray<z.ZodObject>;
     delete shape[name];
-    return { name, element };
+    // After a restart every phone names the same items.
+    const checksums = new WeakMap<Item, number>();
+    const checksum = (item: Item): number =>
+      checksums.get(item) ?? checksums.set(item, checksumOf(element.parse(item))).get(item)!;
+    return { name, element, checksum };
   });
   return {
     between(before, after) {
@@ -95,10 +93,10 @@ export function differFor(schema: z.ZodObject, listNames: string[] = []): Differ
       if (typeof held === 'number' && held === checksumOf(schema.parse(answer))) return answer;
       const known: Fields = mapValues(shape, () => UNKNOWN);
       if (typeof held !== 'object') return known;
-      for (const { name, element } of lists) {
+      for (const { name, checksum } of lists) {
         const items = answer[name] as Item[];
-        const byChecksum = new Map(items.map((item) => [checksumOf(element.parse(item)), item]));
-        known[name] = held[name]?.map((checksum) => byChecksum.get(checksum));
+        const byChecksum = new Map(items.map((item) => [checksum(item), item]));
+        known[name] = held[name]?.map((sum) => byChecksum.get(sum));
       }
       return known;
     },

@@ -1,6 +1,7 @@
 import { limits, serverFrameSchema, type ServerFrame } from '@crew-meetup/shared';
 import type { LimitFunction } from 'p-limit';
 import type { WebSocket } from 'ws';
+import { z } from 'zod';
 import type { AirportView } from '../features/home/airport-view';
 import type { Member, Viewer } from '../features/viewer';
 
@@ -25,11 +26,13 @@ export interface Connection {
 
 export const isOpen = ({ socket }: Connection): boolean => socket.readyState === socket.OPEN;
 
+const frameSchema = z.compile(serverFrameSchema);
+
 /** Through the schema, as for REST, so that no private column can slip out. */
 export function sendToAll(connections: Iterable<Connection>, frame: ServerFrame): void {
   let text: string | undefined;
   for (const { socket } of connections) {
-    text ??= JSON.stringify(serverFrameSchema.parse(frame));
+    text ??= JSON.stringify(frameSchema.parse(frame));
     // A reader this far behind catches up over REST when it reconnects.
     if (socket.bufferedAmount > limits.socket.backlogBytes) socket.terminate();
     else socket.send(text);

@@ -1,5 +1,6 @@
 import type { Connection } from './connection';
 import type { Hub } from './hub';
+import { isUpdatedInRounds } from './update-rounds';
 
 const TICK_MS = 100;
 const TICKS_PER_ROUND = 300;
@@ -22,7 +23,7 @@ export function startHeartbeat(hub: Hub): () => void {
       }
       connection.answeredPing = false;
       connection.socket.ping();
-      void hub.refresh(connection);
+      if (!isUpdatedInRounds(connection)) void hub.refresh(connection);
     }
     if (tick % TICKS_PER_CATCH_UP === 0) {
       hub.rooms

@@ -1,4 +1,5 @@
 import { closeCodes } from '@crew-meetup/shared';
+import { throttle } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { WebSocket } from 'ws';
 import type { Context } from '../features/context';
@@ -16,6 +17,12 @@ export class Hub {
   readonly staff = new Set<Connection>();
   readonly byUser = new Groups<Connection>();
   readonly rooms: Rooms;
+  /** While the database is away, every socket fails in every round. */
+  readonly #warn = throttle(
+    (err: unknown) => this.context.log.warn({ err }, 'Sockets were not brought up to date'),
+    1_000,
+    { edges: ['leading'] },
+  );
 
   constructor(readonly context: Context) {
     this.rooms = new Rooms(context);
@@ -47,11 +54,7 @@ export class Hub {
   }
 
   enqueue(connection: Connection, task: () => unknown): Promise<unknown> {
-    return connection
-      .inTurn(task)
-      .catch((err: unknown) =>
-        this.context.log.warn({ err }, 'A socket was not brought up to date'),
-      );
+    return connection.inTurn(task).catch(this.#warn);
   }
 
   refresh(connection: Connection): Promise<unknown> {

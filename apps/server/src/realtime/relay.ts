@@ -42,6 +42,8 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
         return sendToAll(socketsOf(event.userIds), { type: `${event.type}_changed` });
       case 'account':
         return refreshAndTell(byUser.of(event.userId), 'account_changed');
+      case 'visibility':
+        return sendToAll(byUser.of(event.userId), { type: 'account_changed' });
       case 'notice':
         for (const connection of byUser.of(event.userId)) {
           void hub.enqueue(connection, async () => {

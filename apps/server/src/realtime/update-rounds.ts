@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, clamp } from 'es-toolkit';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isMember } from '../features/viewer';
 import type { Connection } from './connection';
@@ -7,42 +7,42 @@ import type { Hub } from './hub';
 const SHORTEST_ROUND_MS = 1_000;
 /** Leaves the network 3 of the 10 s in which someone who hides must be off every screen. */
 const LONGEST_ROUND_MS = 7_000;
-const STEP_MS = 100;
-/** Their accounts are read in one query. */
-const FEWEST_PER_STEP = 20;
+const ROUND_MS_PER_SOCKET = 5;
+/** Their accounts are read in one query, and requests get a turn between two steps. */
+const SOCKETS_PER_STEP = 40;
 
-const pause = (ms: number): Promise<void> => sleep(ms, undefined, { ref: false });
+const pauseUntil = (time: number): Promise<void> =>
+  sleep(Math.max(0, time - performance.now()), undefined, { ref: false });
 
-/** A socket that is busy with its own frames waits for the next round, or it would hold this one up. */
-const isDue = ({ subscriptions, viewer, inTurn }: Connection): boolean =>
-  subscriptions.size > 0 && isMember(viewer) && inTurn.activeCount === 0;
+export const isUpdatedInRounds = ({ subscriptions, viewer }: Connection): boolean =>
+  subscriptions.size > 0 && isMember(viewer);
 
-/** Runs every socket's subscriptions once a round, a few sockets at a time. Returns how to stop. */
-export function startUpdateRounds(hub: Hub): () => void {
-  let isStopped = false;
-
-  async function update(connections: Connection[]): Promise<void> {
+/** Spreads the steps evenly over the round. After a late one, the next follow without a pause. */
+async function runRound(hub: Hub): Promise<void> {
+  const due = [...hub.all].filter(isUpdatedInRounds);
+  const started = performance.now();
+  const roundMs = clamp(due.length * ROUND_MS_PER_SOCKET, SHORTEST_ROUND_MS, LONGEST_ROUND_MS);
+  const steps = chunk(due, SOCKETS_PER_STEP);
+  for (const [index, step] of steps.entries()) {
+    await pauseUntil(started + (roundMs * index) / steps.length);
     await Promise.all(
-      connections.filter(isDue).map((one) => one.inTurn(() => hub.update(one))),
-    ).catch((err: unknown) =>
-      hub.context.log.warn({ err }, 'Open screens were not brought up to date'),
+      step.map((connection) => {
+        // One that is busy with its own frames is updated after them, and holds up no other.
+        const isBusy = connection.inTurn.activeCount > 0;
+        const updated = hub.enqueue(connection, () => hub.update(connection));
+        return isBusy ? undefined : updated;
+      }),
     );
   }
+  await pauseUntil(started + roundMs);
+}
 
+/** Runs every socket's subscriptions once a round. Returns how to stop. */
+export function startUpdateRounds(hub: Hub): () => void {
+  let isStopped = false;
   async function run(): Promise<void> {
-    while (!isStopped) {
-      const due = [...hub.all].filter(isDue);
-      const perStep = Math.max(
-        FEWEST_PER_STEP,
-        Math.ceil((due.length * STEP_MS) / LONGEST_ROUND_MS),
-      );
-      const shortestRound = pause(SHORTEST_ROUND_MS);
-      // One step at a time, so that on an overloaded server requests get a turn between two.
-      for (const some of chunk(due, perStep)) await Promise.all([pause(STEP_MS), update(some)]);
-      await shortestRound;
-    }
+    while (!isStopped) await runRound(hub);
   }
-
   void run();
   return () => void (isStopped = true);
 }

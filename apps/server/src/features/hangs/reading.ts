@@ -1,10 +1,13 @@
-import type { Hang } from '@crew-meetup/shared';
-import { and, eq, not } from 'drizzle-orm';
+import type { Hang, Routes } from '@crew-meetup/shared';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
+import type { Db } from '../../db/database';
 import { endedIfStartedBy, liveAt, notOver, unreadCount } from '../../db/hang-conditions';
+import { prepare } from '../../db/prepared';
 import { hangMembers, hangs } from '../../db/schema';
 import { found } from '../../failure';
 import type { Context } from '../context';
-import type { Handler } from '../handler';
+import type { Call, Handler } from '../handler';
 import { bySortKey, keyset, PAGE_AND_ONE, toPage } from '../paging';
 import { airportOf } from '../presence/whereabouts';
 import type { Member } from '../viewer';
@@ -32,28 +35,42 @@ export async function hangDetailFor(
 export const getHang: Handler<'getHang'> = async (context, { viewer, params, claimedAirport }) =>
   hangDetailFor(context, found(await findHang(context.db, params.id)), viewer, claimedAirport);
 
-export const listMyHangs: Handler<'listMyHangs'> = async (context, call) => {
-  const { viewer } = call;
-  const { when, cursor } = call.query;
-  const now = context.clock();
-  const upcoming = notOver(endedIfStartedBy(now));
+type When = Call<Routes['listMyHangs']>['query']['when'];
+
+function selectOwnHangs(db: Db, when: When, cursor?: string) {
+  const upcoming = notOver(sql.placeholder('endedBy'));
+  const waiting = liveAt(sql.placeholder('now'));
   const direction = when === 'upcoming' || when === 'waiting' ? 'asc' : 'desc';
   const order = keyset([hangs.startAt, direction, 'time'], [hangs.id, 'asc', 'id']);
-  const rows = await context.db
+  return db
     .select({ ...hangColumns, unread: unreadCount, sortKey: order.sortKey })
     .from(hangs)
     .innerJoin(hangMembers, eq(hangMembers.hangId, hangs.id))
     .where(
       and(
-        eq(hangMembers.userId, viewer.id),
+        eq(hangMembers.userId, sql.placeholder('userId')),
         eq(hangMembers.standing, when === 'waiting' ? 'waiting' : 'seated'),
         not(hangs.hidden),
-        when && { upcoming, past: not(upcoming), waiting: liveAt(now) }[when],
+        when && { upcoming, past: not(upcoming), waiting }[when],
         order.after(cursor),
       ),
     )
     .orderBy(...order.orderBy)
     .limit(PAGE_AND_ONE);
+}
+
+const firstPageOf = memoize((when: When) =>
+  prepare(`own_hangs_${when ?? 'all'}`, (db) => selectOwnHangs(db, when)),
+);
+
+export const listMyHangs: Handler<'listMyHangs'> = async (context, call) => {
+  const { viewer } = call;
+  const { when, cursor } = call.query;
+  const now = context.clock();
+  const values = { userId: viewer.id, now, endedBy: endedIfStartedBy(now) };
+  const rows = await (cursor === undefined
+    ? firstPageOf(when)(context.db, values)
+    : selectOwnHangs(context.db, when, cursor).execute(values));
 
   const at = when === 'waiting' ? await airportOf(context, viewer, call.claimedAirport) : null;
   const hangViewer = hangViewerOf(viewer, now, at, at ? await context.listedCrew(at) : undefined);

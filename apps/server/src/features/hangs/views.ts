@@ -105,11 +105,17 @@ const personIn = (
     ? seat.person
     : null;
 
+const NO_NAMES: string[] = [];
+
+const guestNamesIn = (hang: HangRecord, hangViewer: HangViewer, access: HangAccess): string[] =>
+  hang.seats
+    .filter(({ userId }) => userId !== hang.hostId)
+    .flatMap((seat) => personIn(seat, hang, hangViewer, access)?.firstName ?? []);
+
 function toCard(hang: HangRecord, hangViewer: HangViewer, access: HangAccess): HangCard {
   const { id: viewerId } = hangViewer.viewer;
   const { state, seated } = access;
   const first = hang.seats[0];
-  const guests = seated ? hang.seats.filter(({ userId }) => userId !== hang.hostId) : [];
   return {
     id: hang.id,
     airportIata: hang.airportIata,
@@ -126,7 +132,7 @@ function toCard(hang: HangRecord, hangViewer: HangViewer, access: HangAccess): H
     ageMax: hang.ageMax,
     areaText: access.details ? hang.areaText : null,
     host: first?.userId === hang.hostId ? personIn(first, hang, hangViewer, access) : null,
-    guestNames: guests.flatMap((seat) => personIn(seat, hang, hangViewer, access)?.firstName ?? []),
+    guestNames: seated ? guestNamesIn(hang, hangViewer, access) : NO_NAMES,
     relation: seated ? (viewerId === hang.hostId ? 'host' : 'guest') : null,
     refusal: seated ? null : refusalFor(hang, hangViewer, state),
     waiting: isLive(state) && hang.waitingIds.includes(viewerId),

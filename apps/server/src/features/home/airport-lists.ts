@@ -50,8 +50,6 @@ interface Entry<Item> {
 
 /** For a change that no event tells of, such as a commit whose answer never came back. */
 const LIFETIME_MS = MINUTE_MS;
-/** An open Home reads its airport more often than this, so memory follows who is looking. */
-const UNREAD_LIFETIME_MS = 10_000;
 
 const listOf = <Item>(items: Listed<Item>[]): AirportList<Item> => ({
   sorted: items.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1)),
@@ -79,8 +77,7 @@ export function cacheByAirport<Item>(
 ): AirportLists<Item> {
   const entries = new LRUCache<string, Entry<Item>>({
     max: 1_000,
-    ttl: UNREAD_LIFETIME_MS,
-    updateAgeOnGet: true,
+    ttl: LIFETIME_MS,
     ttlAutopurge: true,
   });
 

@@ -1,11 +1,12 @@
 import { isLive, type HangCard, type Person } from '@crew-meetup/shared';
-import { blockedEitherWay, everyoneBlocked } from '../../db/visibility';
+import { everyoneBlocked } from '../../db/visibility';
 import type { Context } from '../context';
 import type { HangRecord } from '../hangs/records';
 import { cardFor, hangViewerOf, type HangViewer } from '../hangs/views';
 import type { Member } from '../viewer';
 import type { AirportList } from './airport-lists';
 import { homeCacheOf } from './cache';
+import { sharedCard } from './shared-cards';
 
 /** A cached list, with what one viewer gets of each item: null for one that they may not see. */
 export interface ViewedList<Item, Shown> {
@@ -30,21 +31,21 @@ export async function viewAirport(
   const cache = homeCacheOf(context);
   const [crew, hangs] = await Promise.all([cache.crew(iata), cache.hangs(iata)]);
   const hangViewer = hangViewerOf(viewer, context.clock(), iata, crew.byId);
-  const unseen = [viewer.id, ...everyoneBlocked(viewer.blocks)].filter((id) => crew.byId.has(id));
+  const unseen = new Set<Person>();
+  for (const id of [viewer.id, ...everyoneBlocked(viewer.blocks)]) {
+    const listed = crew.byId.get(id);
+    if (listed) unseen.add(listed.item);
+  }
   return {
     iata,
     hangViewer,
-    crewCount: crew.byId.size - new Set(unseen).size,
-    crew: {
-      list: crew,
-      show: (person) =>
-        person.id === viewer.id || blockedEitherWay(viewer.blocks, person.id) ? null : person,
-    },
+    crewCount: crew.byId.size - unseen.size,
+    crew: { list: crew, show: (person) => (unseen.has(person) ? null : person) },
     hangs: {
       list: hangs,
       show(hang) {
         const card = cardFor(hang, hangViewer);
-        return card && isLive(card.state) ? card : null;
+        return card && isLive(card.state) ? sharedCard(hang, card) : null;
       },
     },
   };

@@ -42,7 +42,7 @@ const crewIn =
     const rows = await selectCrew(db, { airportIata, seenAfter: earlier(now, lifetimeMs), ids });
     return rows.map(({ person, lastSeenAt }) => ({
       id: person.id,
-      item: person,
+      item: Object.freeze(person),
       sortKey: [foldText(person.firstName), person.id].join('\t'),
       userIds: [person.id],
       lapsesAt: lastSeenAt.getTime() + lifetimeMs,

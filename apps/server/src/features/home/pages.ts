@@ -33,7 +33,7 @@ export function pageOfList<Item, Shown>(
   const items: Shown[] = [];
   let lastKey = after;
   for (const { item, sortKey } of list.sorted) {
-    const shown = sortKey > after ? show(item) : null;
+    const shown = after === '' || sortKey > after ? show(item) : null;
     if (shown === null) continue;
     if (items.length === size) return { items, nextCursor: cursorsOf(context).memo(lastKey) };
     items.push(shown);

@@ -4,7 +4,7 @@ import { presence, users } from '../../db/schema';
 import type { Account } from '../accounts/rows';
 import type { Context } from '../context';
 import { transact, type Work } from '../transaction';
-import { lapsedBefore, type StoredPresence } from './views';
+import { lapsedBefore, liveAirportOf, type StoredPresence } from './views';
 
 // Each change here is made under the account's lock.
 
@@ -12,6 +12,17 @@ const userId = sql.placeholder('userId');
 const ownRow = eq(presence.userId, userId);
 const selectRow = prepare('presence', (db) => db.select().from(presence).where(ownRow));
 const deleteRow = prepare('delete_presence', (db) => db.delete(presence).where(ownRow).returning());
+const storeRow = prepare('store_presence', (db) => {
+  const stay = {
+    airportIata: sql`${sql.placeholder('airportIata')}`,
+    enteredAt: sql`${sql.placeholder('enteredAt')}`,
+    lastSeenAt: sql`${sql.placeholder('lastSeenAt')}`,
+  };
+  return db
+    .insert(presence)
+    .values({ userId, ...stay })
+    .onConflictDoUpdate({ target: presence.userId, set: stay });
+});
 const updateChoice = prepare('store_visibility', (db) =>
   db
     .update(users)
@@ -31,21 +42,19 @@ export async function unlist(work: Work, userId: string): Promise<void> {
   if (row) work.emit({ type: 'presence', airportIata: row.airportIata, userId });
 }
 
+/** Renews the stay in `stored` if it is live at this airport, and otherwise begins one. */
 export async function listAt(
-  work: Work,
-  userId: string,
-  airportIata: string,
+  { tx, now, emit }: Work,
+  { userId, airportIata }: Pick<StoredPresence, 'userId' | 'airportIata'>,
+  stored: StoredPresence | null,
 ): Promise<StoredPresence> {
-  const row = { userId, airportIata, enteredAt: work.now, lastSeenAt: work.now };
-  await unlist(work, userId);
-  await work.tx.insert(presence).values(row);
-  work.emit({ type: 'presence', airportIata, userId });
+  const stay = liveAirportOf(stored, now) === airportIata ? stored : null;
+  const row = { userId, airportIata, enteredAt: stay?.enteredAt ?? now, lastSeenAt: now };
+  await storeRow(tx, row);
+  if (stay) return row;
+  if (stored) emit({ type: 'presence', airportIata: stored.airportIata, userId });
+  emit({ type: 'presence', airportIata, userId });
   return row;
-}
-
-export async function renew({ tx, now }: Work, row: StoredPresence): Promise<StoredPresence> {
-  await tx.update(presence).set({ lastSeenAt: now }).where(eq(presence.userId, row.userId));
-  return { ...row, lastSeenAt: now };
 }
 
 /** Stores the choice under a new revision, which outdates every request that is still on its way. */
@@ -56,7 +65,7 @@ export async function revise(
 ): Promise<Account> {
   const revised = { ...account, ...choice, presenceRevision: account.presenceRevision + 1 };
   await updateChoice(work.tx, { ...revised, userId: account.id });
-  work.emit({ type: 'account', userId: account.id });
+  work.emit({ type: 'visibility', userId: account.id });
   return revised;
 }
 

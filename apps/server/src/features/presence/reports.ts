@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { DONE, type Handler } from '../handler';
 import { transact } from '../transaction';
 import type { Viewer } from '../viewer';
-import { findPresence, isOutdated, leaveAirport, listAt, renew, revise } from './presence';
+import { findPresence, isOutdated, leaveAirport, listAt, revise } from './presence';
 import { liveAirportOf, visibilityOf } from './views';
 import { claimAirport, knownAirport } from './whereabouts';
 
@@ -36,13 +36,12 @@ export const reportPresence: Handler<'reportPresence'> = async (context, { viewe
     if (!account.visible || isOutdated(account, body.ifRevision)) {
       return visibilityOf(account, row, now);
     }
-    if (row && liveAirportOf(row, now) === iata) {
-      return visibilityOf(account, await renew(work, row), now);
-    }
-    if (row && !account.visibleByDefault) {
+    const arrives = liveAirportOf(row, now) !== iata;
+    if (arrives && row && !account.visibleByDefault) {
       return visibilityOf(await leaveAirport(work, account), null, now);
     }
-    return visibilityOf(await revise(work, account), await listAt(work, account.id, iata), now);
+    const listed = await listAt(work, { userId: account.id, airportIata: iata }, row);
+    return visibilityOf(arrives ? await revise(work, account) : account, listed, now);
   });
 };
 
