@@ -7,7 +7,7 @@ export default {
         'scripts/*.js',
         'e2e/support/global-setup.ts',
         'bench/run.ts',
-        'bench/hub/apps-process.ts',
+        'bench/hub/start-apps-process.cjs',
         'bench/app/probes.js',
       ],
       // Packages of their own, which only the benchmarks install or build.

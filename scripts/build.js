@@ -54,6 +54,11 @@ async function bundleServer() {
     cwd: root,
     entry: 'apps/server/src/cli.ts',
     clean: ['dist/*.js', 'dist/migrations'],
+    // These come as hundreds of small files, which took half of every start to load.
+    deps: {
+      alwaysBundle: /^(drizzle-orm|es-toolkit|libphonenumber-js|validator|zod|zod-openapi)(\/|$)/,
+      onlyBundle: false,
+    },
     fixedExtension: false,
     dts: false,
     logLevel: 'error',
