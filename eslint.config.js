@@ -87,7 +87,8 @@ for (const { name } of featureFolders) {
 const belowEntryPoints = importsUpward(serverLayers, serverLayers.flat().indexOf('features'));
 
 const NOT_ON_HERMES = 'The phone’s JavaScript engine lacks it, though Node and browsers have it.';
-const hermesLacks = {
+const OUTSIDE_TEXT = 'JSXElement[openingElement.name.name!="Text"]';
+const phonesLack = {
   'no-restricted-properties': [
     'error',
     ...[
@@ -111,6 +112,10 @@ const hermesLacks = {
       // Iterator helpers, as in `map.values().filter(…)`.
       'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
     ].map((selector) => ({ selector, message: NOT_ON_HERMES })),
+    {
+      selector: `${OUTSIDE_TEXT} > JSXText[value=/\\S|^ +$/], ${OUTSIDE_TEXT} > JSXExpressionContainer > Literal[value=type(string)]`,
+      message: 'A phone draws text only inside <Text>.',
+    },
   ],
 };
 
@@ -145,7 +150,7 @@ export default defineConfig(
   {
     files: ['packages/shared/src/**', 'apps/mobile/**/*.{ts,tsx}'],
     ignores: ['**/test/**', '**/*.web.*'],
-    rules: hermesLacks,
+    rules: phonesLack,
   },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   forbidImports(
@@ -176,7 +181,7 @@ export default defineConfig(
     files: ['apps/mobile/sync/**'],
     rules: {
       'no-restricted-syntax': [
-        ...hermesLacks['no-restricted-syntax'],
+        ...phonesLack['no-restricted-syntax'],
         ...[
           'VariableDeclaration[kind="let"]',
           'VariableDeclaration > VariableDeclarator > :matches(NewExpression, CallExpression)',

@@ -52,7 +52,6 @@ export function PostScreen(): ReactNode {
   const header = (
     <>
       <Card>
-        {' '}
         <Row wrap style={{ justifyContent: 'space-between' }}>
           <Byline
             writing={post}
