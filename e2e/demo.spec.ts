@@ -12,6 +12,10 @@ for (const persona of ['A member', 'A second member']) {
     await button(page, persona).click();
     await expect(words(page, /^\d+ crew here$/)).toBeVisible();
     await expect(seats(card(page, 'Flat whites before the long haul'), 2, 4)).toBeVisible();
+    if (persona === 'A member') {
+      const join = await joinButton(card(page, 'Flat whites before the long haul')).boundingBox();
+      expect(join.y + join.height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+    }
     await expectAccessible(page);
 
     await button(page, 'Pretend I’m at…').click();
