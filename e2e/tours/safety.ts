@@ -1,6 +1,9 @@
 import { tap, type Tour } from './stops';
 
 export const tour: Tour = {
+  async prepare({ people, ids }) {
+    await people.host.api.listComments({ params: { id: ids.post } });
+  },
   stops: [
     ['suspended', 'suspended', '/suspended', 'Your account is suspended'],
     ['profile', 'guest', '/crew', 'Heathrow', tap(/^Maximiliana/)],
@@ -8,6 +11,7 @@ export const tour: Tour = {
     ['report', 'guest', '/hangs/:full', 'Send report', tap('Report')],
     ['met', 'host', '/met', 'Ramen'],
     ['met-in-hang', 'host', '/met/:full', '今から'],
+    ['opened', 'host', '/opened', 'Donaudampf'],
     ['blocked', 'host', '/account/blocked', 'Unblock'],
     ['delete', 'host', '/account/delete', 'Delete my account'],
   ],

@@ -7,6 +7,7 @@ import {
   type SharedContext,
   type ShownHang,
   type ShownHangDetail,
+  type ShownWriting,
 } from '@crew-meetup/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -47,6 +48,13 @@ export function useShownHang(id: string): UseQueryResult<ShownHangDetail> {
     queryKey: [...keys.content, 'shownHang', id],
     queryFn: () => api.getShownHang({ params: { id } }),
   });
+}
+
+export function useShownWritings(): PagedQuery<Page<ShownWriting>> {
+  const { api } = useAccount();
+  return usePagedQuery([...keys.content, 'shownWritings'], (cursor) =>
+    api.listShownWritings({ query: { cursor } }),
+  );
 }
 
 export function useBlockedPeople(): PagedQuery<Page<PersonAtBlock>> {

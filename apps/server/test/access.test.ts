@@ -46,9 +46,10 @@ getPerson         401 ver ver ver sus ok  ok  404 ver
 createHang        401 ver ver ver sus 402 ok  ok  ver
 getHang           401 ver ver ver sus ok  ok  404 ver
 listMessages      401 ver ver ver sus 404 404 404 ver
-setReadMark    401 ver ver ver sus 404 404 404 ver
+setReadMark       401 ver ver ver sus 404 404 404 ver
 getShownHang      401 ver ver ver sus 404 404 404 ver
 listShownHangs    401 ver ver ver sus ok  ok  ok  ver
+listShownWritings 401 ver ver ver sus ok  ok  ok  ver
 waitForSpot       401 ver ver ver sus 402 ok  404 ver
 stopWaiting       401 ver ver ver sus ok  ok  ok  ver
 joinHang          401 ver ver ver sus 402 ok  404 ver

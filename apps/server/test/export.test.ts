@@ -18,6 +18,7 @@ const EXPORTED_AS = {
   hang_messages: 'messages',
   posts: 'posts',
   comments: 'comments',
+  shown_writings: 'shownWritings',
   notices: 'notices',
   blocks: 'blocks',
   reports: 'reports',
@@ -52,6 +53,7 @@ test('the export has the member’s own of each kind, and nothing of anyone else
   const [tip, hidden] = [await post(ann, 'Her tip'), await post(ann), await post(zed, 'Other tip')];
   await ann.createComment(on(tip, { body: { body: 'Her comment' } }));
   await zed.createComment(on(tip, { body: { body: 'Other comment' } }));
+  await ann.listComments(on(tip));
   await report(ann, 'message', message, 'unsafe', 'Her report');
   await resolve(await report(zed, 'user', ann, 'fake', 'Other report'), 'dismiss');
   await world.moderate(zed, 'post', hidden, 'hide');

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@crew-meetup/shared';
 import { expect, test } from 'vitest';
 import { about, on, outcomeOf } from './support/caller';
-import { moderatorIn, remove, report } from './support/moderation';
+import { moderatorIn, post, remove, report } from './support/moderation';
 import { profileWith, useWorld } from './support/world';
 
 const world = useWorld();
@@ -132,4 +132,33 @@ test('blocked people are listed as they were at the block, and blocking back sho
     { id: first.id, firstName: 'Ben', airlineCode: 'DLH', role: 'cabin', homeBaseIata: 'FRA' },
   ]);
   expect((await first.listBlocks()).items).toMatchObject([{ firstName: 'Ann', role: 'cabin' }]);
+});
+
+test('a post or comment that she read stays reportable for 30 days, and a block changes nothing in the list', async () => {
+  const [ben, ann] = await world.members('Ben', 'Ann');
+  const tip = await post(ben, 'His tip');
+  async function comment(author, body) {
+    world.wait(1000);
+    return author.createComment(on(tip, { body: { body } }));
+  }
+  await comment(ann, 'Her own');
+  const threat = await comment(ben, 'Threat');
+  await ann.listComments(on(tip));
+  await comment(ben, 'Never read');
+  const before = await ann.listShownWritings();
+  expect(before.items).toMatchObject([
+    { id: threat.id, targetType: 'comment', title: null, body: 'Threat' },
+    { id: tip.id, targetType: 'post', title: tip.title },
+  ]);
+
+  await ben.block(about(ann));
+  world.wait(30 * DAY_MS);
+  await world.sweep();
+  expect(await ann.listShownWritings()).toEqual(before);
+  await world.moderate(ann, 'comment', threat, 'hide');
+  expect((await ann.listShownWritings()).items).toEqual([before.items[1]]);
+
+  world.wait(DAY_MS);
+  await world.sweep();
+  expect(await world.sql('select from shown_writings')).toEqual([]);
 });

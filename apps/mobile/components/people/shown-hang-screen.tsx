@@ -7,19 +7,18 @@ import { QueryState } from '@/components/data/query-state';
 import { ReportingSheet } from '@/components/safety/reporting-sheet';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/flex';
-import { IconButton } from '@/components/ui/icon-button';
+import { Column } from '@/components/ui/flex';
 import { ItemRow } from '@/components/ui/item-row';
 import { ListScreen } from '@/components/ui/list-screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/now';
-import { requireOnline } from '@/hooks/online';
 import { useShownHang, type Reported } from '@/hooks/people';
 import { useCrewFacts } from '@/hooks/profile';
 import { timeAgo } from '@/lib/dates';
 import { MiniProfile } from './mini-profile';
 import { OnlineButton } from './online-button';
+import { ReportableText } from './reportable-text';
 import { describeHeading } from './shown-hang-row';
 
 interface HeaderProps {
@@ -91,23 +90,12 @@ export function ShownHangScreen(): ReactNode {
         data={query.data?.messages ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item: { id, author, body, sentAt } }) => (
-          <Card>
-            <Row style={{ alignItems: 'flex-start' }}>
-              <Column grow gap="xs">
-                <Text preset="caption" color="muted">
-                  {`${author?.firstName ?? t('people.formerMember')} · ${timeAgo(sentAt, now)}`}
-                </Text>
-                <Text selectable>{body}</Text>
-              </Column>
-              <IconButton
-                icon="flag"
-                label={t('people.met.reportMessage', { text: body })}
-                onPress={() =>
-                  requireOnline() && setReported({ targetType: 'message', targetId: id })
-                }
-              />
-            </Row>
-          </Card>
+          <ReportableText
+            caption={`${author?.firstName ?? t('people.formerMember')} · ${timeAgo(sentAt, now)}`}
+            text={body}
+            reportLabel={t('people.met.reportMessage', { text: body })}
+            onReport={() => setReported({ targetType: 'message', targetId: id })}
+          />
         )}
         empty={
           <QueryState query={query}>

@@ -41,6 +41,15 @@ export const people = {
     messages: 'Messages',
     reportMessage: 'Report message: {{text}}',
   },
+  opened: {
+    title: 'Posts you opened',
+    entry: 'Report a post or comment',
+    intro: 'You can report these posts and comments even if you can no longer find them.',
+    comment: 'Comment',
+    report: 'Report: {{text}}',
+    emptyTitle: 'None in the last 30 days',
+    emptyBody: 'To report a post, open it in the Base tab.',
+  },
   download: {
     title: 'Download your data',
     hint: 'What we store about you, as one file',

@@ -4,12 +4,14 @@ import { sweepPresence } from '../features/presence/presence';
 import { sweepFormerAccounts } from '../features/safety/former-accounts';
 import { sweepSignIns } from '../features/sessions/sweep';
 import { sweepShown } from '../features/shown/record';
+import { sweepShownWritings } from '../features/shown/writings';
 import { sweepThreads } from '../features/thread/thread';
 import { sweepVerifications } from '../features/verification/sweep';
 
 const sweeps = {
   sweepVerifications,
   sweepShown,
+  sweepShownWritings,
   sweepFormerAccounts,
   sweepPresence,
   sweepThreads,

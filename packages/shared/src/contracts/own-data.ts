@@ -28,6 +28,7 @@ const dataExportSchema = z.object({
   messages: storedRows,
   posts: storedRows,
   comments: storedRows,
+  shownWritings: storedRows,
   notices: storedRows,
   blocks: storedRows,
   reports: storedRows,

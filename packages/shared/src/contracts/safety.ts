@@ -42,6 +42,16 @@ const shownHangDetailSchema = hangHeadingSchema.extend({
 });
 export type ShownHangDetail = z.output<typeof shownHangDetailSchema>;
 
+const shownWritingSchema = z.object({
+  id: z.string(),
+  targetType: z.enum(['post', 'comment']),
+  /** Null for a comment. */
+  title: z.string().nullable(),
+  body: z.string(),
+  createdAt: instant,
+});
+export type ShownWriting = z.output<typeof shownWritingSchema>;
+
 /** As they were at the block. Of a deleted account only the id is left, with an empty first name. */
 const personAtBlockSchema = personSchema.partial({
   airlineCode: true,
@@ -123,5 +133,14 @@ export const safetyRoutes = {
     access: 'member',
     params: idParams,
     output: shownHangDetailSchema,
+  },
+  listShownWritings: {
+    method: 'GET',
+    path: '/me/shown-writings',
+    summary:
+      'Others’ posts whose comments you read in the last 30 days, and those comments, to report. Newest first.',
+    access: 'member',
+    query: keysetQuery,
+    output: pageOf(shownWritingSchema),
   },
 } as const satisfies Record<string, Route>;

@@ -21,6 +21,9 @@ export const owner = (): NotNull<PgUUIDBuilderInitial<''>> =>
 export const author = (): PgUUIDBuilderInitial<''> =>
   uuid().references(() => users.id, { onDelete: 'set null' });
 
+/** True of a profile from release 0.1.0. Indexed, since every start looks for such rows. */
+export const lacksFirstName = sql`not (profile ? 'firstName')`;
+
 export const users = pgTable(
   'users',
   {
@@ -56,6 +59,7 @@ export const users = pgTable(
     index()
       .on(t.suspendedAt)
       .where(sql`suspended_at is not null`),
+    index('users_without_first_name').on(t.id).where(lacksFirstName),
     index('users_birth_date').on(sql`(profile ->> 'birthDate')`),
   ],
 );

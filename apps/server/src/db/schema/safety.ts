@@ -119,3 +119,10 @@ export const shownPeople = pgTable(
     index().on(t.personId),
   ],
 );
+
+/** A post that a member opened, or a comment under it, so that they can report it after a block. */
+export const shownWritings = pgTable(
+  'shown_writings',
+  { userId: owner(), writingId: uuid().notNull(), reportableUntil: instant().notNull() },
+  (t) => [primaryKey({ columns: [t.userId, t.writingId] }), index().on(t.reportableUntil)],
+);

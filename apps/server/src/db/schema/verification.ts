@@ -11,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { author, owner } from './accounts';
+import { author, lacksFirstName, owner } from './accounts';
 import { bytes, flag, instant, sequence } from './columns';
 
 const decisionDetails = () => ({
@@ -78,6 +78,7 @@ export const verifications = pgTable(
       .where(sql`state = 'pending'`),
     index('verifications_airline').on(sql`(profile->>'airlineCode')`),
     index('verifications_birth_date').on(sql`(profile->>'birthDate')`),
+    index('verifications_without_first_name').on(t.id).where(lacksFirstName),
     index().on(t.reviewedAt),
     index()
       .on(t.takesEffectAt)

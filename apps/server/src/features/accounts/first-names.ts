@@ -2,7 +2,7 @@ import { defaultFirstName } from '@crew-meetup/shared';
 import { sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { Db } from '../../db/database';
-import { users, verifications } from '../../db/schema';
+import { lacksFirstName, users, verifications } from '../../db/schema';
 
 const ROWS_PER_UPDATE = 1000;
 
@@ -12,7 +12,6 @@ const ROWS_PER_UPDATE = 1000;
  */
 export async function storeMissingFirstNames(db: Db): Promise<void> {
   for (const table of [users, verifications]) {
-    const lacksFirstName = sql`not (${table.profile} ? 'firstName')`;
     const rows = await db
       .select({ id: table.id, displayName: sql<string>`${table.profile} ->> 'displayName'` })
       .from(table)

@@ -7,6 +7,7 @@ import { found } from '../../failure';
 import type { Member } from '../viewer';
 import { DONE, type Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
+import { recordShownWritings } from '../shown/writings';
 import { readPost } from './posts';
 
 async function selectComments(
@@ -34,10 +35,12 @@ export async function readComment(db: Db, viewer: Member, id: string): Promise<P
   return comment;
 }
 
-export const listComments: Handler<'listComments'> = async ({ db }, { viewer, params, query }) => {
-  await readPost(db, viewer, params.id);
+export const listComments: Handler<'listComments'> = async (context, { viewer, params, query }) => {
+  const post = await readPost(context.db, viewer, params.id);
   const where = and(eq(comments.postId, params.id), gt(comments.seq, query.cursor ?? 0));
-  return toPage(await selectComments(db, viewer, where), bySeq, (comment) => comment);
+  const page = toPage(await selectComments(context.db, viewer, where), bySeq, (comment) => comment);
+  await recordShownWritings(context, viewer.id, [post, ...page.items]);
+  return page;
 };
 
 export const createComment: Handler<'createComment'> = async ({ db, clock }, call) => {

@@ -91,7 +91,10 @@ export const notify = (work: Work, userIds: string[], subject: NoticeSubject): P
     userIds.map((userId) => ({ ...subject, userId })),
   );
 
-/** For what can turn true and false again and again: a recent unread notice just shows once more. */
+/**
+ * For what can turn true and false again and again: a recent unread notice just shows once more.
+ * An older one is raised afresh, since it may have been withdrawn before they could read it.
+ */
 export async function notifyUnlessUnread(
   work: Work,
   userIds: string[],

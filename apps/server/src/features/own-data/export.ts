@@ -15,6 +15,7 @@ import {
   reports,
   sessions,
   shownHangs,
+  shownWritings,
   staffLog,
   users,
 } from '../../db/schema';
@@ -63,6 +64,7 @@ export const exportData: Handler<'exportData'> = async ({ db, clock }, { viewer 
     messages: await own(hangMessages, hangMessages.userId),
     posts: await own(posts, posts.authorId, ['seq']),
     comments: await own(comments, comments.authorId, ['seq']),
+    shownWritings: await own(shownWritings, shownWritings.userId),
     notices: await own(notices, notices.userId, ['seq', 'guestId', 'hangTitle']),
     blocks: await own(
       blocks,

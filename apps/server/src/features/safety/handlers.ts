@@ -6,4 +6,5 @@ export { createReport } from './reports';
 export { resolveReport } from './resolution';
 export { getSafetyRecord } from './safety-record';
 export { getShownHang, listShownHangs } from './shown-hangs';
+export { listShownWritings } from './shown-writings';
 export { liftSuspension, listSuspensions, suspendMember } from './suspensions';

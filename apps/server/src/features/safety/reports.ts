@@ -16,7 +16,10 @@ import { isOpen } from './report-queue';
 type Target = ReportSnapshot & { authorId: string | null };
 type FindTarget = (db: Db, id: string, viewer: Member) => Promise<Target | undefined>;
 
-const ownBase = (viewer: Member) => eq(posts.baseIata, viewer.profile.homeBaseIata);
+/** The viewer may have changed base since they were shown it. */
+const atOwnBaseOrShown = (viewer: Member, id: string): SQL => sql`(
+  ${posts.baseIata} = ${viewer.profile.homeBaseIata}
+  or exists (select from shown_writings where user_id = ${viewer.id} and writing_id = ${id}))`;
 
 const MESSAGES_BEFORE = 10;
 const MESSAGES_AFTER = 5;
@@ -79,7 +82,7 @@ const findTarget: Record<ReportTarget, FindTarget> = {
     const [post] = await db
       .select()
       .from(posts)
-      .where(and(eq(posts.id, id), ownBase(viewer)));
+      .where(and(eq(posts.id, id), atOwnBaseOrShown(viewer, id)));
     return post;
   },
   async comment(db, id, viewer) {
@@ -87,7 +90,7 @@ const findTarget: Record<ReportTarget, FindTarget> = {
       .select({ authorId: comments.authorId, body: comments.body })
       .from(comments)
       .innerJoin(posts, eq(posts.id, comments.postId))
-      .where(and(eq(comments.id, id), ownBase(viewer)));
+      .where(and(eq(comments.id, id), atOwnBaseOrShown(viewer, id)));
     return comment && { ...comment, title: null };
   },
 };

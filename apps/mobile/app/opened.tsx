@@ -1,0 +1,1 @@
+export { ShownWritingsScreen as default } from '@/components/people/shown-writings-screen';
