@@ -149,7 +149,9 @@ export function useCommentForm(id: string, onDone: () => void): FormWrite<{ body
     onSuccess(comment) {
       write.draft.discard();
       editPages<PostComment>(account.queryClient, keys.comments(id), (comments, isLastPage) =>
-        isLastPage ? [...comments, comment] : comments,
+        isLastPage && !comments.some((other) => other.id === comment.id)
+          ? [...comments, comment]
+          : comments,
       );
     },
     onDone,

@@ -58,19 +58,20 @@ export function useFormWrite<Values extends FieldValues, Sent, Output>(
   const { draftName, defaultValues, resolver, mode, earlierVersion } = options;
   const storage = useAccountIfAny()?.storage;
   const [draft] = useState(() => openFormDraft<Values>(storage, draftName));
+  const initial = defaultValues as Partial<Values>;
   const [kept, setKept] = useState<DraftStatus['kept']>(() => {
     if (earlierVersion && draft.isUnconfirmed()) return 'unconfirmed';
-    return draft.changes() ? 'unsent' : null;
+    return draft.changesTo(initial) ? 'unsent' : null;
   });
   const [isChoosing, setChoosing] = useState(false);
   const form = useForm<Values, unknown, Sent>({
     resolver,
     mode,
-    defaultValues: { ...defaultValues, ...draft.changes() },
+    defaultValues: { ...defaultValues, ...draft.changesTo(initial) },
   });
 
   const onEdit = useEffectEvent((values: Values) => {
-    draft.keep(values, defaultValues as Partial<Values>);
+    draft.keep(values, initial);
     // One field can mend another's error, as a country does a phone number's.
     const wrong = (Object.keys(values) as Path<Values>[]).filter(
       (name) => form.getFieldState(name).invalid,

@@ -1,7 +1,7 @@
 import { hangFields, isLive, problem, type Hang } from '@crew-meetup/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { pickBy } from 'es-toolkit/object/pickBy';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { z } from 'zod';
 import { cacheHang, HANG_VIEWS } from '@/lib/hang-cache';
 import { startOf, type StartChoice } from '@/lib/hang-start';
@@ -11,7 +11,7 @@ import { useFormWrite, type FormWrite } from './form-write';
 
 const texts = hangFields.pick({ title: true, areaText: true, note: true });
 
-/** The start's minutes count from where it was when the form opened. */
+/** The start's minutes count from where it is now. */
 type HangEdits = z.output<typeof texts> & { startAt: StartChoice };
 
 interface HangEditForm extends FormWrite<HangEdits> {
@@ -24,12 +24,12 @@ interface HangEditForm extends FormWrite<HangEdits> {
  */
 export function useHangEditForm(hang: Hang, onDone: () => void): HangEditForm {
   const { api, queryClient } = useAccount();
-  const [{ title, areaText, note, startAt: firstStart }] = useState(hang);
+  const [{ title, areaText, note }] = useState(hang);
   const unchanged: HangEdits = { title, areaText: areaText ?? '', note: note ?? '', startAt: 0 };
   // A field stays in here once it has been sent: with the reply lost, changing it back is a change.
   const [changed] = useState(() => new Set<keyof HangEdits>());
   const canMove = isLive(hang.state);
-  const startFor = (choice: StartChoice): Date => startOf(choice, new Date(firstStart));
+  const startFor = (choice: StartChoice): Date => startOf(choice, new Date(hang.startAt));
   const isAhead = (choice: StartChoice): boolean =>
     !canMove || choice === unchanged.startAt || startFor(choice) > serverNow();
 
@@ -52,5 +52,8 @@ export function useHangEditForm(hang: Hang, onDone: () => void): HangEditForm {
     onSuccess: (saved) => cacheHang(queryClient, saved),
     onDone,
   });
+  // Another device has moved it, or a try whose reply was lost.
+  const { setValue } = write.form;
+  useLayoutEffect(() => setValue('startAt', 0), [hang.startAt, setValue]);
   return { ...write, startFor };
 }

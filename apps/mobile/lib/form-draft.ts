@@ -14,7 +14,8 @@ export interface Attempt {
 
 /** What a form keeps between visits: the fields that were changed, and its write's key. */
 export interface FormDraft<Values> {
-  changes(): Partial<Values> | undefined;
+  /** Leaves out what has been saved since, as by a try whose reply was lost. */
+  changesTo(initial: Partial<Values>): Partial<Values> | undefined;
   keep(values: Values, initial: Partial<Values>): void;
   /** It has been sent, and no answer has said what came of it. */
   isUnconfirmed(): boolean;
@@ -25,6 +26,16 @@ export interface FormDraft<Values> {
   /** The write is done. Until a field changes, sending again only repeats it. */
   confirm(): void;
   discard(): void;
+}
+
+function fieldsUnlike<Values>(
+  initial: Partial<Values>,
+  values: Partial<Values>,
+): Partial<Values> | undefined {
+  const changed = Object.entries(values).filter(
+    ([field, value]) => value !== initial[field as keyof Values],
+  );
+  return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Values>) : undefined;
 }
 
 /** Without a place to keep it, the draft lasts as long as the form. */
@@ -48,13 +59,10 @@ export function openFormDraft<Values extends object>(
   }
 
   return {
-    changes: () => disk?.read(valuesEntry),
+    changesTo: (initial) => fieldsUnlike(initial, disk?.read(valuesEntry) ?? {}),
     keep(values, initial) {
       confirmed = undefined;
-      const changed = Object.entries(values).filter(
-        ([field, value]) => value !== initial[field as keyof Values],
-      );
-      disk?.write(valuesEntry, changed.length > 0 ? Object.fromEntries(changed) : undefined);
+      disk?.write(valuesEntry, fieldsUnlike(initial, values));
     },
     isUnconfirmed: () => attempt !== undefined,
     attempt(values, shared) {

@@ -20,7 +20,9 @@ export const keys = {
   myHangs: (when: 'upcoming' | 'waiting' | 'past') => ['content', 'myHangs', when] as const,
   feeds: ['content', 'feed'],
   feed: (type?: PostType) => ['content', 'feed', type ?? 'all'] as const,
+  posts: ['content', 'post'],
   post: (id: string) => ['content', 'post', id] as const,
+  allComments: ['content', 'comments'],
   comments: (postId: string) => ['content', 'comments', postId] as const,
 
   staff: ['staff'],

@@ -20,6 +20,10 @@ function outdatedBy(frame: ServerFrame): QueryKey[] {
         : [keys.notices, keys.me];
     case 'waiting_changed':
       return [keys.allMyHangs];
+    case 'blocks_changed':
+      return [keys.blocks, keys.content];
+    case 'posts_changed':
+      return [keys.feeds, keys.posts, keys.allComments];
     case 'account_changed':
       return [keys.me, keys.notices];
     case 'queue_changed':

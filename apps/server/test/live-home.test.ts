@@ -97,9 +97,11 @@ describe('a followed Home', () => {
       for (const socket of sockets) await catchUp(socket);
     }
     for (const { texts } of sockets) {
-      // This one tells her other devices of the block that she made herself.
+      // These tell her other devices of the block that she made and ended herself.
       expect(texts.slice(1).filter((text) => !text.includes('pong'))).toEqual([
         '{"type":"notices_changed"}',
+        '{"type":"blocks_changed"}',
+        '{"type":"blocks_changed"}',
       ]);
     }
   });

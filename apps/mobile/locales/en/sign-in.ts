@@ -6,7 +6,7 @@ export const signIn = {
     picture: { hang: 'Coffee at 18:30', going: '4 crew · 3 airlines' },
     signedOut: {
       title: 'You’ve been signed out',
-      body: 'This session was ended from another device, or went unused for {{days}} days. Sign in again to carry on.',
+      body: 'The account was deleted, or this session was ended from another device or went unused for {{days}} days.',
     },
     email: 'Continue with email',
     phone: 'Continue with phone',

@@ -22,6 +22,8 @@ export type DomainEvent =
   | { type: 'waiting'; userIds: string[] }
   /** A notice of theirs was read, changed or withdrawn. */
   | { type: 'notices'; userIds: string[] }
+  /** They have changed their own blocks, or their own posts or comments. */
+  | { type: 'blocks' | 'posts'; userIds: string[] }
   | { type: 'account'; userId: string }
   /** Of an account, only what its own devices know of its presence has changed. */
   | { type: 'visibility'; userId: string }

@@ -39,6 +39,8 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
         return sendUnread(event.hangId, event.userIds);
       case 'waiting':
       case 'notices':
+      case 'blocks':
+      case 'posts':
         return sendToAll(socketsOf(event.userIds), { type: `${event.type}_changed` });
       case 'account':
         return refreshAndTell(byUser.of(event.userId), 'account_changed');

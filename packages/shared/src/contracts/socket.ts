@@ -101,6 +101,10 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hangs_changed') }),
   /** Some hang that the viewer waits for. */
   z.object({ type: z.literal('waiting_changed') }),
+  /** The member has blocked or unblocked someone, on any device. */
+  z.object({ type: z.literal('blocks_changed') }),
+  /** The member has written or deleted a post or comment, on any device. */
+  z.object({ type: z.literal('posts_changed') }),
   z.object({ type: z.literal('notices_changed') }),
   /** The viewer's own account or notices. */
   z.object({ type: z.literal('account_changed') }),

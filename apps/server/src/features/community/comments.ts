@@ -43,7 +43,7 @@ export const listComments: Handler<'listComments'> = async (context, { viewer, p
   return page;
 };
 
-export const createComment: Handler<'createComment'> = async ({ db, clock }, call) => {
+export const createComment: Handler<'createComment'> = async ({ db, clock, events }, call) => {
   const { viewer, params, body, newId } = call;
   await readPost(db, viewer, params.id);
   await db.transaction(async (tx) => {
@@ -64,11 +64,16 @@ export const createComment: Handler<'createComment'> = async ({ db, clock }, cal
       })
       .onConflictDoNothing();
   });
+  events.publish({ type: 'posts', userIds: [viewer.id] });
   return readComment(db, viewer, newId);
 };
 
-export const deleteComment: Handler<'deleteComment'> = async ({ db }, { viewer, params }) => {
+export const deleteComment: Handler<'deleteComment'> = async (
+  { db, events },
+  { viewer, params },
+) => {
   const own = and(eq(comments.id, params.id), eq(comments.authorId, viewer.id));
   found((await db.delete(comments).where(own).returning({ id: comments.id }))[0]);
+  events.publish({ type: 'posts', userIds: [viewer.id] });
   return DONE;
 };

@@ -45,17 +45,20 @@ export const listPosts: Handler<'listPosts'> = async ({ db }, { viewer, query })
 export const getPost: Handler<'getPost'> = ({ db }, { viewer, params }) =>
   readPost(db, viewer, params.id);
 
-export const createPost: Handler<'createPost'> = async ({ db, clock }, { viewer, body, newId }) => {
+export const createPost: Handler<'createPost'> = async ({ db, clock, events }, call) => {
+  const { viewer, body, newId } = call;
   const baseIata = viewer.profile.homeBaseIata;
   await db
     .insert(posts)
     .values({ ...body, id: newId, baseIata, authorId: viewer.id, createdAt: clock() })
     .onConflictDoNothing();
+  events.publish({ type: 'posts', userIds: [viewer.id] });
   return readPost(db, viewer, newId);
 };
 
-export const deletePost: Handler<'deletePost'> = async ({ db }, { viewer, params }) => {
+export const deletePost: Handler<'deletePost'> = async ({ db, events }, { viewer, params }) => {
   const own = and(eq(posts.id, params.id), eq(posts.authorId, viewer.id));
   found((await db.delete(posts).where(own).returning({ id: posts.id }))[0]);
+  events.publish({ type: 'posts', userIds: [viewer.id] });
   return DONE;
 };

@@ -32,5 +32,6 @@ export const setFoundingCap: Handler<'setFoundingCap'> = (context, { viewer, bod
       .values(body)
       .onConflictDoUpdate({ target: founding.id, set: body });
     await logStaffAction(work, { staffId: viewer.id, action: 'set_founding_cap' });
+    work.emit({ type: 'queue' });
     return readFounding(work.tx);
   });

@@ -68,6 +68,7 @@ export const block: Handler<'block'> = (context, { viewer, params: { userId } })
       });
     await copyBlocksAcross(work, mailbox);
     for (const id of blockedIds) await separate(work, viewer.id, id);
+    work.emit({ type: 'blocks', userIds: [viewer.id] });
     return DONE;
   });
 
@@ -80,5 +81,6 @@ export const unblock: Handler<'unblock'> = (context, { viewer, params: { userId 
       .where(and(eq(blocks.blockerId, viewer.id), eq(firstBlocked, userId)));
     // A block of another of their accounts still stands.
     await copyBlocksAcross(work, mailbox);
+    work.emit({ type: 'blocks', userIds: [viewer.id] });
     return DONE;
   });
