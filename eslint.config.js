@@ -143,7 +143,7 @@ export default defineConfig(
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
-    files: ['apps/mobile/**/*.js', 'bench/app/bare/*.js', 'apps/mobile/test/**'],
+    files: ['apps/mobile/**/*.js', 'bench/app/bare/*.js', '**/*.cjs', 'apps/mobile/test/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -21,8 +21,6 @@ const tests = [
     project(engine, 'apps/server/test/*.test.ts', {
       globalSetup: setUp(engine),
       provide: { engine },
-      // Files share a process, which loads the server and compiles PGlite once.
-      isolate: false,
     }),
   ),
   project('operations', 'apps/server/test/operations/*.test.ts', withRealProcesses),
@@ -34,6 +32,8 @@ export default defineConfig(({ mode }) => ({
   // Some tests run the app's own code against the real server.
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },
   test: {
+    // Files share a process, which loads the server and compiles PGlite once.
+    isolate: false,
     // These only end a test that hangs. None measures speed, and the machine may be busy.
     testTimeout: 600_000,
     hookTimeout: 300_000,

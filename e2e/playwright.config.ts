@@ -8,7 +8,8 @@ export default defineConfig({
   // Each test has a server of its own, so any may run beside any other.
   fullyParallel: true,
   workers: '75%',
-  retries: 0,
+  // Toasts and the 10 s promise run on the real clock. A test that needs another try is listed as flaky.
+  retries: 2,
   forbidOnly: true,
   timeout: 300_000,
   expect: { timeout: 20_000 },

@@ -2,7 +2,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { openSync, readFileSync } from 'node:fs';
-import { setPriority } from 'node:os';
 import { join } from 'node:path';
 import { chromiumPath } from './lib/programs.js';
 import { fail, installDependencies, mobile, root, run, succeeds } from './lib/run.js';
@@ -61,7 +60,6 @@ async function runEveryStep() {
   const child = spawn(process.execPath, [import.meta.filename, ...beside], {
     stdio: ['ignore', output, output],
   });
-  setPriority(child.pid, 5);
   const passed = runSteps(asked.filter((name) => !beside.includes(name)));
   const [exitCode] = await once(child, 'exit');
   console.log(readFileSync(log, 'utf8'));

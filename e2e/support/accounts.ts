@@ -87,11 +87,11 @@ export function accountsOn(server: Server) {
   }
 
   /** Waiting in the review queue. */
-  async function applicant(profile: Partial<TypedProfile> = {}) {
+  async function applicant(profile: Partial<TypedProfile> = {}, photoSize = {}) {
     const account = await unverified(profile);
     const form = new FormData();
     for (const kind of photoKinds) {
-      const { buffer, name, mimeType } = await aPhoto();
+      const { buffer, name, mimeType } = await aPhoto(photoSize);
       form.append(kind, new Blob([new Uint8Array(buffer)], { type: mimeType }), name);
     }
     return { ...account, verificationId: (await account.api.submitPhotos({ form })).id };
@@ -104,7 +104,7 @@ export function accountsOn(server: Server) {
     membership = true,
     ...profile
   }: MemberOptions = {}) {
-    const account = await applicant(profile);
+    const account = await applicant(profile, { width: 160, height: 120 });
     const { api, verificationId: id } = account;
     await (await staff()).api.decide({ params: { id }, body: { state: 'approved' } });
     // Otherwise the approval's toast would cover the first screen's header.

@@ -4,15 +4,13 @@ import { join } from 'node:path';
 import { expect } from 'vitest';
 import { root } from '../../../../../scripts/lib/run.js';
 
-const builtCommand = join(root, 'dist/cli.js');
+// Optimising PGlite's code would double the work of a process that lives for seconds.
+const builtCommand = [process.execPath, '--liftoff-only', join(root, 'dist/cli.js')];
 
 /** Runs crew-meetup with these settings and none from the tests' own environment. */
-export function launch(
-  args,
-  settings,
-  { command = builtCommand, cwd }: { command?: string; cwd: string },
-) {
-  const child = spawn(command, args, {
+export function launch(args, settings, { command, cwd }: { command?: string; cwd: string }) {
+  const [program, ...before] = command ? [command] : builtCommand;
+  const child = spawn(program, [...before, ...args], {
     cwd,
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
   });
