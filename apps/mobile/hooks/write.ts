@@ -75,7 +75,10 @@ export function useWrite<Output, Input = void>(
     const message = describeFailedWrite(error);
     const canRetry = isInFront.current && error instanceof Failure && error.kind !== 'refused';
     if (!canRetry) return void showToast(message, { tone: 'danger' });
-    const onPress = (): void => void recheckOffline().then(() => (latest.current.retry ?? run)(input));
+    async function onPress(): Promise<void> {
+      await recheckOffline();
+      void (latest.current.retry ?? run)(input);
+    }
     retryToast.current = showToast(message, {
       tone: 'danger',
       action: { label: t('common.retry'), onPress },
