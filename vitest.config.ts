@@ -34,6 +34,7 @@ export default defineConfig(({ mode }) => ({
   test: {
     // Files share a process, which loads the server and compiles PGlite once.
     isolate: false,
+    setupFiles: 'apps/server/test/support/no-fsync.js',
     // These only end a test that hangs. None measures speed, and the machine may be busy.
     testTimeout: 600_000,
     hookTimeout: 300_000,

@@ -4,8 +4,13 @@ import { join } from 'node:path';
 import { expect } from 'vitest';
 import { root } from '../../../../../scripts/lib/run.js';
 
-// Optimising PGlite's code would double the work of a process that lives for seconds.
-const builtCommand = [process.execPath, '--liftoff-only', join(root, 'dist/cli.js')];
+const builtCommand = [
+  process.execPath,
+  `--import=${new URL('../../support/no-fsync.js', import.meta.url)}`,
+  // Optimising PGlite's code would double the work of a process that lives for seconds.
+  '--liftoff-only',
+  join(root, 'dist/cli.js'),
+];
 
 /** Runs crew-meetup with these settings and none from the tests' own environment. */
 export function launch(args, settings, { command, cwd }: { command?: string; cwd: string }) {
