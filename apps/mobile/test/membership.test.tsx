@@ -60,7 +60,7 @@ test('Retry straight after a dropped request sends it again, without waiting to 
   await screen.findByText(/can’t tell whether this went through/);
   fakeServer.recover();
   recordPurchases();
-  await act(async () => useToasts.getState().toasts.at(-1).action.onPress());
+  await act(async () => void useToasts.getState().toasts.at(-1).action.onPress());
   await act(async () => answerProbes());
   await screen.findByText('Your membership is active.');
   const [lost, again] = fakeServer.calls('recordPurchase');

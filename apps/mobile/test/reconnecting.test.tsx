@@ -1,0 +1,29 @@
+import { act } from 'expo-router/testing-library';
+import { onlineManager } from '@tanstack/react-query';
+import { fakeServer, fakeSocket, goOffline, openApp, passTime } from './support/app';
+
+test.each([
+  ['opens', () => fakeSocket.restore()],
+  ['is refused', () => fakeSocket.drop()],
+])('back online, what is on screen is fetched once, when the socket %s', async (_, handshake) => {
+  await openApp('/base');
+  await goOffline();
+  const before = fakeServer.calls('listPosts').length;
+  fakeServer.recover();
+  await passTime(3_000);
+  expect(onlineManager.isOnline()).toBe(true);
+  await act(async () => handshake());
+  await passTime();
+  expect(fakeServer.calls('listPosts')).toHaveLength(before + 1);
+});
+
+test('only a socket that has been silent is pinged', async () => {
+  await openApp('/base');
+  for (let round = 0; round < 3; round++) {
+    await passTime(15_000);
+    await act(async () => fakeSocket.emit({ type: 'notices_changed' }));
+  }
+  expect(fakeSocket.sent('ping')).toEqual([]);
+  await passTime(20_000);
+  expect(fakeSocket.sent('ping')).toHaveLength(1);
+});
