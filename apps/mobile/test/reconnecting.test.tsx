@@ -1,4 +1,4 @@
-import { act } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { onlineManager } from '@tanstack/react-query';
 import { fakeServer, fakeSocket, goOffline, openApp, passTime } from './support/app';
 
@@ -26,4 +26,18 @@ test('only a socket that has been silent is pinged', async () => {
   expect(fakeSocket.sent('ping')).toEqual([]);
   await passTime(20_000);
   expect(fakeSocket.sent('ping')).toHaveLength(1);
+});
+
+test('back online, Home is polled only once the socket has failed', async () => {
+  await openApp('/');
+  await screen.findByText('LHR');
+  await goOffline();
+  fakeServer.recover();
+  await passTime(3_000);
+  const before = fakeServer.calls('getHome').length;
+  await passTime(10_000);
+  expect(fakeServer.calls('getHome')).toHaveLength(before);
+  await act(async () => fakeSocket.drop());
+  await passTime(8_000);
+  expect(fakeServer.calls('getHome')).toHaveLength(before + 1);
 });
