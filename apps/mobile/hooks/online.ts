@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toasts';
-import { deviceStatus } from '@/sync/connectivity';
+import { deviceStatus } from '@/sync/device-status';
 import { deviceSession } from './account';
 
 const { isOnline, onOnlineChange } = deviceStatus;

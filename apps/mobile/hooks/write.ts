@@ -77,7 +77,7 @@ export function useWrite<Output, Input = void>(
     if (!canRetry) return void showToast(message, { tone: 'danger' });
     async function onPress(): Promise<void> {
       await recheckOffline();
-      void (latest.current.retry ?? run)(input);
+      if (isInFront.current) void (latest.current.retry ?? run)(input);
     }
     retryToast.current = showToast(message, {
       tone: 'danger',

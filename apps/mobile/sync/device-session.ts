@@ -1,4 +1,5 @@
 import type { Me } from '@crew-meetup/shared';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 import { stopAll, type Unsubscribe } from '@/lib/emitter';
@@ -8,12 +9,14 @@ import { wipeAccountStorage } from '@/services/account-storage';
 import { createApi, type Api } from '@/services/api';
 import { reportCrash } from '@/services/crash-reports';
 import { credentials, type Credentials } from '@/services/credentials';
+import { onNetworkChange } from '@/services/network';
 import { createAnswerCache, type AnswerCache } from '@/services/query-cache';
 import { serverAddress } from '@/services/server-address';
 import { vault } from '@/services/vault';
 import { clearToasts } from '@/stores/toasts';
 import { startAccount, type RunningAccount } from './account';
-import { createConnectivity, deviceStatus } from './connectivity';
+import { createConnectivity } from './connectivity';
+import { deviceStatus } from './device-status';
 import { createUnsentHides } from './presence/unsent-hides';
 
 interface SessionState {
@@ -48,7 +51,12 @@ export function createDeviceSession(): DeviceSession {
     account: null,
     wasEndedByServer: false,
   }));
-  const connectivity = createConnectivity(() => publicApi.getHealth());
+  const connectivity = createConnectivity({
+    device: deviceStatus,
+    setOnline: (isOnline) => onlineManager.setOnline(isOnline),
+    onNetworkChange,
+    askServer: () => publicApi.getHealth(),
+  });
   const apiFor = (token?: string): Api =>
     createApi({ address: serverAddress(), token, onOutcome: connectivity.followOutcome });
   const publicApi = apiFor();
@@ -114,8 +122,13 @@ export function createDeviceSession(): DeviceSession {
     start() {
       if (stopWatching) return;
       publicCache.queryClient.mount();
-      stopWatching = stopAll(connectivity.start(), unsentHides.start(), () =>
-        publicCache.queryClient.unmount(),
+      // Replaces the browser's own events, which know nothing of login pages or a server that is down.
+      onlineManager.setEventListener(() => undefined);
+      stopWatching = stopAll(
+        connectivity.start(),
+        deviceStatus.onResume(() => focusManager.onFocus()),
+        unsentHides.start(),
+        () => publicCache.queryClient.unmount(),
       );
       void inTurn(async () => {
         await unsentHides.restore();

@@ -77,10 +77,7 @@ const withOwnLists = (answer: object): object =>
   );
 
 /** Has the server keep Home and open hangs current, for as long as a screen shows them. */
-export function followShownAnswers(
-  services: AccountServices,
-  isReconnecting: () => boolean,
-): Unsubscribe {
+export function followShownAnswers(services: AccountServices): Unsubscribe {
   const { socket, queryClient, refresh, device } = services;
   const cache = queryClient.getQueryCache();
   const follows = new Map<Query, Follow>();
@@ -132,8 +129,6 @@ export function followShownAnswers(
 
   /** A busy server may refuse a follow, and some hotel networks let no WebSocket through. */
   function fetchUnfollowed(): void {
-    // After a restart, every app's polling would keep the server from taking their sockets.
-    if (isReconnecting()) return;
     for (const query of shownQueries().keys()) {
       if (follows.get(query)?.isRefused) follows.delete(query);
       if (!follows.has(query) && query.state.fetchStatus === 'idle' && device.isOnline()) {

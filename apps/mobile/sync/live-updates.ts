@@ -55,7 +55,7 @@ export function createLiveUpdates(services: AccountServices): LiveUpdates {
   /** Keeps the socket up, and the cache in step with it. */
   function start(): Unsubscribe {
     const stop = stopAll(
-      followShownAnswers(services, () => wasOffline),
+      followShownAnswers(services),
       socket.onFrame((frame) => void refresh(...outdatedBy(frame))),
       socket.onFrame(({ type }) => type === 'resync' && catchUp()),
       socket.onOpenChange((isOpen) => isOpen && catchUp()),

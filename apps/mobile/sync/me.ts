@@ -19,6 +19,8 @@ export function cacheMe(api: Api, { queryClient, refresh }: AnswerCache, known?:
     queryKey: keys.me,
     queryFn: () => api.getMe(),
     refetchOnMount: !known,
+    // Otherwise live updates fetch it.
+    refetchOnReconnect: ({ state }) => !state.data || state.data.status === 'suspended',
   });
   const currentMe = (): Me | undefined => queryClient.getQueryData(keys.me);
 

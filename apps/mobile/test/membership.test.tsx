@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
 import { useToasts } from '@/stores/toasts';
-import { aMember, fakeServer, landsOn, openApp, press } from './support/app';
+import { aMember, fakeServer, landsOn, openApp, passTime, press } from './support/app';
 
 const unpaid = aMember({ entitlement: { plan: 'none', active: false, expiresAt: null } });
 
@@ -50,6 +50,21 @@ test('Restore records a purchase that never reached the server', async () => {
   await screen.findByText('Your membership is restored.');
   const [lost, restored] = fakeServer.calls('recordPurchase');
   expect(restored.body).toEqual(lost.body);
+});
+
+test('a Retry that waits to be online sends nothing once the member has left the screen', async () => {
+  await openMembership();
+  const answerProbes = fakeServer.delay('getHealth');
+  fakeServer.fail('*', 'offline');
+  await press(/^Buy Monthly/);
+  await screen.findByText(/can’t tell whether this went through/);
+  fakeServer.recover();
+  recordPurchases();
+  await act(async () => void useToasts.getState().toasts.at(-1).action.onPress());
+  await press('Back');
+  await act(async () => answerProbes());
+  await passTime();
+  expect(fakeServer.calls('recordPurchase')).toHaveLength(1);
 });
 
 test('Retry straight after a dropped request sends it again, without waiting to be online', async () => {

@@ -22,7 +22,7 @@ function keepChecking(
   void checkPlace();
   return stopAll(
     device.onResume(check),
-    device.onOnlineChange((isOnline) => (isOnline ? void checkPlace() : reconcile())),
+    device.onOnlineChange(reconcile),
     onMeChange(reconcile),
     // The first answer also brings the server's time, by which a fix may be recent after all.
     onMeChange(checkIfUnsure),
