@@ -11,7 +11,7 @@ export const tour: Tour = {
     ['report', 'guest', '/hangs/:full', 'Send report', tap('Report')],
     ['met', 'host', '/met', 'Ramen'],
     ['met-in-hang', 'host', '/met/:full', '今から'],
-    ['opened', 'host', '/opened', 'Donaudampf'],
+    ['seen-posts', 'host', '/seen-posts', 'Donaudampf'],
     ['blocked', 'host', '/account/blocked', 'Unblock'],
     ['delete', 'host', '/account/delete', 'Delete my account'],
   ],

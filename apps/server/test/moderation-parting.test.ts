@@ -1,5 +1,5 @@
 import { DAY_MS } from '@crew-meetup/shared';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { about, on, outcomeOf } from './support/caller';
 import { moderatorIn, post, remove, report } from './support/moderation';
 import { profileWith, useWorld } from './support/world';
@@ -132,6 +132,30 @@ test('blocked people are listed as they were at the block, and blocking back sho
     { id: first.id, firstName: 'Ben', airlineCode: 'DLH', role: 'cabin', homeBaseIata: 'FRA' },
   ]);
   expect((await first.listBlocks()).items).toMatchObject([{ firstName: 'Ann', role: 'cabin' }]);
+});
+
+test('a post that she saw only in the feed is listed after its author blocks her', async () => {
+  const [ben, ann] = await world.members('Ben', 'Ann');
+  const tip = await post(ben, 'His tip');
+  await ann.listPosts();
+  await ben.block(about(ann));
+  expect((await ann.listPosts()).items).toEqual([]);
+  expect((await ann.listShownWritings()).items).toMatchObject([{ id: tip.id }]);
+});
+
+test('reading goes on when what it would record can’t be written', async () => {
+  const [ben, ann] = await world.members('Ben', 'Ann');
+  const tip = await post(ben, 'His tip');
+  world.wait(DAY_MS);
+  const tables = ['sessions', 'shown_writings'];
+  for (const table of tables) {
+    await world.sql(`alter table ${table} add constraint no_writes check (false) not valid`);
+  }
+  onTestFinished(async () => {
+    for (const table of tables) await world.sql(`alter table ${table} drop constraint no_writes`);
+  });
+  expect((await ann.listPosts()).items).toMatchObject([{ id: tip.id }]);
+  expect((await ann.listComments(on(tip))).items).toEqual([]);
 });
 
 test('a post or comment that she read stays reportable for 30 days, and a block changes nothing in the list', async () => {

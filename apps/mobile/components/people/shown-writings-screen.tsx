@@ -18,22 +18,24 @@ export function ShownWritingsScreen(): ReactNode {
     <>
       <PagedScreen
         spaced
-        title={t('people.opened.title')}
-        header={writings.items.length > 0 && <Text color="muted">{t('people.opened.intro')}</Text>}
+        title={t('people.seenPosts.title')}
+        header={
+          writings.items.length > 0 && <Text color="muted">{t('people.seenPosts.intro')}</Text>
+        }
         list={writings}
         renderItem={({ item: { id, targetType, title, body, createdAt } }) => (
           <ReportableText
-            caption={`${title ?? t('people.opened.comment')} · ${timeAgo(createdAt, now)}`}
+            caption={`${title ?? t('people.seenPosts.comment')} · ${timeAgo(createdAt, now)}`}
             text={body}
-            reportLabel={t('people.opened.report', { text: title ?? body })}
+            reportLabel={t('people.seenPosts.report', { text: title ?? body })}
             onReport={() => setReported({ targetType, targetId: id })}
           />
         )}
         empty={
           <EmptyState
             icon="flag"
-            title={t('people.opened.emptyTitle')}
-            message={t('people.opened.emptyBody')}
+            title={t('people.seenPosts.emptyTitle')}
+            message={t('people.seenPosts.emptyBody')}
           />
         }
       />

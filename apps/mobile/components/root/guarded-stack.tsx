@@ -35,7 +35,7 @@ export function GuardedStack(): ReactNode {
         <Stack.Screen name="hangs/[id]/edit" />
         <Stack.Screen name="met/index" />
         <Stack.Screen name="met/[id]" />
-        <Stack.Screen name="opened" />
+        <Stack.Screen name="seen-posts" />
         <Stack.Screen name="posts/new" />
         <Stack.Screen name="posts/[id]" />
         <Stack.Screen name="membership" />

@@ -45,7 +45,7 @@ function Settings({ tab }: { tab: boolean }): ReactNode {
         {isMember && <VisibilityDefaultRow />}
         <LinkRow to="/safety" icon="shield" title={t('safety.title')} />
         {profile && <LinkRow to="/account/blocked" icon="ban" title={t('people.blocked.title')} />}
-        {isMember && <LinkRow to="/opened" icon="flag" title={t('people.opened.entry')} />}
+        {isMember && <LinkRow to="/seen-posts" icon="flag" title={t('people.seenPosts.entry')} />}
       </Card>
 
       <SectionHeading title={t('settings.sections.account')} />

@@ -41,14 +41,14 @@ export const people = {
     messages: 'Messages',
     reportMessage: 'Report message: {{text}}',
   },
-  opened: {
-    title: 'Posts you opened',
+  seenPosts: {
+    title: 'Posts you’ve seen',
     entry: 'Report a post or comment',
     intro: 'You can report these posts and comments even if you can no longer find them.',
     comment: 'Comment',
     report: 'Report: {{text}}',
     emptyTitle: 'None in the last 30 days',
-    emptyBody: 'To report a post, open it in the Base tab.',
+    emptyBody: 'Posts and comments that you see in the Base tab are listed here.',
   },
   download: {
     title: 'Download your data',

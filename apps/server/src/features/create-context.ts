@@ -33,7 +33,7 @@ export async function createContext(options: ContextOptions): Promise<Context> {
     operator: options.operator ?? {},
     keys: deriveKeys(options.secret),
     rates: createRateLimits(database),
-    viewers: createViewers(db, clock, staff),
+    viewers: createViewers({ db, clock, staff, log }),
     listedCrew: async (airportIata) => (await homeCacheOf(context).crew(airportIata)).byId,
     lastAirports: new LRUCache({ max: 200_000, ttl: limits.rate.airportChanges.perMs }),
   };

@@ -138,7 +138,7 @@ export const safetyRoutes = {
     method: 'GET',
     path: '/me/shown-writings',
     summary:
-      'Others’ posts whose comments you read in the last 30 days, and those comments, to report. Newest first.',
+      'Others’ posts and comments that you were shown in the last 30 days, to report. Newest first.',
     access: 'member',
     query: keysetQuery,
     output: pageOf(shownWritingSchema),

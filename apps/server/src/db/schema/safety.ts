@@ -120,7 +120,7 @@ export const shownPeople = pgTable(
   ],
 );
 
-/** A post that a member opened, or a comment under it, so that they can report it after a block. */
+/** A post or comment that a member was shown, so that they can report it after a block. */
 export const shownWritings = pgTable(
   'shown_writings',
   { userId: owner(), writingId: uuid().notNull(), reportableUntil: instant().notNull() },

@@ -7,6 +7,7 @@ import { found } from '../../failure';
 import type { Member } from '../viewer';
 import { DONE, type Handler } from '../handler';
 import { bySeq, PAGE_AND_ONE, toPage } from '../paging';
+import { recordShownWritings } from '../shown/writings';
 
 async function selectPosts(
   db: Db,
@@ -36,10 +37,13 @@ async function selectPosts(
 export const readPost = async (db: Db, viewer: Member, id: string): Promise<Post> =>
   found((await selectPosts(db, viewer, eq(posts.id, id)))[0]);
 
-export const listPosts: Handler<'listPosts'> = async ({ db }, { viewer, query }) => {
+export const listPosts: Handler<'listPosts'> = async (context, { viewer, query }) => {
   const ofType = query.type && eq(posts.type, query.type);
   const older = query.cursor === undefined ? undefined : lt(posts.seq, query.cursor);
-  return toPage(await selectPosts(db, viewer, and(ofType, older)), bySeq, (post) => post);
+  const rows = await selectPosts(context.db, viewer, and(ofType, older));
+  const page = toPage(rows, bySeq, (post) => post);
+  await recordShownWritings(context, viewer.id, page.items);
+  return page;
 };
 
 export const getPost: Handler<'getPost'> = ({ db }, { viewer, params }) =>

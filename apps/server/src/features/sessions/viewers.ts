@@ -2,9 +2,9 @@ import { HOUR_MS, limits } from '@crew-meetup/shared';
 import DataLoader from 'dataloader';
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import type { Db } from '../../db/database';
 import { presence, sessions, users } from '../../db/schema';
 import { blockLists, blocksFrom } from '../../db/visibility';
+import type { Context } from '../context';
 import { hostingCount } from '../hangs/records';
 import { hasMembership } from '../membership/entitlement';
 import { earlier } from '../time';
@@ -13,7 +13,12 @@ import type { Viewer, Viewers } from '../viewer';
 /** A session's last use is written this coarsely, so that reads stay reads. */
 const TOUCH_EVERY_MS = HOUR_MS;
 
-export function createViewers(db: Db, clock: () => Date, staff: ReadonlySet<string>): Viewers {
+export function createViewers({
+  db,
+  clock,
+  staff,
+  log,
+}: Pick<Context, 'db' | 'clock' | 'staff' | 'log'>): Viewers {
   const { id, identifier, profile, status, suspendedAt, visible, planExpiresAt } =
     getTableColumns(users);
   const hashes = sql`any(${sql.placeholder('hashes')})`;
@@ -64,7 +69,9 @@ export function createViewers(db: Db, clock: () => Date, staff: ReadonlySet<stri
         .update(sessions)
         .set({ lastUsedAt: now })
         .where(eq(sessions.tokenHash, hashes))
-        .execute({ hashes: stale });
+        .execute({ hashes: stale })
+        // Reads go on while the database takes no writes.
+        .catch((err: unknown) => log.warn({ err }, 'The use of sessions was not recorded'));
     }
     return tokenHashes.map((tokenHash) => viewers.get(tokenHash) ?? null);
   }

@@ -1,5 +1,6 @@
 import { DAY_MS, limits } from '@crew-meetup/shared';
-import { lt, lte } from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
+import { prepare } from '../../db/prepared';
 import { shownWritings } from '../../db/schema';
 import type { Context } from '../context';
 import { later } from '../time';
@@ -9,24 +10,37 @@ interface Writing {
   author: { id: string } | null;
 }
 
+const storeUnlessKept = prepare('store_shown_writings', (db) => {
+  const userId = sql`${sql.placeholder('userId')}::uuid`;
+  return db
+    .insert(shownWritings)
+    .select(
+      sql`select ${userId}, id, ${sql.placeholder('reportableUntil')}::timestamptz
+        from unnest(${sql.placeholder('ids')}::uuid[]) id
+        where not exists (select from shown_writings where user_id = ${userId} and writing_id = id
+          and reportable_until >= ${sql.placeholder('promised')})
+        order by id`,
+    )
+    .onConflictDoUpdate({
+      target: [shownWritings.userId, shownWritings.writingId],
+      set: { reportableUntil: sql`excluded.reportable_until` },
+    });
+});
+
+/** Never fails, so that members can still read while the database takes no writes. */
 export async function recordShownWritings(
-  { db, clock }: Context,
+  { db, clock, log }: Context,
   userId: string,
   writings: Writing[],
 ): Promise<void> {
-  const others = writings.filter(({ author }) => author?.id !== userId);
-  if (others.length === 0) return;
+  const ids = writings.filter(({ author }) => author?.id !== userId).map(({ id }) => id);
+  if (ids.length === 0) return;
   const promised = later(clock(), limits.reportableMs);
   // A day more, so that reading it again that day writes nothing.
   const reportableUntil = later(promised, DAY_MS);
-  await db
-    .insert(shownWritings)
-    .values(others.map(({ id }) => ({ userId, writingId: id, reportableUntil })))
-    .onConflictDoUpdate({
-      target: [shownWritings.userId, shownWritings.writingId],
-      set: { reportableUntil },
-      setWhere: lt(shownWritings.reportableUntil, promised),
-    });
+  await storeUnlessKept(db, { userId, ids, promised, reportableUntil }).catch((err: unknown) =>
+    log.warn({ err }, 'What a member was shown was not recorded'),
+  );
 }
 
 export async function sweepShownWritings({ db, clock }: Context): Promise<void> {
