@@ -1,4 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 
 type Values = Record<string, unknown>;
@@ -25,6 +26,18 @@ export function prepare<Result>(
     if (!statement) built.set(db._.session, (statement = build(db).prepare(name)));
     return statement.execute(values);
   };
+}
+
+/** `prepare` for what the query builder can't express. Gives its rows. */
+export function prepareSql<Row>(
+  name: string,
+  statement: SQL,
+): (db: Db, values: Values) => Promise<Row[]> {
+  const query = new PgDialect({ casing: 'snake_case' }).sqlToQuery(statement);
+  const run = prepare(name, (db) => ({
+    prepare: () => db._.session.prepareQuery(query, undefined, name, false),
+  }));
+  return async (db, values) => ((await run(db, values)) as { rows: Row[] }).rows;
 }
 
 /** Two statements, since each needs its own plan: given `ids`, `some` limits the rows to those. */

@@ -1,7 +1,7 @@
 import { routes, type ClientFrame } from '@crew-meetup/shared';
 import type { Context } from '../features/context';
 import { findHang } from '../features/hangs/records';
-import { unreadCounts } from '../features/hangs/unread';
+import { unreadAtSeat } from '../features/hangs/unread';
 import { detailFor, hangViewerOf } from '../features/hangs/views';
 import { homeOf } from '../features/home/home';
 import { differFor, type Differ, type Held } from './changes';
@@ -46,6 +46,7 @@ export const followHang = (context: Context, frame: Frame<'follow_hang'>): Subsc
     const hang = airport?.hangs.list.byId.get(hangId)?.item ?? (await findHang(context.db, hangId));
     const hangViewer = airport?.hangViewer ?? hangViewerOf(viewer, context.clock());
     const detail = hang && detailFor(hang, hangViewer);
-    const [own] = detail?.relation ? await unreadCounts(context.db, hangId, [viewer.id]) : [];
-    return detail ? { unread: own?.unread ?? 0, ...detail } : null;
+    if (!detail) return null;
+    const unread = detail.relation ? await unreadAtSeat(context, { hangId, userId: viewer.id }) : 0;
+    return { unread, ...detail };
   });

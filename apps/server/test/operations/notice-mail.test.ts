@@ -90,5 +90,7 @@ test('upgrading from 0.1.0 mails no old notice and lights up no old thread', asy
     `select hang_id, host_id from hang_messages join hangs on hangs.id = hang_id
      where kind = 'text' and user_id <> host_id`,
   );
-  expect(await unreadCounts(database.db, hang_id, [host_id])).toMatchObject([{ unread: 0 }]);
+  expect(await unreadCounts(database.db, [{ hangId: hang_id, userId: host_id }])).toMatchObject([
+    { unread: 0 },
+  ]);
 });

@@ -1,9 +1,9 @@
 /** Where seats are given out. Requests that arrive together share one transaction. */
 import type { ErrorCode } from '@crew-meetup/shared';
-import DataLoader from 'dataloader';
 import { asc, eq, sql } from 'drizzle-orm';
 import type { LockConfig } from 'drizzle-orm/pg-core';
 import { groupBy, mapValues } from 'es-toolkit';
+import { inBatches } from '../../db/batches';
 import { prepare } from '../../db/prepared';
 import { hangs, users } from '../../db/schema';
 import { blockLists, blocksFrom } from '../../db/visibility';
@@ -172,13 +172,11 @@ async function answerBatch(
   );
 }
 
-const batcherOf = oncePerServer(
-  (context) =>
-    new DataLoader((requests: readonly SeatRequest[]) => answerBatch(context, requests), {
-      cache: false,
-      maxBatchSize: 25,
-      batchScheduleFn: setImmediate,
-    }),
+const batcherOf = oncePerServer((context) =>
+  inBatches((requests: readonly SeatRequest[]) => answerBatch(context, requests), {
+    size: 25,
+    atOnce: 2,
+  }),
 );
 
 export const requestSeat = async (context: Context, request: SeatRequest): Promise<Answer> =>

@@ -1,12 +1,12 @@
-import DataLoader from 'dataloader';
 import { and, eq, sql } from 'drizzle-orm';
+import { inBatches } from '../../db/batches';
 import type { Db } from '../../db/database';
 import { unreadCount } from '../../db/hang-conditions';
 import { prepare } from '../../db/prepared';
 import { hangMembers } from '../../db/schema';
 import { oncePerServer, type Context } from '../context';
 
-interface SeatKey {
+export interface SeatKey {
   hangId: string;
   userId: string;
 }
@@ -22,36 +22,25 @@ const selectUnread = prepare('unread_counts', (db) =>
     .where(eq(hangMembers.standing, 'seated')),
 );
 
-const countAtSeats = (db: Db, seats: readonly SeatKey[]): ReturnType<typeof selectUnread> =>
+/** For those of these members who have a seat. */
+export const unreadCounts = (db: Db, seats: readonly SeatKey[]): ReturnType<typeof selectUnread> =>
   selectUnread(db, {
     hangIds: seats.map(({ hangId }) => hangId),
     userIds: seats.map(({ userId }) => userId),
   });
 
-/** For those of these members who have a seat. */
-export const unreadCounts = (
-  db: Db,
-  hangId: string,
-  userIds: string[],
-): Promise<{ userId: string; unread: number }[]> =>
-  countAtSeats(
-    db,
-    userIds.map((userId) => ({ hangId, userId })),
-  );
-
-// Joins are answered in batches, so their counts are read in batches too.
-const batcherOf = oncePerServer(
-  ({ db }) =>
-    new DataLoader(
-      async (seats: readonly SeatKey[]) => {
-        const rows = await countAtSeats(db, seats);
-        return seats.map(
-          ({ hangId, userId }) =>
-            rows.find((row) => row.hangId === hangId && row.userId === userId)?.unread ?? 0,
-        );
-      },
-      { cache: false },
-    ),
+// Joins and followed hangs are answered in batches, so their counts are read in batches too.
+const batcherOf = oncePerServer(({ db }) =>
+  inBatches(
+    async (seats: readonly SeatKey[]) => {
+      const rows = await unreadCounts(db, seats);
+      return seats.map(
+        ({ hangId, userId }) =>
+          rows.find((row) => row.hangId === hangId && row.userId === userId)?.unread ?? 0,
+      );
+    },
+    { size: 100, atOnce: 2 },
+  ),
 );
 
 export const unreadAtSeat = (context: Context, seat: SeatKey): Promise<number> =>

@@ -2,7 +2,7 @@ import { limits } from '@crew-meetup/shared';
 import { and, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import type { Db } from '../../db/database';
-import { prepare } from '../../db/prepared';
+import { prepare, prepareSql } from '../../db/prepared';
 import { notices, staffEmails } from '../../db/schema';
 import type { Context } from '../context';
 import { earlier, later } from '../time';
@@ -42,6 +42,19 @@ const selectRelated = prepare('related_notices', (db) =>
     ),
 );
 
+const insertNotices = prepareSql<{ noticeId: string; userId: string }>(
+  'insert_notices',
+  sql`
+    insert into notices (user_id, kind, hang_id, verification_id, guest_id, hang_title, moved_from,
+      area_changed, send_at, created_at)
+    select "userId", kind, "hangId", "verificationId", "guestId", "hangTitle", "movedFrom",
+      coalesce("areaChanged", false), "sendAt", ${sql.placeholder('now')}
+    from json_to_recordset(${sql.placeholder('rows')}::text::json) as ("userId" uuid, kind text,
+      "hangId" uuid, "verificationId" uuid, "guestId" uuid, "hangTitle" text, "movedFrom" jsonb,
+      "areaChanged" boolean, "sendAt" timestamptz)
+    returning id as "noticeId", user_id as "userId"`,
+);
+
 async function deleteReplaced(
   tx: Db,
   fresh: NewNotice[],
@@ -73,15 +86,11 @@ export async function notifyEach(work: Work, fresh: NewNotice[]): Promise<void> 
     const sendAt = inARow ? old.sendAt : firstSendTime(now);
     return {
       ...notice,
-      createdAt: now,
       movedFrom: old?.movedFrom ?? notice.movedFrom,
       sendAt: outgoingWording(notice) ? sendAt : null,
     };
   });
-  const stored = await tx
-    .insert(notices)
-    .values(rows)
-    .returning({ noticeId: notices.id, userId: notices.userId });
+  const stored = await insertNotices(tx, { rows: JSON.stringify(rows), now });
   for (const notice of stored) work.emit({ type: 'notice', ...notice });
 }
 

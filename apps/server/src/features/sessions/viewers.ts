@@ -1,7 +1,6 @@
 import { HOUR_MS, limits } from '@crew-meetup/shared';
-import DataLoader from 'dataloader';
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
-import pLimit from 'p-limit';
+import { inBatches } from '../../db/batches';
 import { presence, sessions, users } from '../../db/schema';
 import { blockLists, blocksFrom } from '../../db/visibility';
 import type { Context } from '../context';
@@ -76,18 +75,5 @@ export function createViewers({
     return tokenHashes.map((tokenHash) => viewers.get(tokenHash) ?? null);
   }
 
-  // Requests that arrive during one query share the next. Nothing is cached.
-  const afterQueries = pLimit(1);
-  return new DataLoader(
-    (tokenHashes: readonly string[]) => {
-      const loading = loadAll(tokenHashes);
-      void afterQueries(() => Promise.allSettled([loading]));
-      return loading;
-    },
-    {
-      cache: false,
-      maxBatchSize: 200,
-      batchScheduleFn: (dispatch) => void afterQueries(() => setImmediate(dispatch)),
-    },
-  );
+  return inBatches(loadAll, { size: 200, atOnce: 1 });
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, limits } from '@crew-meetup/shared';
 import { lte, sql } from 'drizzle-orm';
-import { prepare } from '../../db/prepared';
+import { prepareSql } from '../../db/prepared';
 import { shownWritings } from '../../db/schema';
 import type { Context } from '../context';
 import { later } from '../time';
@@ -10,22 +10,17 @@ interface Writing {
   author: { id: string } | null;
 }
 
-const storeUnlessKept = prepare('store_shown_writings', (db) => {
-  const userId = sql`${sql.placeholder('userId')}::uuid`;
-  return db
-    .insert(shownWritings)
-    .select(
-      sql`select ${userId}, id, ${sql.placeholder('reportableUntil')}::timestamptz
-        from unnest(${sql.placeholder('ids')}::uuid[]) id
-        where not exists (select from shown_writings where user_id = ${userId} and writing_id = id
-          and reportable_until >= ${sql.placeholder('promised')})
-        order by id`,
-    )
-    .onConflictDoUpdate({
-      target: [shownWritings.userId, shownWritings.writingId],
-      set: { reportableUntil: sql`excluded.reportable_until` },
-    });
-});
+const storeUnlessKept = prepareSql(
+  'store_shown_writings',
+  sql`
+    insert into shown_writings (user_id, writing_id, reportable_until)
+    select ${sql.placeholder('userId')}, id, ${sql.placeholder('reportableUntil')}
+    from unnest(${sql.placeholder('ids')}::uuid[]) id
+    where not exists (select from shown_writings where user_id = ${sql.placeholder('userId')}
+      and writing_id = id and reportable_until >= ${sql.placeholder('promised')})
+    order by id
+    on conflict (user_id, writing_id) do update set reportable_until = excluded.reportable_until`,
+);
 
 /** Never fails, so that members can still read while the database takes no writes. */
 export async function recordShownWritings(

@@ -22,7 +22,7 @@ export const setReadMark: Handler<'setReadMark'> = (context, { viewer, params, b
           lt(hangMembers.readSeq, seq),
         ),
       );
-    const [own] = await unreadCounts(work.tx, hangId, [viewer.id]);
+    const [own] = await unreadCounts(work.tx, [{ hangId, userId: viewer.id }]);
     if (own?.unread === 0) await forgetHangNotices(work, viewer.id, hangId, 'messages_unread');
     if (seq === lastSeq) await markHangNoticesRead(work, viewer.id, hangId);
     work.emit({ type: 'unread', hangId, userIds: [viewer.id] });
