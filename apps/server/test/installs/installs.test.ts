@@ -79,3 +79,9 @@ test.each(Object.keys(sources))('%s installs a whole crew-meetup, without Expo',
   expect(script.headers.get('content-type')).toContain('javascript');
   expect(script.headers.get('content-encoding')).toBe('br');
 });
+
+test('npm run bench gets as far as choosing a benchmark', async () => {
+  await expect(run(root, 'npm', 'run', 'bench', '--', 'no-such-name')).rejects.toMatchObject({
+    stderr: expect.stringContaining('The benchmarks are: hub, home'),
+  });
+});
