@@ -41,10 +41,24 @@ export function createLiveUpdates(services: AccountServices): LiveUpdates {
   const { socket, refresh, queryClient } = services;
   const { isOnline, onResume, onOnlineChange } = services.device;
   let wasOffline = false;
+  let pauseMs = 0;
+  let pause: ReturnType<typeof setTimeout> | undefined;
 
-  /** Frames may have been missed. Home is left out, since following it brings the difference. */
+  /** Frames may have been missed. Where every app missed them, each waits its own time. */
   function catchUp(): void {
     wasOffline = false;
+    pause ??= setTimeout(fetchMissed, pauseMs);
+  }
+
+  function endPause(): void {
+    clearTimeout(pause);
+    pause = undefined;
+    pauseMs = 0;
+  }
+
+  /** Home is left out, since following it brings the difference. */
+  function fetchMissed(): void {
+    endPause();
     const missed = [keys.me, ...LIVE_KEYS]
       .flatMap((queryKey) => queryClient.getQueriesData({ queryKey }))
       .map(([queryKey]) => queryKey)
@@ -57,7 +71,10 @@ export function createLiveUpdates(services: AccountServices): LiveUpdates {
     const stop = stopAll(
       followShownAnswers(services),
       socket.onFrame((frame) => void refresh(...outdatedBy(frame))),
-      socket.onFrame(({ type }) => type === 'resync' && catchUp()),
+      socket.onFrame((frame) => {
+        if ('spreadMs' in frame) pauseMs = Math.random() * (frame.spreadMs ?? 0);
+        if (frame.type === 'resync') catchUp();
+      }),
       socket.onOpenChange((isOpen) => isOpen && catchUp()),
       // A refused handshake hides its status. Asking over REST ends a dead session and its retries.
       // Some networks let no WebSocket through, so catching up can't wait for one.
@@ -69,6 +86,7 @@ export function createLiveUpdates(services: AccountServices): LiveUpdates {
       }),
       onResume(() => isOnline() && socket.connect()),
       socket.disconnect,
+      endPause,
     );
     if (isOnline()) socket.connect();
     return stop;

@@ -52,3 +52,21 @@ test('a short loss of the server costs one read of the account, and no write', a
   expect(fakeServer.calls('getMe')).toHaveLength(reads + 1);
   expect(fakeServer.calls('reportPresence')).toHaveLength(writes);
 });
+
+test('after a restart, Home is followed at once, and the rest waits its share of the server’s spread', async () => {
+  await openApp('/');
+  await screen.findByText('LHR');
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  await act(async () => fakeSocket.emit({ type: 'stopping', spreadMs: 10_000 }));
+  random.mockRestore();
+  await act(async () => fakeSocket.drop());
+  const [follows, reads] = [fakeSocket.sent('follow_home'), fakeServer.calls('listNotices')].map(
+    ({ length }) => length,
+  );
+  await act(async () => fakeSocket.restore());
+  await passTime(4_000);
+  expect(fakeSocket.sent('follow_home')).toHaveLength(follows + 1);
+  expect(fakeServer.calls('listNotices')).toHaveLength(reads);
+  await passTime(1_000);
+  expect(fakeServer.calls('listNotices')).toHaveLength(reads + 1);
+});

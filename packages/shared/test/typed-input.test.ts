@@ -98,6 +98,7 @@ test.each(['Staffan', 'Padmini', 'Modesto', 'Mary Jane', 'Crew', '花子'])(
 test.each([
   ['Ana Silva', 'Capt. Ana Silva'],
   ['AnaSilva', 'SILVA, Ana'],
+  ['anasilva', 'Ana Silva'],
   ['山田花子', '山田花子'],
 ])('"%s" gives away the whole of "%s"', (firstName, displayName) => {
   expect(firstNameProblem(firstName, displayName)).toBe('firstName_whole_name');

@@ -11,6 +11,9 @@ import { Groups } from './groups';
 import { refetchHints } from './refetch-hints';
 import { Rooms } from './rooms';
 
+const SPREAD_MS_PER_SOCKET = 10;
+const LONGEST_SPREAD_MS = 30_000;
+
 /** This process's open sockets, by whose they are and what they listen to. */
 export class Hub {
   readonly all = new Set<Connection>();
@@ -26,6 +29,11 @@ export class Hub {
 
   constructor(readonly context: Context) {
     this.rooms = new Rooms(context);
+  }
+
+  /** Over how long the apps should spread their requests, when all have to fetch everything again. */
+  get spreadMs(): number {
+    return Math.min(this.all.size * SPREAD_MS_PER_SOCKET, LONGEST_SPREAD_MS);
   }
 
   add(socket: WebSocket, viewer: Viewer): Connection {

@@ -5,7 +5,7 @@ import { Failure } from '../failure';
 import { toFailure } from '../faults';
 import type { Viewer } from '../features/viewer';
 import type { Context } from '../features/context';
-import { isOpen } from './connection';
+import { isOpen, sendToAll } from './connection';
 import { receiveFrame } from './frames';
 import { authorise, refuse } from './handshake';
 import { startHeartbeat } from './heartbeat';
@@ -68,6 +68,7 @@ export function serveRealtime(server: Server, context: Context): () => Promise<v
     stopHeartbeat();
     stopUpdating();
     sockets.close();
+    sendToAll(hub.all, { type: 'stopping', spreadMs: hub.spreadMs });
     await Promise.all(
       [...hub.all].map((connection) =>
         hub.enqueue(connection, async () => {

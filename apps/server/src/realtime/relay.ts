@@ -1,3 +1,4 @@
+import type { ServerFrame } from '@crew-meetup/shared';
 import { throttle } from 'es-toolkit';
 import type { DomainEvent } from '../adapters/events';
 import { findNotice } from '../features/notices/reading';
@@ -20,12 +21,9 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
     QUEUE_GAP_MS,
   );
 
-  function refreshAndTell(
-    connections: Iterable<Connection>,
-    type: 'account_changed' | 'resync',
-  ): void {
+  function refreshAndTell(connections: Iterable<Connection>, frame: ServerFrame): void {
     for (const connection of connections) {
-      void hub.refresh(connection).then(() => send(connection, { type }));
+      void hub.refresh(connection).then(() => send(connection, frame));
     }
   }
 
@@ -43,7 +41,7 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
       case 'posts':
         return sendToAll(socketsOf(event.userIds), { type: `${event.type}_changed` });
       case 'account':
-        return refreshAndTell(byUser.of(event.userId), 'account_changed');
+        return refreshAndTell(byUser.of(event.userId), { type: 'account_changed' });
       case 'visibility':
         return sendToAll(byUser.of(event.userId), { type: 'account_changed' });
       case 'notice':
@@ -57,7 +55,7 @@ export function relayEvents(hub: Hub): (event: DomainEvent) => void {
       case 'queue':
         return queueChanged();
       case 'resync':
-        return refreshAndTell(hub.all, 'resync');
+        return refreshAndTell(hub.all, { type: 'resync', spreadMs: hub.spreadMs });
     }
   };
 }

@@ -22,6 +22,7 @@ test.each(['embedded', 'postgres'])(
     await expect.poll(() => release).toBeDefined();
     const stopped = server.stop('SIGTERM');
     expect(await thread.closed).toBe(1001);
+    expect(thread.received('stopping')).toEqual([{ type: 'stopping', spreadMs: 10 }]);
     release();
 
     expect((await underWay).status).toBe(200);

@@ -111,7 +111,9 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   /** To staff: the verification or report queue. */
   z.object({ type: z.literal('queue_changed') }),
   /** Events may have been missed: everything. */
-  z.object({ type: z.literal('resync') }),
+  z.object({ type: z.literal('resync'), spreadMs: z.number().optional() }),
+  /** The socket is about to close. Once back, wait a random part of `spreadMs` before fetching again. */
+  z.object({ type: z.literal('stopping'), spreadMs: z.number() }),
   z.object({ type: z.literal('pong') }),
   z.object({
     type: z.literal('error'),
