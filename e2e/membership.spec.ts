@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, test } from './support';
+import { button, expect, expectAccessible, retryButton, test } from './support';
 import { failOnce } from './support/faults';
 
 test('acceptance 9: Founding shows as sold out at the cap, and the other plans stay', async ({
@@ -83,7 +83,7 @@ test('a purchase whose reply was lost counts once, through Retry and Restore', a
   await expect(page.getByText(/Can’t reach Crew Meetup/)).toBeVisible();
   const { entitlement } = await ana.api.getMe();
   const lostAgain = page.waitForEvent('requestfailed');
-  await button(page, 'Retry').click();
+  await retryButton(page).click();
   await lostAgain;
 
   await page.reload();

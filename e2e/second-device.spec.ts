@@ -49,7 +49,7 @@ test('a form shows what was saved though the reply was lost: the start to keep, 
   await page.getByRole('radio', { name: 'Pilot' }).click();
   await loseReply(page, '**/me/profile');
   await button(page, 'Save').click();
-  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(retryButton(page)).toBeVisible();
   await page.goto('/app/settings');
   await expect(words(page, /Pilot/)).toBeVisible();
   await button(page, /Edit profile/).click();
