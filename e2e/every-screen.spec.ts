@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
-import { button, expect, test } from './support';
-import { inspect, type Look } from './support/layout';
+import { button, expect, reopenAs, test } from './support';
+import { inspect, takeLook, type Look } from './support/layout';
 import * as tours from './tours';
 import { setTheScene } from './tours/scene';
 
@@ -38,13 +38,14 @@ for (const [tour, { stops, wide, prepare }] of Object.entries(tours)) {
         axe: textSize === 100,
       }));
 
+      const page = await open(null, { path: '/metadata.json', textSize, reducedMotion: 'reduce' });
       for (const [name, person, route, shows, ...steps] of stops) {
         const path = route.replace(/:(\w+)/, (_, id) => ids[id]);
-        const page = await open(people[person], { path, textSize, reducedMotion: 'reduce' });
+        await takeLook(page, PHONES[0]);
+        await reopenAs(page, people[person], path);
         for (const step of steps) await step(page);
         await expect(page.getByText(shows).filter({ visible: true }).first(), name).toBeVisible();
         await inspect(page, name, looks);
-        await page.context().close();
       }
     });
   }

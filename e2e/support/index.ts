@@ -25,6 +25,18 @@ export function positionAt(iata: string | null) {
   return { latitude: lat + 0.00123, longitude: lon + 0.00123, accuracy: 20 };
 }
 
+const positionOf = (at: string | null = 'LHR') => positionAt(at);
+
+const storageOf = (account: Account | null) =>
+  account
+    ? [
+        {
+          name: 'session.v1',
+          value: JSON.stringify({ token: account.token, accountId: account.id }),
+        },
+      ]
+    : [];
+
 interface OpenOptions extends BrowserContextOptions {
   /** Inside the app, as in `/hangs/new`. */
   path?: string;
@@ -62,18 +74,25 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const crashes: Error[] = [];
     await use(async (account, { path = '/', at = account?.at, textSize, ...options } = {}) => {
-      const session = JSON.stringify({ token: account?.token, accountId: account?.id });
-      const localStorage = account ? [{ name: 'session.v1', value: session }] : [];
       const context = await browser.newContext({
         baseURL: server.url,
-        geolocation: positionAt(at === undefined ? 'LHR' : at),
+        geolocation: positionOf(at),
         permissions: ['geolocation'],
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        storageState: {
+          cookies: [],
+          origins: [{ origin: server.url, localStorage: storageOf(account) }],
+        },
         ...options,
       });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error));
+      await page.addInitScript(() =>
+        addEventListener('securitypolicyviolation', ({ blockedURI, sourceFile }) => {
+          if (sourceFile.includes('/app/'))
+            throw new Error(`The content policy blocked ${blockedURI}`);
+        }),
+      );
       if (textSize) {
         const tools = await context.newCDPSession(page);
         await tools.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
@@ -86,9 +105,24 @@ export const test = base.extend<Fixtures>({
   },
 });
 
+/** As a new phone would open it, at half the cost, since the browser keeps the compiled app. */
+export async function reopenAs(page: Page, account: Account | null, path: string) {
+  await page.context().setOffline(false);
+  await page.context().setGeolocation(positionOf(account?.at));
+  const script = await page.addInitScript((items) => {
+    localStorage.clear();
+    for (const { name, value } of items) localStorage.setItem(name, value);
+  }, storageOf(account));
+  await page.goto(`/app${path}`);
+  await script.dispose();
+}
+
 /** A text is the whole name; a pattern may match part of it. */
 export const button = (scope: Page | Locator, name: string | RegExp) =>
   scope.getByRole('button', { name, exact: true });
+
+/** The one in a failed write's toast. While offline, the screen's banner has another. */
+export const retryButton = (page: Page) => button(page.getByRole('status'), 'Retry');
 
 /** From Welcome, through the screens. */
 export async function signIn(page: Page, server: Server, email: string) {

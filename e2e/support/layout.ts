@@ -70,13 +70,17 @@ export interface Look {
   axe?: boolean;
 }
 
+export async function takeLook(page: Page, { width, height, colorScheme }: Look) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+}
+
 /** Checks what is on screen in each look, and leaves a picture of each in test-results/. */
 export async function inspect(page: Page, name: string, looks: Look[]) {
-  for (const { colorScheme, axe, ...viewport } of looks) {
-    const label = `${name}-${viewport.width}-${colorScheme}`;
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(viewport);
-    if (axe) await test.step(label, () => expectAccessible(page));
+  for (const look of looks) {
+    const label = `${name}-${look.width}-${look.colorScheme}`;
+    await takeLook(page, look);
+    if (look.axe) await test.step(label, () => expectAccessible(page));
     await expect.poll(() => page.evaluate(layoutFaults), { message: label }).toEqual([]);
     await page.screenshot({ path: test.info().outputPath(`${label}.png`) });
   }
