@@ -41,6 +41,9 @@ export const formerAccounts = pgTable(
   (t) => [
     index().on(t.mailboxHash),
     index().on(t.successorId),
+    index()
+      .on(t.suspendedAt)
+      .where(sql`suspended_at is not null`),
     index().using('gin', t.personHashes),
     index().using('gin', t.contentIds),
   ],

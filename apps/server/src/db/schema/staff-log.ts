@@ -20,6 +20,7 @@ export const staffLog = pgTable(
   },
   (t) => [
     index().on(t.memberId),
+    index().on(t.action, t.seq),
     index('staff_log_views').on(t.seq).where(isPhotoView),
     index('staff_log_decisions')
       .on(t.seq)

@@ -1,0 +1,2 @@
+CREATE INDEX "former_accounts_suspended_at_index" ON "former_accounts" USING btree ("suspended_at") WHERE suspended_at is not null;--> statement-breakpoint
+CREATE INDEX "staff_log_action_seq_index" ON "staff_log" USING btree ("action","seq");
