@@ -1,4 +1,4 @@
-import { aTip, button, expect, test } from './support';
+import { aTip, button, expect, retryButton, test } from './support';
 import { BEN, loseReply, words } from './support/hangs';
 
 test('a post, a comment and a block made on one device show on another that is open', async ({

@@ -51,6 +51,13 @@ export function namesIn(hang: HangCard): (string | null)[] {
   return Array.from({ length: headcountOf(hang) }, (_, index) => shown[index] ?? null);
 }
 
+/** `namesIn` without the viewer, or a namesake, which reads the same. */
+export function othersIn(hang: HangCard, ownName: string | undefined): (string | null)[] {
+  const names = namesIn(hang);
+  const own = hang.relation === 'host' ? 0 : names.findIndex((name) => name === ownName);
+  return names.filter((_, index) => index !== own);
+}
+
 /** "Ana", "Ana and Ben", or "Ana and 2 others". */
 export function describePeople(names: (string | null)[]): string {
   const [first, second] = names.filter((name) => name !== null);

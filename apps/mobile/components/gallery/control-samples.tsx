@@ -108,6 +108,7 @@ export function ControlSamples(): ReactNode {
         />
       </NumberedSection>
       <ConfirmSheet
+        worksOffline
         destructive
         open={asking}
         title="Cancel this hang?"

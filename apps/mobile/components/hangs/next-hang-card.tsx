@@ -10,10 +10,11 @@ import { Column, Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/account';
 import { useMyHangs } from '@/hooks/hangs';
 import { useNow } from '@/hooks/now';
 import { describeCountdown, hangAsOf, steadyClock, timeOnClock } from '@/lib/hang-time';
-import { describePeople, namesIn } from '@/lib/hang-words';
+import { describePeople, namesIn, othersIn } from '@/lib/hang-words';
 import { makeStyles, space } from '@/theme';
 import { useTextScale } from '@/theme/text-scale';
 import { PushBackOffer } from './push-back-offer';
@@ -40,7 +41,7 @@ function NextHang({ hang, now }: { hang: MyHang; now: Date }): ReactNode {
   const styles = useStyles();
   const { id, unread } = hang;
   const start = new Date(hang.startAt);
-  const names = namesIn(hang);
+  const others = othersIn(hang, useMe().profile?.firstName);
   // One line each keeps Home's first Join in view, but would leave little of enlarged text.
   const lines = useTextScale() > 1 ? 3 : 1;
   return (
@@ -59,9 +60,11 @@ function NextHang({ hang, now }: { hang: MyHang; now: Date }): ReactNode {
             {`${timeOnClock(start, steadyClock(hang.utcOffsetMinutes))} · ${hang.areaText}`}
           </Text>
           <Row gap="xs" style={styles.people}>
-            <AvatarGroup names={names} size={20} on="accentTint" />
+            <AvatarGroup names={namesIn(hang)} size={20} on="accentTint" />
             <Text preset="caption" color="muted" numberOfLines={lines} style={styles.words}>
-              {names.length > 1 ? describePeople(names) : t('hangs.next.alone')}
+              {others.length > 0
+                ? t('hangs.next.with', { people: describePeople(others) })
+                : t('hangs.next.alone')}
             </Text>
           </Row>
         </Tappable>

@@ -14,11 +14,18 @@ interface SizeFieldProps {
   size: number;
   taken: number;
   isSaving?: boolean;
+  unavailable?: boolean;
   onChange(size: number): void;
 }
 
 /** The host's stepper, with the seats that it makes. It goes inside a card. */
-export function SizeField({ size, taken, isSaving, onChange }: SizeFieldProps): ReactNode {
+export function SizeField({
+  size,
+  taken,
+  isSaving,
+  unavailable,
+  onChange,
+}: SizeFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const explainLimit = (end: 'min' | 'max'): void =>
@@ -35,6 +42,7 @@ export function SizeField({ size, taken, isSaving, onChange }: SizeFieldProps): 
           value={size}
           min={smallestSize(taken)}
           max={limits.hang.size.max}
+          unavailable={unavailable}
           onChange={onChange}
           onLimit={explainLimit}
         />

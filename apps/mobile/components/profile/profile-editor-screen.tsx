@@ -68,6 +68,7 @@ function ProfileEditor({ profile, status }: { profile: Profile; status: Me['stat
       {status === 'pending' && <Banner icon="hourglass" message={t('profile.edit.pending')} />}
       <ProfileFields control={form.control} />
       <ConfirmSheet
+        worksOffline
         open={toReview !== undefined}
         onClose={() => setToReview(undefined)}
         title={t('profile.edit.warningTitle')}

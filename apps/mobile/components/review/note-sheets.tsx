@@ -5,6 +5,7 @@ import { DraftNote } from '@/components/data/draft-note';
 import { FormTextField } from '@/components/forms/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { useOnline } from '@/hooks/online';
 import { useBadgeWords } from '@/hooks/review';
 import { useAirlineNoteForm, useSkipForm, type NoteForm } from '@/hooks/review-forms';
 
@@ -17,11 +18,13 @@ interface NoteSheetProps {
 
 function NoteSheet({ kind, write, ...sheet }: NoteSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useOnline();
   const save = (
     <Button
       variant="ink"
       label={t(`review.${kind}.save`)}
       busy={write.isPending}
+      unavailable={!isOnline}
       onPress={write.submit}
     />
   );

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Column, Divider, Row } from '@/components/ui/flex';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { useOnline } from '@/hooks/online';
 import { useSubmissionPhotos, useUndoDecision } from '@/hooks/review';
 import { DecisionWords, StateTag } from './decision-words';
 import { EntryByline } from './history-row';
@@ -44,6 +45,7 @@ function PastDecision(entry: HistoryEntry): ReactNode {
 /** One submission on a member's record, with each decision on it and what can still be done. */
 export function RecordSubmission(submission: MemberRecord['submissions'][number]): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useOnline();
   const { id, state, decisions, hasPhotos } = submission;
   const name = submission.profile.displayName;
   const [showsPhotos, setShowsPhotos] = useState(false);
@@ -90,6 +92,7 @@ export function RecordSubmission(submission: MemberRecord['submissions'][number]
             label={t('common.undo')}
             aria-label={t('review.recent.undo', { name })}
             busy={undo.isPending}
+            unavailable={!isOnline}
             onPress={() => undo.run(id)}
           />
         )}

@@ -24,6 +24,7 @@ export function SignOutRow(): ReactNode {
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet
+        worksOffline
         open={asking}
         title={t('settings.signOut.title')}
         message={t('settings.signOut.body')}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnline } from '@/hooks/online';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Sheet, type SheetProps } from './sheet';
@@ -12,6 +13,8 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'open' | 'onClose' | 'title
   /** The sheet stays open, so that it can show `busy` and `error`. */
   onConfirm: () => void;
   destructive?: boolean;
+  /** For a step that the server takes no part in. Any other is unavailable while offline. */
+  worksOffline?: boolean;
   busy?: boolean;
   error?: string;
 }
@@ -23,12 +26,14 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   destructive,
+  worksOffline,
   busy,
   error,
   children,
   ...sheet
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useOnline();
   return (
     <Sheet
       {...sheet}
@@ -38,6 +43,7 @@ export function ConfirmSheet({
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'ink'}
             busy={busy}
+            unavailable={!isOnline && !worksOffline}
             onPress={() => onConfirm()}
           />
           <Button

@@ -12,6 +12,8 @@ interface StepperProps extends FieldLabels {
   value: number;
   min: number;
   max: number;
+  /** Both buttons look disabled, and still call `onChange`, which can say why. */
+  unavailable?: boolean;
   onChange: (value: number) => void;
   /** Called in place of `onChange` for a step past either end, to say why it stops there. */
   onLimit?: (end: 'min' | 'max') => void;
@@ -21,6 +23,7 @@ export function Stepper({
   value,
   min,
   max,
+  unavailable,
   onChange,
   onLimit,
   ...labels
@@ -39,7 +42,7 @@ export function Stepper({
           <IconButton
             icon="minus"
             label={t('common.decrease', { label })}
-            unavailable={value <= min}
+            unavailable={unavailable || value <= min}
             onPress={() => (value <= min ? onLimit?.('min') : onChange(value - 1))}
           />
           <Text preset="figure" center aria-live="polite" style={styles.value}>
@@ -49,7 +52,7 @@ export function Stepper({
             icon="plus"
             variant="filled"
             label={t('common.increase', { label })}
-            unavailable={value >= max}
+            unavailable={unavailable || value >= max}
             onPress={() => (value >= max ? onLimit?.('max') : onChange(value + 1))}
           />
         </Row>

@@ -51,6 +51,7 @@ export const hangs = {
     label: 'Your next hang',
     ahead: 'Next hang · {{countdown}}',
     started: 'Your hang · {{countdown}}',
+    with: 'With {{people}}',
     alone: 'Only you so far',
   },
   createHang: 'Create Hang',

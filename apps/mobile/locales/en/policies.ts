@@ -46,7 +46,7 @@ export const policies = {
       },
       kept: {
         title: 'How long it’s kept',
-        body: 'Messages for 30 days after a hang ends, and notices for 30 days. Your contact, profile and hangs until you delete the account. Posts and comments until you delete them. Reports and staff actions stay.',
+        body: 'Messages for 30 days after a hang ends, and notices for 30 days. Your contact, profile and hangs until you delete the account. Posts and comments until you delete them. Which of them you were shown for 31 days, so that you can report them. Reports and staff actions stay.',
       },
       mail: {
         title: 'Emails, texts and crash reports',

@@ -53,11 +53,11 @@ export const verification = {
   pending: {
     title: 'Pending review',
     application: {
-      body: 'A person is checking your badge. You can close the app: Home opens once you’re approved.',
+      body: 'A person will check your badge. You can close the app: Home opens once you’re approved.',
       homeNote: 'Locked until you’re verified',
     },
     renewal: {
-      body: 'A person is checking your new badge. You stay verified while it waits.',
+      body: 'A person will check your new badge. You stay verified while it waits.',
       homeNote: 'Open as usual',
     },
     stillWaiting:

@@ -6,6 +6,7 @@ import {
   aMember,
   fakeServer,
   fill,
+  goOffline,
   idOf,
   landsOn,
   pageOf,
@@ -144,6 +145,25 @@ test('a run of taps on the size is one change, and a refused one goes back', asy
   await waitFor(() =>
     expect(screen.getByText('6 people including you · 5 spots')).toBeOnTheScreen(),
   );
+});
+
+test('offline, the size and an open question are disabled, and a tap says why', async () => {
+  const hang = hosted({ maxSize: 6, spotsLeft: 3 });
+  fakeServer.reply('getHang', hang);
+  await openApp(`/hangs/${hang.id}`);
+  await press('Cancel hang');
+  await passTime(1000);
+  const controls = () =>
+    ['Increase Group size', 'That’s everyone', 'Yes, cancel it'].map((name) =>
+      screen.getByRole('button', { name, includeHiddenElements: true }),
+    );
+  for (const control of controls()) expect(control).toBeEnabled();
+  await goOffline();
+  await passTime(1000);
+  for (const control of controls()) expect(control).toBeDisabled();
+  await press('Yes, cancel it');
+  await screen.findByText(/^You’re offline/);
+  expect(fakeServer.calls('cancelHang')).toEqual([]);
 });
 
 test('the size can’t be changed once the hang has started', async () => {

@@ -70,12 +70,19 @@ export function HostCard({ hang, detail }: { hang: HangCard; detail?: Hang }): R
 function SizeControls({ hang, waitingCount }: { hang: HangCard; waitingCount: number }): ReactNode {
   const { t } = useTranslation();
   const { size: wanted, isSaving, resize } = useResize(hang);
+  const unavailable = !useOnline();
   const taken = headcountOf(hang);
   const size = Math.max(wanted, taken);
   const { min, max } = limits.hang.size;
   return (
     <>
-      <SizeField size={size} taken={taken} isSaving={isSaving} onChange={resize} />
+      <SizeField
+        size={size}
+        taken={taken}
+        isSaving={isSaving}
+        unavailable={unavailable}
+        onChange={resize}
+      />
       {taken >= min && size > taken && (
         <Button
           compact
@@ -84,6 +91,7 @@ function SizeControls({ hang, waitingCount }: { hang: HangCard; waitingCount: nu
           decides={taken}
           label={t('hangs.host.thatsEveryone')}
           accessibilityHint={t('hangs.host.thatsEveryoneHint', { count: taken })}
+          unavailable={unavailable}
           onPress={() => resize(taken)}
         />
       )}
@@ -98,6 +106,7 @@ function SizeControls({ hang, waitingCount }: { hang: HangCard; waitingCount: nu
               decides
               variant="tinted"
               label={t('hangs.waiting.addSeat')}
+              unavailable={unavailable}
               onPress={() => resize(size + 1)}
             />
           )}
