@@ -12,5 +12,10 @@ const project = (platform) => ({
   ],
 });
 
-// The time-out only ends a test that hangs. With no cache, a file's first test also compiles the app.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 600_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // It only ends a test that hangs. With no cache, a file's first test also compiles the app.
+  testTimeout: 600_000,
+  // Each file loads the whole app, and a worker keeps some of it.
+  workerIdleMemoryLimit: '1500MB',
+};
