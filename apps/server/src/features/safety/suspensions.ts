@@ -1,4 +1,4 @@
-import { and, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, isNotNull, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Suspension } from '@crew-meetup/shared';
 import type { Db } from '../../db/database';
 import { formerAccounts, users } from '../../db/schema';
@@ -72,32 +72,39 @@ export async function selectSuspensions(
   db: Db,
   { ids, cursor }: { ids?: string[]; cursor?: string },
 ): Promise<(Suspension & { sortKey: string })[]> {
-  const columnsOf = (table: typeof users | typeof formerAccounts, name: SQL) => ({
-    id: table.id,
-    suspendedAt: table.suspendedAt,
-    reason: table.suspensionReason,
-    displayName: sql<string | null>`${name}`.as('display_name'),
-    deleted: sql<boolean>`${table === formerAccounts}::boolean`.as('deleted'),
-  });
-  const suspended = db
-    .select(columnsOf(users, sql`${users.profile} ->> 'displayName'`))
-    .from(users)
-    .where(isNotNull(users.suspendedAt))
-    .unionAll(
-      db
-        .select(columnsOf(formerAccounts, sql`null`))
-        .from(formerAccounts)
-        .where(
-          sql`${formerAccounts.suspendedAt} is not null and ${formerAccounts.successorId} is null`,
+  const newestFirst = ({ suspendedAt, id }: Record<'suspendedAt' | 'id', SQLWrapper>) =>
+    keyset([suspendedAt, 'desc', 'time'], [id, 'asc', 'id']);
+  // A page from each table, by its index. Ordering their union alone would read every row.
+  function pageFrom(table: typeof users | typeof formerAccounts, name: SQL, where?: SQL) {
+    const order = newestFirst(table);
+    return db
+      .select({
+        id: table.id,
+        suspendedAt: table.suspendedAt,
+        reason: table.suspensionReason,
+        displayName: sql<string | null>`${name}`.as('display_name'),
+        deleted: sql<boolean>`${table === formerAccounts}::boolean`.as('deleted'),
+      })
+      .from(table)
+      .where(
+        and(
+          isNotNull(table.suspendedAt),
+          where,
+          ids && inArray(table.id, ids),
+          order.after(cursor),
         ),
-    )
+      )
+      .orderBy(...order.orderBy)
+      .limit(PAGE_AND_ONE);
+  }
+  const suspended = pageFrom(users, sql`${users.profile} ->> 'displayName'`)
+    .unionAll(pageFrom(formerAccounts, sql`null`, isNull(formerAccounts.successorId)))
     .as('suspended');
   const { id, suspendedAt, reason, displayName, deleted } = suspended;
-  const order = keyset([suspendedAt, 'desc', 'time'], [id, 'asc', 'id']);
+  const order = newestFirst(suspended);
   const rows = await db
     .select({ id, suspendedAt, reason, displayName, deleted, sortKey: order.sortKey })
     .from(suspended)
-    .where(and(ids && inArray(id, ids), order.after(cursor)))
     .orderBy(...order.orderBy)
     .limit(PAGE_AND_ONE);
   return rows.map((row) => ({ ...row, suspendedAt: found(row.suspendedAt).toISOString() }));
