@@ -162,11 +162,16 @@ test('a long thread opens at its end, follows new messages and pages back to its
     }).toPass();
 
   // An older page arrives above the reader, and leaves them where they were.
-  const older = new Promise((resolve) => page.route(/cursor=/, resolve, { times: 1 }));
+  let older, newest;
+  await page.route(/cursor=/, (route) => (older = route), { times: 1 });
+  await page.route(/messages$/, (route) => (newest = route), { times: 1 });
   await page.reload();
   await expect(words(page, 'Line 110')).toBeInViewport();
   await scrollUpTo('Line 61');
-  await (await older).continue();
+  // The reader got to the top of the saved copy before the server answered.
+  await newest.continue();
+  await expect.poll(() => older).toBeDefined();
+  await older.continue();
   await expect(words(page, 'Line 60')).toBeAttached();
   await expect(words(page, 'Line 62')).toBeInViewport();
 

@@ -13,7 +13,7 @@ import { useOnline } from './online';
 interface Thread {
   query: UseQueryResult<CachedThread>;
   messages: Message[];
-  loadOlder(): void;
+  loadOlder(): Promise<void>;
 }
 
 const NO_MESSAGES: Message[] = [];
@@ -27,10 +27,12 @@ export function useThread(hangId: string): Thread {
   });
   useEffect(() => threads.follow(hangId), [threads, hangId]);
 
-  function loadOlder(): void {
-    const cursor = query.data?.olderCursor;
-    if (cursor)
-      threads.loadOlder(hangId, cursor).catch((error) => showToast(describeFailure(error)));
+  async function loadOlder(): Promise<void> {
+    // A list asks only once, and the disk's copy has no cursor until the fetch under way brings it.
+    const { data } = query.isFetching ? await query.refetch({ cancelRefetch: false }) : query;
+    const cursor = data?.olderCursor;
+    if (!cursor) return;
+    await threads.loadOlder(hangId, cursor).catch((error) => showToast(describeFailure(error)));
   }
 
   return { query, messages: query.data?.messages ?? NO_MESSAGES, loadOlder };
