@@ -105,7 +105,7 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-/** As a new phone would open it, at half the cost, since the browser keeps the compiled app. */
+/** As a new phone would open it, but sooner, since the browser keeps the compiled app. */
 export async function reopenAs(page: Page, account: Account | null, path: string) {
   await page.context().setOffline(false);
   await page.context().setGeolocation(positionOf(account?.at));
